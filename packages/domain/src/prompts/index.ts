@@ -1,1 +1,2 @@
-export {};
+export * from './prompt-bank.ts';
+export * from './prompt-lookup.ts';
