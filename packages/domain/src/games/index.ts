@@ -1,1 +1,14 @@
-export {};
+export { countEmoji } from './emoji.ts';
+export type { GameErrorCode } from './game-error.ts';
+export * from './game-input.ts';
+export { GAME_DESCRIPTIONS, GAME_KINDS, GAME_LABELS, type GameKind } from './game-kinds.ts';
+export { drawGamePrompt, type BankGameKind } from './game-prompts.ts';
+export {
+  gameSessionSchema,
+  type ChoicePrompt,
+  type GameSession,
+  type RoulettePrompt,
+} from './game-session.ts';
+export * from './game-status.ts';
+export * from './game-transitions.ts';
+export * from './game-view.ts';
