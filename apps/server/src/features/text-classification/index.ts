@@ -1,0 +1,7 @@
+export {
+  isStatisticalOnly,
+  isUrgent,
+  MESSAGE_CATEGORIES,
+  type MessageCategory,
+} from './categories.ts';
+export { classifyMessage } from './classify-message.ts';

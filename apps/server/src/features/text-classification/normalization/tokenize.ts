@@ -1,0 +1,46 @@
+/** Lowercase words, with punctuation reduced to the three tokens below. */
+export type Tokens = readonly string[];
+
+export const CLAUSE_SEPARATOR = ',';
+export const SENTENCE_SEPARATOR = '.';
+export const QUOTATION_MARK = '"';
+
+// Cyrillic, Greek and small-capital letters, which NFKD does not decompose.
+const HOMOGLYPHS = 'авеһніјкморсѕтухԁαβεικνορτυχıɡᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘʀꜱᴛᴜᴠᴡʏᴢ';
+const LATIN_LETTERS = 'abehhijkmopcstyxdabeikvoptuxigabcdefghijklmnoprstuvwyz';
+
+const HOMOGLYPH = new RegExp(`[${HOMOGLYPHS}]`, 'gu');
+const MARK_OR_INVISIBLE = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
+const APOSTROPHE = /[‘’ʼ`´]/gu;
+const OUTER_APOSTROPHE = /(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu;
+const WEB_ADDRESS = /https?:\/\/\S+/gu;
+// A word may contain the symbols of leetspeak and masking: "a$$", "b!tch", "f*ck".
+const TOKEN =
+  /(?<word>(?:[\p{L}\p{N}@$£€₹']|(?<=\p{L})(?:!|[*#]{1,5})(?=\p{L})|(?<=\p{L})\*{2,5})+)|(?<sentenceEnd>[.!?\n]+)|(?<quote>["“”„«»])|[,;:()–—]| - |\p{Extended_Pictographic}/gu;
+
+export function isPunctuation(token: string): boolean {
+  return token === CLAUSE_SEPARATOR || token === SENTENCE_SEPARATOR || token === QUOTATION_MARK;
+}
+
+function foldCharacters(text: string): string {
+  return text
+    .replace(APOSTROPHE, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(MARK_OR_INVISIBLE, '')
+    .replace(HOMOGLYPH, (letter) => LATIN_LETTERS.charAt(HOMOGLYPHS.indexOf(letter)))
+    .replace(WEB_ADDRESS, ' ')
+    .replace(OUTER_APOSTROPHE, QUOTATION_MARK);
+}
+
+export function tokenizeText(text: string): Tokens {
+  return Array.from(foldCharacters(text).matchAll(TOKEN), ({ groups }) => {
+    if (groups?.sentenceEnd) {
+      return SENTENCE_SEPARATOR;
+    }
+    if (groups?.quote) {
+      return QUOTATION_MARK;
+    }
+    return groups?.word ?? CLAUSE_SEPARATOR;
+  });
+}

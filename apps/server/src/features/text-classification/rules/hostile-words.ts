@@ -1,0 +1,46 @@
+// Each list has single words only, because spelling correction also uses them as its targets.
+
+export const INSULT_ADJECTIVES = `
+  abhorrent, abnormal, barbaric, braindead, brainless, contemptible, degenerate, demented,
+  deplorable, depraved, deranged, despicable, detestable, deviant, diseased, disgraceful, disgusting,
+  dumb, fugly, grotesque, hideous, idiotic, ignorant, immoral, incompetent, inferior, inhuman,
+  insufferable, loathsome, moronic, nauseating, obnoxious, pathetic, perverted, pitiful, repellent,
+  repugnant, repulsive, retarded, revolting, shitty, sickening, spineless, stupid, subhuman, ugly,
+  uncivilized, unintelligent, unlovable, unnatural, untrustworthy, useless, vile, worthless, wretched`;
+
+export const INSULT_NOUNS = `
+  abomination, ass, asshat, asshole, bastard, bellend, bimbo, bitch, cockroach, cocksucker, coward,
+  creep, cretin, cuck, cunt, dick, dickhead, dimwit, dipshit, disgrace, douche, douchebag, dumbass,
+  dumbfuck, failure, fatass, fatso, fatty, filth, freak, fucker, fuckface, fuckwit, garbage, hag,
+  halfwit, hoe, idiot, imbecile, jackass, jerk, leech, loser, lowlife, maggot, moron, motherfucker,
+  paedophile, parasite, pedo, pedophile, pervert, pig, prick, pussy, rat, scum, scumbag, shit,
+  shithead, skank, slag, slob, slut, swine, thot, tosser, trash, turd, twat, vermin, wanker, whore`;
+
+export const SLURS = `
+  beaner, camelfucker, darkie, darky, faggot, femoid, foid, goatfucker, golliwog, gook, jigaboo,
+  libtard, mongoloid, muzrat, muzzie, nigga, nigger, poofter, raghead, shemale, towelhead, trannie,
+  wetback, zipperhead`;
+
+/** Also a name, a reclaimed identity, or an ordinary word in English or another language. */
+export const AMBIGUOUS_SLURS = `
+  chink, coon, cripple, dike, dyke, fag, gimp, homo, kike, mong, negro, paki, retard, spastic, spaz,
+  spic, wog`;
+
+export const HATE_VERBS = 'abhor, despise, detest, hate, loathe, resent';
+
+export const LETHAL_VERBS = `
+  assault, behead, butcher, castrate, decapitate, disfigure, dismember, eradicate, euthanize,
+  execute, exterminate, kidnap, kill, lynch, maim, massacre, molest, murder, mutilate, rape,
+  slaughter, stab, sterilize, strangle, suffocate, torture`;
+
+export const VIOLENT_PARTICIPLES = `
+  aborted, annihilated, assaulted, beaten, beheaded, bombed, burned, burnt, butchered, castrated,
+  culled, dead, drowned, eradicated, euthanized, executed, exterminated, gassed, hanged, hung, hunted,
+  killed, lynched, massacred, murdered, punched, purged, raped, shot, slapped, slaughtered, stabbed,
+  sterilized, strangled, tortured`;
+
+/** Returns `wordList` followed by the regular plural of each word. */
+export function addPlurals(wordList: string): string {
+  const plurals = wordList.replace(/\w+/g, (word) => word + (/(s|ch)$/.test(word) ? 'es' : 's'));
+  return `${wordList}, ${plurals}`;
+}
