@@ -1,0 +1,17 @@
+export const COMMUNITY_TERMS = {
+  volunteering: 'volunteering, volunteer, volunteered, charity work, mutual aid, food bank',
+  activism: 'activism, activist, social justice, human rights',
+  sustainability: 'sustainability, zero waste, climate action, environmentalism, conservation',
+  animal_welfare: 'animal welfare, animal rescue, animal shelter, animal rights',
+  feminism: 'feminism, feminist',
+  queer_culture: 'queer culture, pride parade, pride march, queer history',
+  accessibility: 'accessibility, disability rights, disability advocacy',
+  sign_language: 'sign language, BSL, auslan, deaf culture',
+  mental_health: 'mental health advocacy, mental health awareness',
+  mentoring: 'mentoring, mentor, tutoring',
+  spirituality: 'spirituality, spiritual, pilgrimage',
+  faith_community: 'faith community, church, mosque, synagogue, gurdwara, bible study',
+  family_time: 'family time, family dinner, family gathering',
+  nightlife: 'nightlife, clubbing, nightclub, partying, nights out',
+  carnival: 'carnival, carnaval, mardi gras, street party',
+};

@@ -1,0 +1,20 @@
+export const HOME_TERMS = {
+  dogs: 'dogs, dog, puppy, pup, doggo, dog walk, dog walking',
+  cats: 'cats, cat, kitten, kitty',
+  rabbits: 'rabbits, rabbit, bunny',
+  pet_birds: 'pet birds, parrot, budgie, cockatiel',
+  reptiles: 'reptiles, reptile, gecko, tortoise',
+  aquariums: 'aquariums, aquarium, fishkeeping, aquascaping',
+  wildlife: 'wildlife, animals, animal lover, safari, whale watching',
+  beekeeping: 'beekeeping, beekeeper, bees',
+  gardening: 'gardening, garden, gardener, allotment, permaculture, growing vegetables',
+  houseplants: 'houseplants, house plant, plants, plant parent, succulents, bonsai',
+  flowers: 'flowers, flower arranging, floristry, ikebana',
+  diy: 'DIY, home improvement, renovating, renovation, upcycling',
+  interior_design: 'interior design, home decor, decorating',
+  thrifting:
+    'thrifting, thrift store, charity shop, flea market, vintage clothes, vintage shopping',
+  antiques: 'antiques, antique, antiquing',
+  collecting: 'collecting, stamp collecting, coin collecting, collectibles',
+  minimalism: 'minimalism, minimalist, slow living',
+};

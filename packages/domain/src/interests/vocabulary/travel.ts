@@ -1,0 +1,17 @@
+export const TRAVEL_TERMS = {
+  travel: 'travel, traveling, travelling, traveled, travelled, traveler, traveller, wanderlust',
+  backpacking: 'backpacking, backpacked, backpacker',
+  road_trips: 'road trips, road trip, road tripping',
+  city_breaks: 'city breaks, city break, city trip, sightseeing, weekend getaway',
+  train_travel: 'train travel, train journey, train trip, night train, sleeper train, interrail',
+  solo_travel: 'solo travel, solo trip, traveling solo, travelling solo',
+  van_life: 'van life, camper van, motorhome, caravanning',
+  cruises: 'cruises, cruise ship',
+  island_hopping: 'island hopping',
+  theme_parks: 'theme parks, theme park, amusement park, roller coasters',
+  castles: 'castles, castle, palaces',
+  motorcycles: 'motorcycles, motorcycle, motorcycling, motor bike',
+  cars: 'cars, classic car, car show',
+  aviation: 'aviation, plane spotting, flying lesson',
+  maps: 'maps, cartography, geography',
+};
