@@ -1,7 +1,13 @@
 export * from './axes.ts';
+export type { Comparison, ProfilePair } from './comparison.ts';
 export * from './compute-compatibility.ts';
+export * from './explain-axis.ts';
+export * from './find-difference-to-discuss.ts';
 export * from './goals-score.ts';
 export * from './interests-score.ts';
 export * from './lifestyle-score.ts';
+export * from './list-axis-answers.ts';
+export { formatDistance } from './phrases.ts';
 export * from './proximity-score.ts';
+export * from './summarize-compatibility.ts';
 export { computeValuesScore, encodeTopValues, encodeValueRanking } from './values-score.ts';

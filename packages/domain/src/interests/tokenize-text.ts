@@ -12,7 +12,7 @@ import { listSpellings, normalizePhrase, splitIntoWords } from './words.ts';
 const MAX_PHRASE_WORD_COUNT = 5;
 
 const PHRASES_BY_KIND = [
-  ['other', [...TRAILING_CONTEXT_WORDS]],
+  ['other', [...IDIOMS, ...TRAILING_CONTEXT_WORDS]],
   ['separator', [',', 'and', 'or']],
   ['terminator', ['.', '?', 'but', 'though', 'although', 'however']],
   ['negation', NEGATION_PHRASES],
@@ -33,18 +33,17 @@ function createLexicon(): Map<string, Token> {
   const interestTokens = INTERESTS.flatMap(({ id, name, synonyms }) =>
     [name, ...synonyms].flatMap((term) => createInterestTokens(id, term)),
   );
-  const idiomTokens = IDIOMS.flatMap(listSpellings).map((text): Token => ({ kind: 'other', text }));
-  const grammarTokens = PHRASES_BY_KIND.flatMap(([kind, phrases]) =>
+  const contextTokens = PHRASES_BY_KIND.flatMap(([kind, phrases]) =>
     phrases.map((phrase): Token => ({ kind, text: normalizePhrase(phrase) })),
   );
-  return new Map(
-    [...interestTokens, ...idiomTokens, ...grammarTokens].map((token) => [token.text, token]),
-  );
+  return new Map([...interestTokens, ...contextTokens].map((token) => [token.text, token]));
 }
 
 function createInterestTokens(interestId: string, term: string): Token[] {
   const isAmbiguous = AMBIGUOUS_TERMS.has(term);
-  return listSpellings(term).map((text) => ({ kind: 'interest', text, interestId, isAmbiguous }));
+  // The plural of an ambiguous term is usually another word altogether: "folks", "countries".
+  const spellings = isAmbiguous ? [term] : listSpellings(term);
+  return spellings.map((text) => ({ kind: 'interest', text, interestId, isAmbiguous }));
 }
 
 function readLongestToken(words: readonly string[]): Token {

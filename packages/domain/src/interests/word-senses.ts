@@ -17,15 +17,15 @@ export const IDIOMS = parsePhraseList(`
   working out how, things working out, netflix marathon, my cup of tea, your cup of tea,
   everyone's cup of tea, spill the tea, piece of cake, icing on the cake, half baked,
   recipe for disaster, what's cooking, cooking up, coffee table, say cheese, root beer, ginger beer,
-  chips and salsa, hot dog, dog tired, top dog, raining cats and dogs,
-  rabbit hole, gym bunny, party animals, bee's knees, beer garden, garden variety, music to my ears,
+  chips and salsa, hot dog, hot dogs, dog tired, top dog, raining cats and dogs,
+  rabbit hole, rabbit holes, gym bunny, party animals, bee's knees, beer garden, garden variety, music to my ears,
   face the music, bad rap, my own trumpet, two to tango, stand up for, stand up to, acting like,
   acting as, acting up, art of, work of art, state of the art, con artist, drawing board,
   drawing the line, drawing conclusions, painting the town, old fashion, reading this, reading my,
   reading the room, reading people, reading minds, reading between the lines, mind reader,
   mind reading, read on, in my books, writing this, writing a bio, writing bios, write to me,
   rest is history, browser history, search history, dating history, a history of, my philosophy,
-  life philosophy, rocket science, office politics, do the math, love languages, investing in,
+  life philosophy, rocket science, office politics, do the math, my love languages, investing in,
   investing time, poker face, time travel, google maps
 `);
 
@@ -34,7 +34,8 @@ export const AMBIGUOUS_TERMS = new Set(
   parsePhraseList(`
     run, walk, camp, climb, sail, cycle, lifting, journal, squash, hurling, bass, rock, pop, indie,
     soul, funk, blues, classical, metal, folk, country, gospel, stand up, drag, circus, paint, draw,
-    sketch, design, fantasy, marvel, read, write, tech, collecting, mentor
+    sketch, design, fantasy, marvel, read, write, tech, collecting, mentor, runs, walks, climbs,
+    reads, writes, paints, draws, sketches
   `),
 );
 
@@ -51,7 +52,6 @@ export const LEADING_CONTEXT_WORDS = new Set(
 export const TRAILING_CONTEXT_WORDS = new Set(
   parsePhraseList(`
     every, most, daily, often, regularly, sometimes, twice, lots, too, when, whenever, before,
-    after, in, on, at, by, for, with, along, outside, fan, lover, nerd, concerts, gigs, marathons,
-    a lot
+    after, in, on, at, by, for, with, along, outside, fan, lover, nerd, a lot
   `),
 );

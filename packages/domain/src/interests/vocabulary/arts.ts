@@ -1,8 +1,9 @@
 export const ARTS_TERMS = {
   art: 'art, artist, gallery, modern art, pop art, art history',
   museums: 'museums, museum, exhibition',
-  painting: 'painting, paint, painted, painter, watercolor, watercolour, gouache',
-  drawing: 'drawing, draw, sketch, sketching, sketchbook, doodling, illustration, illustrator',
+  painting: 'painting, paint, paints, painted, painter, watercolor, watercolour, gouache',
+  drawing:
+    'drawing, draw, draws, sketch, sketches, sketching, sketchbook, doodling, illustration, illustrator',
   photography: 'photography, photographer, photographing, taking photos, take photos',
   film_photography: 'film photography, film camera, analog photography, darkroom, 35mm',
   filmmaking: 'filmmaking, film making, filmmaker, videography, video editing',

@@ -1,6 +1,7 @@
 export const LEARNING_TERMS = {
   reading:
-    'reading, read, reader, books, good book, with a book, bookworm, novels, literature, fiction',
+    'reading, read, reads, reader, books, good book, with a book, bookworm, novels, fiction, non-fiction',
+  literature: 'literature, literary fiction, classic novel',
   book_clubs: 'book clubs, book club, reading group',
   bookshops: 'bookshops, book shop, book store, library',
   audiobooks: 'audiobooks, audio book',
@@ -9,7 +10,7 @@ export const LEARNING_TERMS = {
   comics: 'comics, comic book, graphic novel, webtoon',
   manga: 'manga, manhwa',
   poetry: 'poetry, poem, poet, haiku',
-  writing: 'writing, write, writer, short story, blogging, screenwriting, fan fiction',
+  writing: 'writing, write, writes, writer, short story, blogging, screenwriting, fan fiction',
   languages: 'languages, language learning, language exchange, polyglot, linguistics, duolingo',
   history: 'history, historian',
   archaeology: 'archaeology, archeology, ancient ruins',

@@ -1,9 +1,10 @@
 export const OUTDOORS_TERMS = {
   hiking: 'hiking, hike, hiked, hiker, trek, trekked, trekking, trekker, hillwalking, ridge walk',
-  walking: 'walking, walk, long walk, morning walk, evening walk, beach walk, for a walk, stroll',
+  walking:
+    'walking, walk, walks, long walk, morning walk, evening walk, beach walk, for a walk, stroll',
   camping: 'camping, camp, camped, camper, campfire, glamping, bushcraft',
   climbing:
-    'climbing, climb, climbed, climber, rock climbing, rock climb, rock climber, bouldering',
+    'climbing, climb, climbs, climbed, climber, rock climbing, rock climb, rock climber, bouldering',
   mountains: 'mountains, mountaineering, mountaineer, mountain climbing, alpinism',
   nature: 'nature, outdoors, outdoorsy, forest, wilderness, national park, countryside, waterfall',
   beaches: 'beach days, beach, seaside, sunbathing',

@@ -17,7 +17,7 @@ export const PERFORMANCE_TERMS = {
   musicals: 'musicals, musical theater, musical theatre, broadway',
   acting: 'acting, actor, actress, drama club, amateur dramatics',
   improv: 'improv, improv comedy',
-  comedy: 'comedy, stand up comedy, stand up, comedian',
+  comedy: 'comedy, stand up comedy, stand up, standup, comedian',
   drag: 'drag shows, drag, drag show, drag queen, drag king, drag race',
   magic_tricks: 'magic tricks, magic trick, magician, card trick',
   circus: 'circus skills, circus, juggler, unicycle',
