@@ -10,8 +10,10 @@ const MINUTE_MS = 60 * 1000;
 
 // Comparing exact instants would accept slots that differ only in seconds and display identically.
 function hasDistinctMinutes(slots: string[]): boolean {
-  const epochMinutes = slots.map((slot) => Math.floor(Date.parse(slot) / MINUTE_MS));
-  return new Set(epochMinutes).size === slots.length;
+  const epochMinutes = slots
+    .map((slot) => Math.floor(Date.parse(slot) / MINUTE_MS))
+    .filter(Number.isFinite);
+  return new Set(epochMinutes).size === epochMinutes.length;
 }
 
 const slotsSchema = z

@@ -48,7 +48,7 @@ export function buildDatePlanView(
     pin: datePlan.pin,
     slots: datePlan.slots.map((slot) => slot.toISOString()),
     chosenSlot: datePlan.chosenSlot?.toISOString() ?? null,
-    isMeetingPromptOpen: phase === 'prompt_open',
+    isMeetingPromptOpen: phase === 'prompt_open' && !isNotMet,
     viewerMeetingAnswer,
   };
 }

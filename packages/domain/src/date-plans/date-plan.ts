@@ -11,9 +11,11 @@ export const DATE_PLAN_STATES = [
 ] as const;
 export type DatePlanState = (typeof DATE_PLAN_STATES)[number];
 
+const INVALID_PIN_MESSAGE = 'Drop the pin on the map again.';
+
 export const datePlanPinSchema = z.object({
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
+  latitude: z.number(INVALID_PIN_MESSAGE).min(-90).max(90),
+  longitude: z.number(INVALID_PIN_MESSAGE).min(-180).max(180),
 });
 export type DatePlanPin = z.infer<typeof datePlanPinSchema>;
 

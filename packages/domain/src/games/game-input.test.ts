@@ -1,0 +1,74 @@
+import { MOVES, SETUPS, buildStoryMove } from '../../test/game-factory.ts';
+import { gameMoveSchema, gameSetupSchema, listGameTexts } from './game-input.ts';
+
+function listSetupMessages(setup: unknown) {
+  return gameSetupSchema.safeParse(setup).error?.issues.map((issue) => issue.message) ?? [];
+}
+
+test.each(Object.values(SETUPS))('accepts a $kind setup', (setup) => {
+  expect(gameSetupSchema.parse(setup)).toEqual(setup);
+});
+
+test.each(Object.values(MOVES))('accepts a $kind move', (move) => {
+  expect(gameMoveSchema.parse(move)).toEqual(move);
+});
+
+test('rejects statements that differ only in case and spacing', () => {
+  const setup = { ...SETUPS.two_truths, statements: ['I sail', ' i  SAIL', 'I bake'] };
+
+  expect(listSetupMessages(setup)).toEqual(['Make all three different.']);
+});
+
+test('does not report empty statements as duplicates', () => {
+  expect(listSetupMessages({ ...SETUPS.two_truths, statements: ['I sail', '', ' '] })).toEqual([
+    'Write something about yourself.',
+    'Write something about yourself.',
+  ]);
+});
+
+test.each([
+  ['Write two truths and one lie.', { ...SETUPS.two_truths, statements: ['I sail', 'I bake'] }],
+  ['Pick which one is the lie.', { ...SETUPS.two_truths, lieIndex: null }],
+  ['Pick which one is the lie.', { ...SETUPS.two_truths, lieIndex: 3 }],
+  ['Pick one of the two.', { ...SETUPS.this_or_that, optionIndex: undefined }],
+  ['Pick one of the two.', { ...SETUPS.this_or_that, optionIndex: -1 }],
+  ['Write your answer.', { ...SETUPS.roulette, answer: ' \n' }],
+])('reports "%s" for %j', (expectedMessage, setup) => {
+  expect(listSetupMessages(setup)).toEqual([expectedMessage]);
+});
+
+test.each(['🚀', ' 🚀  🌕\u00A0👽 ', '👩🏻‍❤️‍💋‍👩🏿 '.repeat(5)])('accepts the story turn %j', (emoji) => {
+  expect(listSetupMessages({ kind: 'emoji_story', emoji })).toEqual([]);
+});
+
+test.each([
+  [' ', 'Add at least one emoji.'],
+  ['🚀'.repeat(6), 'Use up to 5 emoji.'],
+  ['🚀 go', 'Use only emoji, with no letters, numbers or punctuation.'],
+  ['1#*', 'Use only emoji, with no letters, numbers or punctuation.'],
+])('rejects the story turn %j', (emoji, expectedMessage) => {
+  expect(listSetupMessages({ kind: 'emoji_story', emoji })).toEqual([expectedMessage]);
+});
+
+test.each([
+  { kind: 'two_truths', guessIndex: 3 },
+  { kind: 'two_truths', guessIndex: 0.5 },
+  { kind: 'would_you_rather', optionIndex: 2 },
+  buildStoryMove(4),
+  buildStoryMove(-1),
+])('rejects the index in the move %j', (move) => {
+  expect(gameMoveSchema.safeParse(move).success).toBe(false);
+});
+
+test.each([
+  [SETUPS.two_truths, ['I sail', 'I juggle', 'I bake']],
+  [SETUPS.this_or_that, []],
+  [SETUPS.roulette, ['A long lunch']],
+  [SETUPS.emoji_story, ['🚀']],
+  [MOVES.two_truths, []],
+  [MOVES.would_you_rather, []],
+  [MOVES.roulette, ['Fresh bread']],
+  [MOVES.emoji_story, ['🌕']],
+])('lists the free text of %j', (setupOrMove, expectedTexts) => {
+  expect(listGameTexts(setupOrMove)).toEqual(expectedTexts);
+});
