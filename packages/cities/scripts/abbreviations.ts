@@ -28,6 +28,9 @@ export const COMMON_CITY_NAMES: Record<number, string[]> = {
   1566083: ['Saigon', 'HCMC'],
   1735161: ['KL'],
   1819729: ['HK'],
+  2660646: ['Geneva'],
+  2886242: ['Cologne'],
+  2910831: ['Hanover'],
   993800: ['Joburg'],
 };
 

@@ -7,6 +7,7 @@ import { CAPITAL_FEATURE_CODE, type Settlement } from './settlements.ts';
 // above New Orleans for "new or".
 const ALTERNATE_NAME_FACTOR = 0.02;
 const PARTIAL_NAME_FACTOR = 0.01;
+const SECTION_NAME_FACTOR = 0.1;
 const MIN_MAJOR_CITY_POPULATION = 50_000;
 
 const AIRPORT_CODE = /^[A-Z]{3}$/;
@@ -60,7 +61,7 @@ export function computeKeyWeights(city: SourceCity): Map<string, number> {
     { names: listPartialNames(city), weight: city.population * PARTIAL_NAME_FACTOR },
     ...city.sections.map((section) => ({
       names: [section.name, section.name.replace(/^(The|City of) /, '')],
-      weight: section.population * ALTERNATE_NAME_FACTOR,
+      weight: section.population * SECTION_NAME_FACTOR,
     })),
   ];
   const weights = new Map<string, number>();

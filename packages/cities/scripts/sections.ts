@@ -9,6 +9,7 @@ export interface SourceCity extends Settlement {
 // GeoNames has a feature code for sections, but records many of them (Brooklyn, Islington,
 // Mokotów) as ordinary settlements. Those are recognized by their administrative division.
 const SECTION_FEATURE_CODE = 'PPLX';
+const SEAT_FEATURE_CODES_BY_LEVEL = ['PPLA', 'PPLA2', 'PPLA3', 'PPLA4'];
 const MAX_SECTION_DISTANCE_KM = 30;
 const MAX_DUPLICATE_DISTANCE_KM = 5;
 const MAX_MUNICIPAL_SECTION_DISTANCE_KM = 15;
@@ -69,10 +70,16 @@ function isInCityDivision(settlement: Settlement, city: Settlement): boolean {
   return divisions.some((division) => formatDivisionPath(settlement).startsWith(`${division}.`));
 }
 
+/** A seat of a municipality, or of a larger division, is never a section of a municipality. */
+function isMunicipalSeat({ featureCode }: Settlement, municipalityLevel: number): boolean {
+  return SEAT_FEATURE_CODES_BY_LEVEL.slice(0, municipalityLevel).includes(featureCode);
+}
+
 function isInMunicipality(settlement: Settlement, city: Settlement): boolean {
   const level = MUNICIPALITY_LEVELS[city.countryCode];
   return (
     level !== undefined &&
+    !isMunicipalSeat(settlement, level) &&
     city.population >= MIN_MUNICIPALITY_POPULATION &&
     city.divisionCodes[level - 1] !== '' &&
     formatDivisionPath(settlement, level) === formatDivisionPath(city, level)
@@ -124,11 +131,15 @@ export function mergeSections(settlements: Settlement[]): SourceCity[] {
   );
   const cities = mergeUnmarkedSections(unmarked);
   const index = buildSpatialIndex(cities);
+  const isolatedTowns: SourceCity[] = [];
   for (const section of marked) {
     const city = findDominantCity(index, section);
-    if (city?.countryCode === section.countryCode) {
+    if (city === undefined) {
+      // GeoNames marks some isolated towns, such as Wagga Wagga, as sections.
+      isolatedTowns.push({ ...section, sections: [] });
+    } else if (city.countryCode === section.countryCode) {
       city.sections.push(section);
     }
   }
-  return cities;
+  return [...cities, ...isolatedTowns];
 }

@@ -1,5 +1,5 @@
 import type { City } from './city.ts';
-import { CITY_TABLE } from './data/cities.generated.ts';
+import { CITY_TABLE } from './data/cities.generated.js';
 import { createLazyGetter } from './lazy-getter.ts';
 import { readRegion, type Region } from './region-table.ts';
 import {

@@ -1,3 +1,5 @@
+import { createSearchKey } from './search-key.ts';
+
 export interface Coordinates {
   latitude: number;
   longitude: number;
@@ -20,6 +22,7 @@ export const CITY_DATA_CREDIT =
 
 /** Returns "Portland, Oregon, United States", omitting empty and repeated parts: "Singapore". */
 export function formatCityLabel(city: Pick<City, 'name' | 'regionName' | 'countryName'>): string {
-  const parts = new Set([city.name, city.regionName, city.countryName]);
-  return [...parts].filter((part) => part !== '').join(', ');
+  const parts = [city.name, city.regionName, city.countryName].filter((part) => part !== '');
+  const keys = parts.map(createSearchKey);
+  return parts.filter((part, index) => keys.indexOf(createSearchKey(part)) === index).join(', ');
 }

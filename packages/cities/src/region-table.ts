@@ -1,4 +1,4 @@
-import { COUNTRY_TABLE, REGION_TABLE } from './data/regions.generated.ts';
+import { COUNTRY_TABLE, REGION_TABLE } from './data/regions.generated.js';
 import { parseInteger, readRow } from './text-table.ts';
 
 export interface Region {

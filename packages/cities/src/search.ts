@@ -1,6 +1,6 @@
 import { readCity, readCityRegion } from './city-table.ts';
 import type { City } from './city.ts';
-import { NAME_TABLES_BY_INITIAL } from './data/names.generated.ts';
+import { NAME_TABLES_BY_INITIAL } from './data/names.generated.js';
 import {
   interpretQuery,
   matchesQualifier,
