@@ -21,7 +21,7 @@ export const CULTURE_HOBBIES: Hobby[] = [
       'Last time I moved, eleven of the nineteen boxes were books.',
       'Evenings are for reading, mostly about murders in pleasant villages.',
       'I choose coats by whether the pockets fit books.',
-      'I like long books with a family tree at the front.',
+      'I like long books with a list of characters at the front.',
       'Got back into reading last year and have been underslept since.',
       'I pack four books for a weekend away, just in case.',
       'If you invite me over, I will look at your books.',
@@ -94,10 +94,10 @@ export const CULTURE_HOBBIES: Hobby[] = [
       'Big on live music, these days with earplugs and a spot near the back.',
       'I go to see live music alone quite happily, but it’d be nice to have someone to nudge.',
       'Live music is the one thing I never regret spending money on.',
-      'Half my T-shirts came from concerts.',
+      'I love live music and have a drawer of T-shirts to prove it.',
       'If I hear live music through a doorway, we’re going in.',
       'I lose my voice at a concert about once a month.',
-      'I love live music and am happy to be the one who books the tickets.',
+      'I love live music and am happy to be the one who gets the tickets.',
     ],
     answers: {
       good_first_date:
