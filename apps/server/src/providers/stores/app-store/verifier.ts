@@ -1,0 +1,44 @@
+import type { X509Certificate } from 'node:crypto';
+import {
+  SignedDataVerifier,
+  VerificationException,
+  VerificationStatus,
+} from '@apple/app-store-server-library';
+import type { AppStoreOptions, SignedEnvironment } from './options.ts';
+
+/** Verifies signatures and certificate chains, including revocation through OCSP. */
+export class AppStoreVerifier extends SignedDataVerifier {
+  readonly #timeoutMs: number;
+
+  constructor(options: AppStoreOptions, environment: SignedEnvironment) {
+    const { rootCertificates, bundleId, appAppleId, timeoutMs } = options;
+    const enableOnlineChecks = true;
+    super(rootCertificates, enableOnlineChecks, environment, bundleId, appAppleId);
+    this.#timeoutMs = timeoutMs;
+  }
+
+  // The inherited implementation has a fixed 30-second timeout, and reports an unparsable OCSP
+  // response as an invalid signature, which would reject a paid purchase permanently.
+  protected override async checkOCSPStatus(
+    certificate: X509Certificate,
+    issuer: X509Certificate,
+  ): Promise<void> {
+    const timeout = Promise.withResolvers<never>();
+    const timer = setTimeout(() => {
+      timeout.reject(new Error(`OCSP request exceeded timeoutMs ${this.#timeoutMs}`));
+    }, this.#timeoutMs);
+    try {
+      await Promise.race([super.checkOCSPStatus(certificate, issuer), timeout.promise]);
+    } catch (error) {
+      if (error instanceof VerificationException) {
+        throw error;
+      }
+      throw new VerificationException(
+        VerificationStatus.RETRYABLE_VERIFICATION_FAILURE,
+        new Error('OCSP response is missing or unparsable', { cause: error }),
+      );
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}
