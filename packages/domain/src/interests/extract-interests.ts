@@ -79,7 +79,7 @@ function extractClauseInterests(clause: readonly Token[]): string[] {
   return interestIds;
 }
 
-/** Returns the distinct ids of the interests that English `text` affirms, in order of appearance. */
+/** Returns the distinct interest ids that English `text` affirms, in order of appearance. */
 export function extractInterests(text: string): string[] {
   const clauses = splitTokens(tokenizeText(text), 'terminator');
   return [...new Set(clauses.flatMap(extractClauseInterests))];

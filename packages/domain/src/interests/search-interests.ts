@@ -36,7 +36,7 @@ function hasWordPrefix(phrase: string, prefix: string): boolean {
   return phrase.startsWith(prefix) || phrase.includes(` ${prefix}`);
 }
 
-/** Matches `query` against names, synonyms and categories, best first. A blank query matches all. */
+/** Searches names, synonyms and categories, best match first. A blank `query` matches all. */
 export function searchInterests(query: string): Interest[] {
   searchEntries ??= INTERESTS.map(createSearchEntry);
   const normalizedQuery = normalizePhrase(query)

@@ -14,7 +14,7 @@ const MAX_PHRASE_WORD_COUNT = 5;
 const PHRASES_BY_KIND = [
   ['other', [...IDIOMS, ...TRAILING_CONTEXT_WORDS]],
   ['separator', [',', 'and', 'or']],
-  ['terminator', ['.', '?', 'but', 'though', 'although', 'however']],
+  ['terminator', ['.', '?', 'but', 'so', 'though', 'although', 'however']],
   ['negation', NEGATION_PHRASES],
   ['dislike', DISLIKE_PHRASES],
   ['exception', EXCEPTION_PHRASES],

@@ -13,7 +13,7 @@ export const ARTS_TERMS = {
   architecture: 'architecture, brutalism, art deco',
   street_art: 'street art, graffiti, mural',
   sculpture: 'sculpture, sculpting, sculptor',
-  pottery: 'pottery, ceramics, ceramicist',
+  pottery: 'pottery, ceramics, ceramicist, potter',
   calligraphy: 'calligraphy, hand lettering',
   printmaking: 'printmaking, linocut, screen printing, zine',
   crafts: 'crafts, crafting, arts and crafts, macramé, candle making, soap making',

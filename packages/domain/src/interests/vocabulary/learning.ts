@@ -1,6 +1,6 @@
 export const LEARNING_TERMS = {
   reading:
-    'reading, read, reads, reader, books, good book, with a book, bookworm, novels, fiction, non-fiction',
+    'reading, read, reads, reader, books, good book, with a book, with a novel, bookworm, novels, fiction, non-fiction',
   literature: 'literature, literary fiction, classic novel',
   book_clubs: 'book clubs, book club, reading group',
   bookshops: 'bookshops, book shop, book store, library',

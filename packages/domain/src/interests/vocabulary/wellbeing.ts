@@ -1,6 +1,6 @@
 export const WELLBEING_TERMS = {
   running:
-    'running, run, runs, runner, jog, jogging, parkrun, morning run, long run, for a run, run club',
+    'running, run, runs, runner, jog, jogging, parkrun, morning run, long run, for a run, run club, go running, running a lot, run 5k',
   marathons: 'marathons, marathon, half marathon, marathoner, ultramarathon',
   trail_running: 'trail running, trail run, trail runner, fell running',
   cycling: 'cycling, cycle, cycled, cyclist, bike, biked, biking, bicycle, bikepacking',
