@@ -21,10 +21,10 @@ export function createBitMask<Item>(
   );
 }
 
+/** Returns the population count of an 8-bit `mask`. */
 export function countSetBits(mask: number): number {
-  let bitCount = 0;
-  for (let remainingBits = mask; remainingBits !== 0; remainingBits &= remainingBits - 1) {
-    bitCount++;
-  }
-  return bitCount;
+  // A loop over the set bits would mispredict its exit for most candidates.
+  const pairCounts = (mask & 0b01010101) + ((mask >> 1) & 0b01010101);
+  const nibbleCounts = (pairCounts & 0b00110011) + ((pairCounts >> 2) & 0b00110011);
+  return (nibbleCounts & 0b00001111) + (nibbleCounts >> 4);
 }

@@ -27,6 +27,7 @@ export const CULTURE_IDEAS: readonly InterestDateIdea[] = [
     place: 'An independent bookshop',
     interestIds: [
       'reading',
+      'literature',
       'bookshops',
       'book_clubs',
       'writing',
