@@ -46,3 +46,7 @@ test.each([
 ])('lists %s', (_description, name) => {
   expect(listCities().map((city) => city.name)).toContain(name);
 });
+
+test('has no name with a comma, which search reads as a qualifier', () => {
+  expect(listCities().filter((city) => city.name.includes(','))).toEqual([]);
+});

@@ -89,6 +89,7 @@ const QUALIFIED_QUERIES = [
   ['Cambridge, USA', 'Massachusetts'],
   ['Córdoba, España', 'Andalusia'],
   ['Washington, D.C.', 'District of Columbia'],
+  ['Sidi Senoussi, Algeria', 'Tlemcen'],
   ['Springfield, Illinois, US', 'Illinois'],
   ['Santa Fe, New Mexico, United States', 'New Mexico'],
 ];
