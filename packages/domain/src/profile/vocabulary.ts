@@ -36,3 +36,8 @@ export const MAX_LIFESTYLE_LEVEL = 4;
 
 /** Each level is an integer from 0 to `MAX_LIFESTYLE_LEVEL`. */
 export type Lifestyle = Record<LifestyleDimension, number>;
+
+export interface PromptAnswer {
+  promptId: string;
+  answer: string;
+}

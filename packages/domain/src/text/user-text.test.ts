@@ -34,7 +34,7 @@ test.each(['a\u0000b', 'a\ud800b'])('rejects %j, which PostgreSQL cannot store',
 
 test('parsing is idempotent', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 10 }), async (text) => {
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 10 }), (text) => {
       const parsedText = multilineSchema.parse(text);
       expect(multilineSchema.parse(parsedText)).toBe(parsedText);
     }),

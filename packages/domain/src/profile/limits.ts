@@ -1,0 +1,8 @@
+export const ONBOARDING_CHAPTER_COUNT = 6;
+export const MIN_AGE = 18;
+/** The largest `maxAge` preference. It also admits every older member. */
+export const MAX_AGE_PREFERENCE = 80;
+export const MIN_DISTANCE_PREFERENCE_KM = 5;
+export const MAX_DISTANCE_PREFERENCE_KM = 300;
+export const MIN_PHOTO_COUNT = 2;
+export const MAX_PHOTO_COUNT = 6;
