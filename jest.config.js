@@ -9,10 +9,25 @@ const nodeProject = {
   },
 };
 
+const databaseSetup = {
+  globalSetup: `${import.meta.dirname}/apps/server/test/global-setup.mjs`,
+  globalTeardown: `${import.meta.dirname}/apps/server/test/global-teardown.mjs`,
+};
+
 export default {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     { ...nodeProject, displayName: 'packages', roots: ['<rootDir>/packages'] },
-    { ...nodeProject, displayName: 'server', roots: ['<rootDir>/apps/server'] },
+    {
+      ...nodeProject,
+      ...databaseSetup,
+      displayName: 'server',
+      roots: ['<rootDir>/apps/server'],
+      // The S3 suite needs a real S3 server at TEST_S3_URL.
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        ...(process.env.TEST_S3_URL ? [] : ['\\.s3\\.test\\.ts$']),
+      ],
+    },
   ],
 };

@@ -1,0 +1,58 @@
+import type { Dependencies } from './dependencies.ts';
+import { registerAccountRoutes } from './features/accounts/index.ts';
+import { registerAdRoutes } from './features/ads/index.ts';
+import { registerAppConfigRoutes } from './features/app-config/index.ts';
+import { registerAccessControl, registerAuthRoutes } from './features/auth/index.ts';
+import { registerBillingRoutes } from './features/billing/index.ts';
+import { registerChatRoutes } from './features/chat/index.ts';
+import { registerConversationRoutes } from './features/conversations/index.ts';
+import { registerDatePlanRoutes } from './features/date-plans/index.ts';
+import { registerDiscoveryRoutes } from './features/discovery/index.ts';
+import { registerGameRoutes } from './features/games/index.ts';
+import { registerHiddenContactRoutes } from './features/hidden-contacts/index.ts';
+import { registerJournalRoutes } from './features/journal/index.ts';
+import { registerLegalRoutes } from './features/legal/index.ts';
+import { registerMatchRoutes } from './features/matches/index.ts';
+import { registerModerationRoutes } from './features/moderation/index.ts';
+import { registerNotificationRoutes } from './features/notifications/index.ts';
+import { registerPhotoRoutes } from './features/photos/index.ts';
+import { registerProfileRoutes } from './features/profiles/index.ts';
+import { registerTelemetryRoutes } from './features/telemetry/index.ts';
+import { registerTrustRoutes } from './features/trust/index.ts';
+import { createHttpServer } from './http/create-http-server.ts';
+import { registerFileRoutes } from './http/file-routes.ts';
+import { registerHealthRoutes } from './http/health-routes.ts';
+import { registerOpenApi } from './http/openapi.ts';
+import type { App } from './http/route-types.ts';
+import { registerSocketRoutes } from './realtime/socket-routes.ts';
+
+export async function createApp(dependencies: Dependencies): Promise<App> {
+  const app = await createHttpServer(dependencies);
+  registerAccessControl(app);
+  await registerOpenApi(app);
+  await registerSocketRoutes(app);
+  registerFileRoutes(app);
+  registerHealthRoutes(app, [dependencies.signalBus.isListening]);
+
+  registerAccountRoutes(app);
+  registerAdRoutes(app);
+  registerAppConfigRoutes(app);
+  registerAuthRoutes(app);
+  registerBillingRoutes(app);
+  registerChatRoutes(app);
+  registerConversationRoutes(app);
+  registerDatePlanRoutes(app);
+  registerDiscoveryRoutes(app);
+  registerGameRoutes(app);
+  registerHiddenContactRoutes(app);
+  registerJournalRoutes(app);
+  registerLegalRoutes(app);
+  registerMatchRoutes(app);
+  registerModerationRoutes(app);
+  registerNotificationRoutes(app);
+  registerPhotoRoutes(app);
+  registerProfileRoutes(app);
+  registerTelemetryRoutes(app);
+  registerTrustRoutes(app);
+  return app;
+}

@@ -1,0 +1,23 @@
+create type text_source as enum ('message', 'game', 'date_plan', 'like_comment', 'profile');
+create type flagged_text_state as enum ('pending', 'confirmed', 'cleared');
+
+create table flagged_texts (
+  id uuid primary key default gen_random_uuid(),
+  author_id uuid not null references users on delete cascade,
+  source text_source not null,
+  source_key text not null,
+  match_id uuid references matches on delete set null,
+  text text not null,
+  categories text[] not null,
+  is_urgent boolean not null,
+  state flagged_text_state not null default 'pending',
+  created_at timestamptz(3) not null,
+  unique (author_id, source, source_key)
+);
+create index on flagged_texts (match_id);
+call enable_row_security('flagged_texts');
+grant select, insert on flagged_texts to overlap_member;
+create policy author_access on flagged_texts to overlap_member
+  using (author_id = (select current_user_id()));
+grant select, update (state) on flagged_texts to overlap_moderator;
+create policy moderator_access on flagged_texts to overlap_moderator using (true);

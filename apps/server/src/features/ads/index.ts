@@ -1,0 +1,2 @@
+export { registerAdRoutes } from './routes.ts';
+export { registerAdCommands } from './commands.ts';

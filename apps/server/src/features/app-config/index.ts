@@ -1,0 +1,1 @@
+export { registerAppConfigRoutes } from './routes.ts';

@@ -1,0 +1,59 @@
+import type { Insertable } from 'kysely';
+import type { Database, Transaction } from '../../database/database.ts';
+import type { Sessions } from '../../database/schema.generated.ts';
+import type { Session } from '../../http/route-types.ts';
+
+export async function insertSession(
+  transaction: Transaction,
+  session: Insertable<Sessions>,
+): Promise<void> {
+  await transaction.insertInto('sessions').values(session).execute();
+}
+
+export function findSessionByTokenHash(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<(Session & { lastUsedAt: Date }) | undefined> {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'userId', 'lastUsedAt', 'authId', 'role', 'status'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+export async function updateActivityTime(
+  transaction: Transaction,
+  session: Session,
+  currentTime: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ lastActiveAt: currentTime })
+    .where('id', '=', session.userId)
+    .execute();
+  await transaction
+    .updateTable('sessions')
+    .set({ lastUsedAt: currentTime })
+    .where('id', '=', session.id)
+    .execute();
+}
+
+export async function deleteSession(
+  transaction: Transaction,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '=', sessionId)
+    .execute();
+}
+
+export async function deleteSessionsUnusedSince(
+  transaction: Transaction,
+  time: Date,
+): Promise<void> {
+  await transaction.deleteFrom('sessions').where('lastUsedAt', '<=', time).execute();
+}

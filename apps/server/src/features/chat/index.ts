@@ -1,0 +1,7 @@
+export { registerChatRoutes } from './routes.ts';
+export {
+  appendMessage,
+  findMessageByClientId,
+  markMessageChanged,
+  type Message,
+} from './message-log.ts';

@@ -1,0 +1,2 @@
+export { registerDatePlanRoutes } from './routes.ts';
+export { datePlanJobHandlers } from './jobs.ts';

@@ -1,0 +1,1 @@
+export { registerGameRoutes } from './routes.ts';

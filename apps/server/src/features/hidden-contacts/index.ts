@@ -1,0 +1,1 @@
+export { registerHiddenContactRoutes } from './routes.ts';

@@ -1,0 +1,1 @@
+export { registerJournalRoutes } from './routes.ts';

@@ -1,0 +1,11 @@
+export { registerMatchRoutes } from './routes.ts';
+export {
+  findMatchForUpdate,
+  getActiveMatch,
+  getActiveMatchForUpdate,
+  getPartnerId,
+  lockPair,
+  sortPair,
+  type Match,
+} from './match-access.ts';
+export { createMatch, endAllMatches, insertMatch, matchEndedJob } from './match-lifecycle.ts';

@@ -1,0 +1,1 @@
+export { registerModerationRoutes } from './routes.ts';

@@ -1,0 +1,3 @@
+export { registerNotificationRoutes } from './routes.ts';
+export { notificationJobHandlers } from './jobs.ts';
+export { sendNotification } from './send-notification.ts';

@@ -1,0 +1,1 @@
+export { screenProfileText, screenText } from './screen-text.ts';

@@ -1,0 +1,78 @@
+import { hash } from 'node:crypto';
+import type { TextSource } from '../../database/schema.generated.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { RequestContext } from '../../http/request-context.ts';
+import {
+  classifyMessage,
+  isStatisticalOnly,
+  isUrgent,
+  type MessageCategory,
+} from '../text-classification/index.ts';
+import { adjustTrust } from '../trust/index.ts';
+
+interface AuthoredText {
+  source: TextSource;
+  /** Identical for each retry of one write, so that the text is queued and charged once. */
+  sourceKey: string;
+  text: string;
+  matchId?: string;
+}
+
+/** Returns the new row's id, or undefined if the text is already queued. */
+async function insertFlaggedText(
+  context: RequestContext,
+  authoredText: AuthoredText,
+  categories: MessageCategory[],
+): Promise<string | undefined> {
+  const row = await context.transaction
+    .insertInto('flaggedTexts')
+    .values({
+      ...authoredText,
+      authorId: context.userId,
+      categories,
+      isUrgent: isUrgent(categories),
+      createdAt: context.currentTime,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row?.id;
+}
+
+/**
+ * Screens text addressed to another member, and returns whether it is flagged. Flagged text
+ * throws `warning_confirmation_required` until its author confirms the warning.
+ */
+export async function screenText(
+  context: RequestContext,
+  authoredText: AuthoredText,
+  isWarningConfirmed: boolean,
+): Promise<boolean> {
+  const { flagged, categories } = classifyMessage(authoredText.text);
+  if (!flagged) {
+    return false;
+  }
+  const hasImmediatePenalty = !isStatisticalOnly(categories);
+  if (!isWarningConfirmed) {
+    throw new ApiError(
+      422,
+      'warning_confirmation_required',
+      `the ${authoredText.source} text is flagged; repeat the request with isWarningConfirmed true`,
+      { hasImmediatePenalty },
+    );
+  }
+  const sourceId = await insertFlaggedText(context, authoredText, categories);
+  if (sourceId && hasImmediatePenalty) {
+    await adjustTrust(context, { userId: context.userId, reason: 'message_flagged', sourceId });
+  }
+  return true;
+}
+
+/** Queues flagged profile text for the moderators, without a warning or a penalty. */
+export async function screenProfileText(context: RequestContext, text: string): Promise<void> {
+  const { flagged, categories } = classifyMessage(text);
+  if (flagged) {
+    const sourceKey = hash('sha256', text);
+    await insertFlaggedText(context, { source: 'profile', sourceKey, text }, categories);
+  }
+}

@@ -1,0 +1,3 @@
+export { registerTelemetryRoutes } from './routes.ts';
+export { telemetryJobHandlers } from './jobs.ts';
+export { registerTelemetryCommands } from './commands.ts';
