@@ -374,6 +374,203 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/matches/{matchId}/games": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @default false */
+                        isWarningConfirmed?: boolean;
+                        /** Format: uuid */
+                        clientId: string;
+                        setup: {
+                            /** @enum {string} */
+                            kind: "two_truths";
+                            statements: string[];
+                            lieIndex: number;
+                        } | {
+                            /** @enum {string} */
+                            kind: "this_or_that" | "would_you_rather";
+                            optionIndex: number;
+                            promptId: string;
+                        } | {
+                            /** @enum {string} */
+                            kind: "roulette";
+                            answer: string;
+                            promptId: string;
+                        } | {
+                            /** @enum {string} */
+                            kind: "emoji_story";
+                            emoji: string;
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["GameView"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/{matchId}/games/{gameId}/moves": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    matchId: string;
+                    gameId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @default false */
+                        isWarningConfirmed?: boolean;
+                        move: {
+                            /** @enum {string} */
+                            kind: "two_truths";
+                            guessIndex: number;
+                        } | {
+                            /** @enum {string} */
+                            kind: "this_or_that" | "would_you_rather";
+                            optionIndex: number;
+                        } | {
+                            /** @enum {string} */
+                            kind: "roulette";
+                            answer: string;
+                        } | {
+                            /** @enum {string} */
+                            kind: "emoji_story";
+                            turnIndex: number;
+                            emoji: string;
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["GameView"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/{matchId}/games/prompt-usage": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            useCounts: {
+                                [key: string]: number;
+                            };
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/me": {
         parameters: {
             query?: never;
@@ -422,6 +619,71 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        GameViewInput: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @constant */
+            kind: "two_truths";
+            statements: string[];
+            lieIndex: number | null;
+            guessIndex: number | null;
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @enum {string} */
+            kind: "this_or_that" | "would_you_rather";
+            prompt: {
+                id: string;
+                options: string[];
+            };
+            viewerOptionIndex: number | null;
+            partnerOptionIndex: number | null;
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @constant */
+            kind: "roulette";
+            prompt: {
+                id: string;
+                question: string;
+            };
+            viewerAnswer: string | null;
+            partnerAnswer: string | null;
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @constant */
+            kind: "emoji_story";
+            turns: {
+                /** @enum {string} */
+                author: "viewer" | "partner";
+                emoji: string;
+            }[];
+        };
         AppConfigInput: {
             signInMethods: ("email" | "phone")[];
             pushPlatforms: ("ios" | "android")[];
@@ -464,6 +726,71 @@ export interface components {
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["PhotoInput"] | null;
+        };
+        GameView: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @constant */
+            kind: "two_truths";
+            statements: string[];
+            lieIndex: number | null;
+            guessIndex: number | null;
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @enum {string} */
+            kind: "this_or_that" | "would_you_rather";
+            prompt: {
+                id: string;
+                options: string[];
+            };
+            viewerOptionIndex: number | null;
+            partnerOptionIndex: number | null;
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @constant */
+            kind: "roulette";
+            prompt: {
+                id: string;
+                question: string;
+            };
+            viewerAnswer: string | null;
+            partnerAnswer: string | null;
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** @enum {string} */
+            state: "open" | "done";
+            isStarter: boolean;
+            nextPlayer: ("viewer" | "partner") | null;
+            /** @constant */
+            kind: "emoji_story";
+            turns: {
+                /** @enum {string} */
+                author: "viewer" | "partner";
+                emoji: string;
+            }[];
         };
         AppConfig: {
             signInMethods: ("email" | "phone")[];

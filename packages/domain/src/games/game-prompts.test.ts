@@ -35,8 +35,11 @@ test.each(BANK_KINDS)('each cycle draws every %s prompt once', async (kind) => {
       fc.array(fc.nat(), { minLength: drawCount, maxLength: drawCount }),
       (randomValues) => {
         const usedIds: string[] = [];
+        const useCounts: Record<string, number> = {};
         for (const randomValue of randomValues) {
-          usedIds.push(drawGamePrompt(kind, usedIds, (max) => randomValue % max).id);
+          const { id } = drawGamePrompt(kind, useCounts, (max) => randomValue % max);
+          usedIds.push(id);
+          useCounts[id] = (useCounts[id] ?? 0) + 1;
         }
 
         expect(new Set(usedIds.slice(0, bankSize)).size).toBe(bankSize);
@@ -48,13 +51,13 @@ test.each(BANK_KINDS)('each cycle draws every %s prompt once', async (kind) => {
 });
 
 test('selects among unused prompts by the random integer', () => {
-  expect(drawGamePrompt('roulette', ['roulette_1'], () => 1).id).toBe('roulette_3');
+  expect(drawGamePrompt('roulette', { roulette_1: 1 }, () => 1).id).toBe('roulette_3');
 });
 
 test('ignores used ids that are not in the bank', () => {
-  expect(drawGamePrompt('roulette', ['removed', 'rather_1'], () => 0).id).toBe('roulette_1');
+  expect(drawGamePrompt('roulette', { removed: 1, rather_1: 1 }, () => 0).id).toBe('roulette_1');
 });
 
 test('rejects a random integer that is out of range', () => {
-  expect(() => drawGamePrompt('roulette', [], (exclusiveMax) => exclusiveMax)).toThrow(RangeError);
+  expect(() => drawGamePrompt('roulette', {}, (exclusiveMax) => exclusiveMax)).toThrow(RangeError);
 });

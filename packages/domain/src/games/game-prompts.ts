@@ -12,6 +12,9 @@ interface PromptByKind {
 }
 export type BankGameKind = keyof PromptByKind;
 
+/** The count of a match's sessions by prompt id. An unused prompt has no entry. */
+export type PromptUseCounts = Record<string, number>;
+
 /** Stored sessions and installed apps refer to prompts by id: never rename or reuse one. */
 export const GAME_PROMPT_BANKS: { [Kind in BankGameKind]: readonly PromptByKind[Kind][] } = {
   this_or_that: THIS_OR_THAT_PROMPTS,
@@ -36,20 +39,14 @@ export function getGamePrompt<Kind extends BankGameKind>(
 /**
  * Draws one of the least-used prompts, so that each cycle uses the whole bank without a repeat.
  *
- * @param usedPromptIds One id for each session in the match, in any order, including duplicates.
  * @param getRandomInteger Returns an integer from 0 to `exclusiveMax - 1`.
  */
 export function drawGamePrompt<Kind extends BankGameKind>(
   kind: Kind,
-  usedPromptIds: readonly string[],
+  useCounts: PromptUseCounts,
   getRandomInteger: (exclusiveMax: number) => number,
 ): PromptByKind[Kind] {
-  const useCountById = new Map<string, number>();
-  const getUseCount = (promptId: string): number => useCountById.get(promptId) ?? 0;
-  for (const promptId of usedPromptIds) {
-    useCountById.set(promptId, getUseCount(promptId) + 1);
-  }
-
+  const getUseCount = (promptId: string): number => useCounts[promptId] ?? 0;
   const bank = GAME_PROMPT_BANKS[kind];
   const minUseCount = Math.min(...bank.map(({ id }) => getUseCount(id)));
   const candidates = bank.filter(({ id }) => getUseCount(id) === minUseCount);

@@ -22,31 +22,33 @@ const baseViewSchema = z.object({
 });
 
 /** An index or answer is null while it is missing or withheld. */
-export const gameViewSchema = z.discriminatedUnion('kind', [
-  baseViewSchema.extend({
-    kind: z.literal('two_truths'),
-    statements: z.array(z.string()),
-    lieIndex: z.int().nullable(),
-    guessIndex: z.int().nullable(),
-  }),
-  baseViewSchema.extend({
-    kind: z.enum(CHOICE_GAME_KINDS),
-    prompt: choicePromptSchema,
-    viewerOptionIndex: z.int().nullable(),
-    partnerOptionIndex: z.int().nullable(),
-  }),
-  baseViewSchema.extend({
-    kind: z.literal('roulette'),
-    prompt: roulettePromptSchema,
-    viewerAnswer: z.string().nullable(),
-    partnerAnswer: z.string().nullable(),
-  }),
-  baseViewSchema.extend({
-    kind: z.literal('emoji_story'),
-    /** The next move's `turnIndex` is `turns.length`. */
-    turns: z.array(z.object({ author: playerRoleSchema, emoji: z.string() })),
-  }),
-]);
+export const gameViewSchema = z
+  .discriminatedUnion('kind', [
+    baseViewSchema.extend({
+      kind: z.literal('two_truths'),
+      statements: z.array(z.string()),
+      lieIndex: z.int().nullable(),
+      guessIndex: z.int().nullable(),
+    }),
+    baseViewSchema.extend({
+      kind: z.enum(CHOICE_GAME_KINDS),
+      prompt: choicePromptSchema,
+      viewerOptionIndex: z.int().nullable(),
+      partnerOptionIndex: z.int().nullable(),
+    }),
+    baseViewSchema.extend({
+      kind: z.literal('roulette'),
+      prompt: roulettePromptSchema,
+      viewerAnswer: z.string().nullable(),
+      partnerAnswer: z.string().nullable(),
+    }),
+    baseViewSchema.extend({
+      kind: z.literal('emoji_story'),
+      /** The next move's `turnIndex` is `turns.length`. */
+      turns: z.array(z.object({ author: playerRoleSchema, emoji: z.string() })),
+    }),
+  ])
+  .meta({ id: 'GameView' });
 export type GameView = z.infer<typeof gameViewSchema>;
 
 /** Builds what `viewerId` may know of `session`. */

@@ -1,1 +1,2 @@
 export { registerGameRoutes } from './routes.ts';
+export { createGame, loadGameViews, playGameMove } from './service.ts';
