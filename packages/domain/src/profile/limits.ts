@@ -6,3 +6,4 @@ export const MIN_DISTANCE_PREFERENCE_KM = 5;
 export const MAX_DISTANCE_PREFERENCE_KM = 300;
 export const MIN_PHOTO_COUNT = 2;
 export const MAX_PHOTO_COUNT = 6;
+export const PHOTO_LONG_EDGE_PX = 1080;

@@ -7,3 +7,7 @@ export {
   photoSchema,
   type Photo,
 } from './photo-files.ts';
+export { acceptImageUploads, imageBodySchema } from './image-uploads.ts';
+export { normalizeImage } from './normalize-image.ts';
+export { approvePhoto, rejectPhoto } from './review-service.ts';
+export { reorderPhotos } from './service.ts';

@@ -1,0 +1,34 @@
+import type { TransactionContext } from '../../database/transaction.ts';
+import { NotFoundError } from '../../http/api-error.ts';
+import { sendNotification } from '../notifications/index.ts';
+import { updatePhotoState } from './repository.ts';
+import { deletePhoto } from './service.ts';
+
+/** Requires the moderator or system role. Returns the owner's user id. */
+export async function approvePhoto(context: TransactionContext, photoId: string): Promise<string> {
+  const ownerId = await updatePhotoState(context.transaction, photoId, 'approved');
+  if (!ownerId) {
+    throw new NotFoundError('photoId', photoId);
+  }
+  context.queueSignal(ownerId, { type: 'account_changed' });
+  return ownerId;
+}
+
+/** Requires the moderator or system role. Returns the owner's user id. */
+export async function rejectPhoto(
+  context: TransactionContext,
+  photoId: string,
+  reason: string,
+): Promise<string> {
+  const ownerId = await deletePhoto(context, photoId);
+  if (!ownerId) {
+    throw new NotFoundError('photoId', photoId);
+  }
+  await sendNotification(context, {
+    userId: ownerId,
+    type: 'photo_rejected',
+    sourceId: photoId,
+    reason,
+  });
+  return ownerId;
+}
