@@ -1,6 +1,6 @@
-import { APP_NAME } from '@overlap/domain';
+import { APP_NAME, MINUTE_MS, SIGN_IN_CODE_LIFETIME_MS } from '@overlap/domain';
 
-const CODE_LIFETIME_MINUTES = 10;
+const CODE_LIFETIME_MINUTES = SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS;
 
 /** Autofill looks for digits beside the word "code". The text is ASCII and fits in one SMS. */
 export function buildCodeMessage(code: string): { subject: string; text: string } {
