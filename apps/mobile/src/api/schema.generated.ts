@@ -792,6 +792,100 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/trust": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TrustSummary"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trust/adjustments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["TrustAdjustment"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -878,6 +972,19 @@ export interface components {
             details?: {
                 [key: string]: string | number | boolean;
             };
+        };
+        TrustSummaryInput: {
+            trustScore: number;
+            isVerified: boolean;
+            rewardedDateCount: number;
+        };
+        TrustAdjustmentInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            reason: "verified" | "verification_lapsed" | "date_met" | "report_actioned" | "report_reversed" | "message_flagged" | "message_cleared";
+            points: number;
+            createdAt: unknown;
         };
         PhotoInput: {
             /** Format: uuid */
@@ -993,6 +1100,20 @@ export interface components {
             details?: {
                 [key: string]: string | number | boolean;
             };
+        };
+        TrustSummary: {
+            trustScore: number;
+            isVerified: boolean;
+            rewardedDateCount: number;
+        };
+        TrustAdjustment: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            reason: "verified" | "verification_lapsed" | "date_met" | "report_actioned" | "report_reversed" | "message_flagged" | "message_cleared";
+            points: number;
+            /** Format: date-time */
+            createdAt: string;
         };
         Photo: {
             /** Format: uuid */

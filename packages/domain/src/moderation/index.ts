@@ -1,1 +1,3 @@
-export {};
+export * from './decisions.ts';
+export * from './reports.ts';
+export * from './sanctions.ts';

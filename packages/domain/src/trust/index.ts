@@ -1,1 +1,3 @@
+export * from './trust-levels.ts';
 export * from './trust-rules.ts';
+export * from './trust-suggestions.ts';

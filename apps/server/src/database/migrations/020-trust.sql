@@ -15,10 +15,18 @@ create table trust_adjustments (
 );
 create index on trust_adjustments (user_id, created_at, id);
 call enable_row_security('trust_adjustments');
-grant select on trust_adjustments to overlap_member, overlap_moderator;
+grant select on trust_adjustments to overlap_member;
 create policy owner_access on trust_adjustments to overlap_member
   using (user_id = (select current_user_id()));
-create policy moderator_access on trust_adjustments to overlap_moderator using (true);
+
+create function add_trust_points() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update users set trust_points = trust_points + new.points where id = new.user_id;
+  return null;
+end $$;
+create trigger add_trust_points after insert on trust_adjustments
+  for each row execute function add_trust_points();
 
 -- A member may apply only their own flagged message, or a met date to themselves or a match.
 create function apply_trust_adjustment(
@@ -43,9 +51,6 @@ begin
     select count(*) from trust_adjustments where user_id = target_id and reason = new_reason
   )
   on conflict do nothing;
-  if found then
-    update users set trust_points = trust_points + new_points where id = target_id;
-  end if;
 end $$;
 grant execute on function apply_trust_adjustment
   to overlap_member, overlap_moderator, overlap_system;

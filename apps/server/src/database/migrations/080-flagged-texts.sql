@@ -16,8 +16,15 @@ create table flagged_texts (
 );
 create index on flagged_texts (match_id);
 call enable_row_security('flagged_texts');
-grant select, insert on flagged_texts to overlap_member;
+grant select,
+  insert (author_id, source, source_key, match_id, text, categories, is_urgent, created_at)
+  on flagged_texts to overlap_member;
 create policy author_access on flagged_texts to overlap_member
   using (author_id = (select current_user_id()));
 grant select, update (state) on flagged_texts to overlap_moderator;
-create policy moderator_access on flagged_texts to overlap_moderator using (true);
+create policy moderator_access on flagged_texts to overlap_moderator using (
+  author_id <> (select current_user_id()) and not exists (
+    select from matches
+    where matches.id = match_id and (select current_user_id()) in (first_user_id, second_user_id)
+  )
+);

@@ -1,1 +1,2 @@
+export { hasOpenReport } from './reports/repository.ts';
 export { registerModerationRoutes } from './routes.ts';
