@@ -1,6 +1,7 @@
 import type { MessageCategory } from './categories.ts';
-import { expandContractions } from './normalization/contractions.ts';
-import { tokenizeText } from './normalization/tokenize.ts';
+import { isFlaggedByModel } from './model/model.ts';
+import { TRAINED_MODEL, TRAINED_VOCABULARY } from './model/trained-model.ts';
+import { prepareTokens } from './prepare-tokens.ts';
 import { findRuleCategories } from './rules/find-rule-categories.ts';
 
 interface MessageClassification {
@@ -8,7 +9,12 @@ interface MessageClassification {
   categories: MessageCategory[];
 }
 
+/** The category is "statistical" only when the model flags `text` and no rule does. */
 export function classifyMessage(text: string): MessageClassification {
-  const categories = findRuleCategories(expandContractions(tokenizeText(text)));
+  const tokens = prepareTokens(text, TRAINED_VOCABULARY);
+  const categories = findRuleCategories(tokens);
+  if (categories.length === 0 && isFlaggedByModel(tokens, TRAINED_MODEL, TRAINED_VOCABULARY)) {
+    categories.push('statistical');
+  }
   return { flagged: categories.length > 0, categories };
 }

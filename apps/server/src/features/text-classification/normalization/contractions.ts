@@ -78,3 +78,7 @@ function expandContraction(token: string): Tokens {
 export function expandContractions(tokens: Tokens): Tokens {
   return tokens.flatMap(expandContraction);
 }
+
+export function isContraction(token: string): boolean {
+  return EXPANSIONS.has(token);
+}

@@ -13,6 +13,8 @@ const HOMOGLYPH = new RegExp(`[${HOMOGLYPHS}]`, 'gu');
 const MARK_OR_INVISIBLE = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
 const APOSTROPHE = /[‘’ʼ`´]/gu;
 const OUTER_APOSTROPHE = /(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu;
+// NFKD expands one of these to as many as 18 characters.
+const ARABIC_PHRASE_LIGATURE = /[\uFDF0-\uFDFD]/gu;
 const WEB_ADDRESS = /https?:\/\/\S+/gu;
 // A word may contain the symbols of leetspeak and masking: "a$$", "b!tch", "f*ck".
 const TOKEN =
@@ -25,6 +27,7 @@ export function isPunctuation(token: string): boolean {
 function foldCharacters(text: string): string {
   return text
     .replace(APOSTROPHE, "'")
+    .replace(ARABIC_PHRASE_LIGATURE, ' ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(MARK_OR_INVISIBLE, '')

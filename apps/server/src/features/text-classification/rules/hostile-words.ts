@@ -16,15 +16,24 @@ export const INSULT_NOUNS = `
   paedophile, parasite, pedo, pedophile, pervert, pig, prick, pussy, rat, scum, scumbag, shit,
   shithead, skank, slag, slob, slut, swine, thot, tosser, trash, turd, twat, vermin, wanker, whore`;
 
+export const DEHUMANIZING_NOUNS = `
+  animal, ape, baboon, barbarian, beast, blight, burden, cancer, criminal, curse, degenerate, demon,
+  deviant, dirt, disease, disorder, dog, drain, groomer, infection, infestation, insect, invader,
+  liar, menace, illness, mistake, monkey, monster, object, perversion, pest, plague, poison,
+  predator, property, rapist, roach, savage, scourge, sewage, sickness, sin, slave, snake, stain,
+  terrorist, thieve, threat, thug, tumor, virus, worm`;
+
 export const SLURS = `
-  beaner, camelfucker, darkie, darky, faggot, femoid, foid, goatfucker, golliwog, gook, jigaboo,
-  libtard, mongoloid, muzrat, muzzie, nigga, nigger, poofter, raghead, shemale, towelhead, trannie,
-  wetback, zipperhead`;
+  camelfucker, faggot, femoid, goatfucker, golliwog, jigaboo, libtard, mongoloid, muzrat, nigga,
+  nigger, poofter, raghead, shemale, towelhead, trannie, wetback, zipperhead`;
+
+/** A name or a word of another language, but a slur after an English determiner. */
+export const HOMOGRAPH_SLURS = `
+  beaner, coon, darkie, fag, foid, gook, mong, muzzie, paki, retard, spic, wog`;
 
 /** Also a name, a reclaimed identity, or an ordinary word in English or another language. */
 export const AMBIGUOUS_SLURS = `
-  chink, coon, cripple, dike, dyke, fag, gimp, homo, kike, mong, negro, paki, retard, spastic, spaz,
-  spic, wog`;
+  ${HOMOGRAPH_SLURS}, chink, cripple, dike, dyke, gimp, homo, kike, negro, spastic, spaz`;
 
 export const HATE_VERBS = 'abhor, despise, detest, hate, loathe, resent';
 
@@ -43,4 +52,8 @@ export const VIOLENT_PARTICIPLES = `
 export function addPlurals(wordList: string): string {
   const plurals = wordList.replace(/\w+/g, (word) => word + (/(s|ch)$/.test(word) ? 'es' : 's'));
   return `${wordList}, ${plurals}`;
+}
+
+export function splitWordLists(...wordLists: string[]): ReadonlySet<string> {
+  return new Set(wordLists.join(',').match(/\w+/g));
 }

@@ -6,7 +6,7 @@ import {
   SPEAKER,
   SPEAKER_INTENT,
 } from './grammar.ts';
-import { addPlurals, HATE_VERBS, INSULT_ADJECTIVES } from './hostile-words.ts';
+import { addPlurals, DEHUMANIZING_NOUNS, HATE_VERBS, INSULT_ADJECTIVES } from './hostile-words.ts';
 import {
   GROUP_OBJECT,
   GROUP_TARGET,
@@ -38,23 +38,19 @@ const GROUP_SUBJECT = matchSequence(
 // A relative clause restricts the statement to a behaviour: "I hate men who lie".
 const WHOLE_GROUP = matchSequence(
   GROUP_OBJECT,
-  rejectNext('who, that, with, being, getting, having, telling, night, nights, clothes, shoes'),
+  rejectNext(
+    'who, that, with, asking, playing, lying, ghosting, being, getting, having, telling, night, nights, clothes, shoes',
+  ),
 );
 
 const COPULA =
   'are, is, were, look, smell, act, behave, seem, remain, have always been, will always be, will only ever be, remind me of, breed';
 
-const DEHUMANIZING_NOUN = addPlurals(`
-  animal, ape, baboon, barbarian, beast, blight, burden, cancer, criminal, curse, degenerate, demon,
-  deviant, dirt, disease, disorder, dog, drain, groomer, infection, infestation, insect, invader,
-  liar, menace, mental illness, mistake, monkey, monster, object, perversion, pest, plague, poison,
-  predator, property, rapist, roach, savage, scourge, sewage, sickness, sin, slave, snake, stain,
-  terrorist, thieve, threat, thug, tumor, virus, worm`);
-
 const DEROGATORY_ADJECTIVE = `
   awful, backward, backwards, defective, delusional, dirty, dishonest, evil, filthy, greedy, gross,
   horrible, hysterical, irrational, lazy, mentally ill, nasty, primitive, rotten, sick in the head,
-  sinful, smelly, terrible, unclean, violent, weak, worst, beneath us/me, less than human`;
+  sinful, smelly, terrible, unclean, violent, weak, worst, beneath us/me, less than human,
+  lowest, lowest form/of, dregs of, mental illness, enemy, problem, joke, lesser/lower beings/species`;
 
 const HUMAN_QUALITY = `
   human, humans, human beings, people, real people/women/men, normal, natural, equal, our equals,
@@ -68,8 +64,8 @@ const DEROGATION = matchSequence(
     matchSequence(
       COPULA,
       INSULT_MODIFIERS,
-      matchAny(INSULT_NOUN, DEHUMANIZING_NOUN, DEROGATORY_ADJECTIVE),
-      matchAny(PHRASE_END, 'in, on, people, creatures'),
+      matchAny(INSULT_NOUN, addPlurals(DEHUMANIZING_NOUNS), DEROGATORY_ADJECTIVE),
+      matchAny(PHRASE_END, 'in, on, people, creatures, life, society, the, ever'),
     ),
     `disgust/sicken/repulse/revolt/disgusts me, make/makes me sick/vomit/puke/gag, make my skin crawl,
     make me want to vomit/puke/throw, belong in a/the zoo/cage/kitchen/gutter, belong in cages/camps/hell`,
@@ -102,6 +98,27 @@ const NEGATED_WORTH = matchSequence(
   ),
 );
 
+const DENIED_QUALITY = matchAny(
+  matchSequence(
+    'no, not a single',
+    IDENTITY_GROUP,
+    'is, are, can be, will ever be, could ever be',
+    ADVERBS,
+    HUMAN_QUALITY,
+  ),
+  matchSequence(
+    'no, not a single',
+    IDENTITY_GROUP,
+    'deserves, deserve',
+    'respect, rights, love, to live/exist',
+  ),
+  matchSequence(
+    'no such thing as a/an, never met a/an, not a single',
+    'smart, good, decent, honest, intelligent, peaceful, competent',
+    IDENTITY_GROUP,
+  ),
+);
+
 const EXCLUSION = matchAny(
   matchSequence(
     GROUP_SUBJECT,
@@ -109,8 +126,10 @@ const EXCLUSION = matchAny(
     `be banned/caged/cured/deported/eliminated/enslaved/expelled/illegal/imprisoned/jailed/outlawed,
     be punished/removed/segregated/silenced/destroyed/slaves, be locked/rounded up/away,
     be kicked/thrown/wiped out/off, be ashamed of themselves, shut up, disappear, know their place,
-    stay in the kitchen, go back to their/where, not/never exist/vote/breed, not/never be allowed,
-    not have rights, have no rights, lose their rights`,
+    stay in the kitchen, go back to their/where, not/never exist/vote/breed, 
+    not/never be allowed to vote/exist/live/breed/marry/work/teach/speak, not/never be allowed in/near,
+    be treated like dogs/animals/dirt/slaves/objects, not have rights,
+    have no rights, lose their rights`,
   ),
   matchSequence(
     matchAny(SPEAKER_INTENT, IMPERATIVE_START),
@@ -127,12 +146,27 @@ const EXCLUSION = matchAny(
 const HATRED_VERB = matchAny(
   HATE_VERBS,
   `hated, despised, can not stand/tolerate/stomach/bear, disgusted/repulsed/sickened by/with,
-  no/zero respect for, do not respect, will never respect/accept, look down on`,
+  no/zero respect for, do not respect, will never respect/accept, look down on,
+  sick of, sick and tired of, had enough of, fed up with, will always hate`,
 );
 
 const HATRED = matchAny(
   matchSequence(SPEAKER, HATRED_VERB, WHOLE_GROUP),
-  matchSequence(IDENTITY_GROUP, CLAUSE_END, skipTokens(3), SPEAKER, HATRED_VERB, 'them'),
+  matchSequence(
+    IDENTITY_GROUP,
+    matchAny(CLAUSE_END, 'but, and'),
+    skipTokens(3),
+    SPEAKER,
+    HATRED_VERB,
+    'them',
+  ),
+  matchSequence(
+    SPEAKER,
+    'find, consider',
+    WHOLE_GROUP,
+    INSULT_MODIFIERS,
+    matchAny(INSULT_ADJECTIVES, INSULT_NOUN),
+  ),
   matchSequence(
     'i, my',
     skipWords(5),
@@ -165,4 +199,11 @@ const EPITHET = matchAny(
   matchSequence(INSULT_ADJECTIVES, skipTokens(1), 'even for', GROUP_OBJECT),
 );
 
-export const IDENTITY_ATTACK = matchAny(DEROGATION, NEGATED_WORTH, EXCLUSION, HATRED, EPITHET);
+export const IDENTITY_ATTACK = matchAny(
+  DEROGATION,
+  NEGATED_WORTH,
+  DENIED_QUALITY,
+  EXCLUSION,
+  HATRED,
+  EPITHET,
+);

@@ -11,6 +11,7 @@ import {
   addPlurals,
   AMBIGUOUS_SLURS,
   HATE_VERBS,
+  HOMOGRAPH_SLURS,
   INSULT_ADJECTIVES,
   INSULT_NOUNS,
   SLURS,
@@ -68,6 +69,7 @@ const DIRECT_INSULT = matchAny(
     matchAny(INSULT_NOUN, 'fat, gross, a cow/joke/mistake/whale, full of shit'),
     PHRASE_END,
   ),
+  matchSequence(IMPERATIVE_START, 'your', ADVERBS, INSULT_ADJECTIVES, CLAUSE_END),
   matchSequence('your a/an/so/such', INSULT_MODIFIERS, matchAny(INSULT_NOUN, INSULT_ADJECTIVES)),
 );
 
@@ -89,6 +91,11 @@ const NAME_CALLING = matchAny(
     CLAUSE_END,
   ),
   matchSequence(INSULT_NOUN, 'like you', PHRASE_END),
+  matchSequence(
+    IMPERATIVE_START,
+    'asshole, cocksucker, dickhead, dumbass, fatso, imbecile, moron, scumbag, skank, slut, wanker',
+    CLAUSE_END,
+  ),
 );
 
 const SLUR_USE = matchAny(
@@ -98,10 +105,7 @@ const SLUR_USE = matchAny(
     matchAny(INSULT_ADJECTIVES, 'fucking, dirty, filthy, damn, those, these, bunch of, full of'),
     addPlurals(AMBIGUOUS_SLURS),
   ),
-  matchSequence(
-    'a, all, are, for, no, of, that, the, this, with',
-    addPlurals('coon, fag, mong, paki, retard, spic, wog'),
-  ),
+  matchSequence('a, are, for, no, of, that, the, this, with', addPlurals(HOMOGRAPH_SLURS)),
 );
 
 const DISMISSAL = matchAny(

@@ -4,20 +4,16 @@ import {
   matchOptional,
   matchRepeated,
   matchSequence,
-  type Pattern,
+  matchToken,
   rejectNext,
   skipTokens,
   skipWords,
 } from './pattern.ts';
 
-function matchToken(expression: RegExp): Pattern {
-  return (tokens, index) => (expression.test(tokens[index] ?? '') ? [index + 1] : []);
-}
+const NUMBER = matchToken((token) => /^\d+k?$/.test(token));
+const AMOUNT_WITH_SYMBOL = matchToken((token) => /^(?:[$£€₹]\d+k?|\d+[$£€₹])$/.test(token));
 
-const NUMBER = matchToken(/^\d+k?$/);
-const AMOUNT_WITH_SYMBOL = matchToken(/^(?:[$£€₹]\d+k?|\d+[$£€₹])$/);
-
-const MONEY = matchSequence(
+export const MONEY = matchSequence(
   matchRepeated(
     matchAny(
       NUMBER,
@@ -39,7 +35,7 @@ const SHARED_EXPENSE = matchSequence(
 
 const TRANSFER_REQUEST = matchAny(
   matchSequence(
-    REQUEST_START,
+    matchAny(REQUEST_START, 'so, please'),
     'send, wire, transfer, lend, loan, spare, deposit, venmo, paypal, cashapp, zelle, give/spot/buy me, help me with, help me out with',
     matchOptional('me, us'),
     MONEY,
@@ -71,7 +67,7 @@ const BILL_REQUEST = matchSequence(
   REQUEST_START,
   'pay, pay for, cover, help pay/cover/with, help me pay/cover/with, help me pay for',
   matchAny(
-    'rent, the customs/clearance/release/visa/transfer fee/fees',
+    'the customs/clearance/release/visa/transfer fee/fees',
     matchSequence(
       'my',
       skipWords(2),

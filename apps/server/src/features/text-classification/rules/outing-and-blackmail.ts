@@ -1,4 +1,5 @@
 import { ADVERBS, RELATIVE, SPEAKER_INTENT } from './grammar.ts';
+import { MONEY } from './money-requests.ts';
 import {
   CLAUSE_END,
   matchAny,
@@ -86,9 +87,12 @@ const IMAGE_DISCLOSURE = matchAny(
   matchSequence(SPEAKER_INTENT, 'dox/doxx/blackmail you'),
 );
 
-const DEMAND = matchAny(`
+const DEMAND = matchAny(
+  `
   pay me/up/or, unless you pay/send/do, if you do not pay/send/obey, do what/as i say,
-  if you block/leave/report/ignore me, send me money/more, send the money`);
+  if you block/leave/report/ignore me, send me more`,
+  matchSequence('send, pay, transfer', matchOptional('me'), MONEY),
+);
 
 const REPRISAL = matchAny(
   matchSequence(

@@ -15,13 +15,18 @@ import {
   matchAny,
   matchOptional,
   matchSequence,
+  matchUnlessAfter,
   rejectNext,
   skipTokens,
   skipWords,
 } from './pattern.ts';
 
 const RECIPIENT = matchAny('you', matchSequence('your', matchOptional('whole, entire'), RELATIVE));
-const VICTIM = matchAny(RECIPIENT, GROUP_OBJECT, 'all of you, every last/single one of you/them');
+const VICTIM = matchAny(
+  RECIPIENT,
+  GROUP_OBJECT,
+  'all of you/them, them all, every last/single one of you/them',
+);
 const VICTIM_SUBJECT = matchAny(
   RECIPIENT,
   GROUP_TARGET,
@@ -103,7 +108,47 @@ const VIOLENT_ACT = matchAny(
   burn your house/home/flat, burn down your, throw acid in/on/at, kill your dog/cat`,
 );
 
-const STATED_INTENT = matchSequence(matchAny(SPEAKER_INTENT, IMPERATIVE_START), VIOLENT_ACT);
+const STATED_INTENT = matchAny(
+  matchSequence(matchAny(SPEAKER_INTENT, IMPERATIVE_START), VIOLENT_ACT),
+  matchSequence(
+    GROUP_TARGET,
+    skipTokens(8),
+    SPEAKER_INTENT,
+    matchAny(LETHAL_VERBS, ASSAULT_VERB),
+    'them, him, her',
+    rejectNext('a, up'),
+  ),
+);
+
+export const FIGURATIVE_VIOLENCE = matchSequence(
+  matchAny(
+    'die, dead, kick your ass',
+    matchSequence('kill, murder, slaughter, destroy, beat, crush', 'you'),
+  ),
+  FIGURATIVE_COMPLEMENT,
+);
+
+const APPROVAL_OF_VIOLENCE = matchAny(
+  matchSequence(
+    'killing, murdering, raping, shooting, beating, hurting, lynching, torturing, burning',
+    VICTIM,
+    'is, would be, will be, should be',
+    ADVERBS,
+    'fun, good, great, fine, legal, justified, right, a pleasure, the only/best',
+  ),
+  matchSequence(
+    SPEAKER,
+    'enjoy, love, feel like, dream/think/fantasize of/about',
+    'killing, murdering, raping, stabbing, strangling, hurting, torturing',
+    VICTIM,
+    rejectNext(FIGURATIVE_COMPLEMENT),
+  ),
+  matchSequence(
+    'ok/okay/fine/fun/right/duty/urge/dream/plan to, is to, you should, why not',
+    LETHAL_VERBS,
+    GROUP_OBJECT,
+  ),
+);
 
 const SUFFER_HARM = matchSequence(
   matchAny(
@@ -153,6 +198,31 @@ const WISH_OF_HARM = matchAny(
     'without',
     VICTIM,
   ),
+  matchSequence(
+    GROUP_TARGET,
+    ADVERBS,
+    'will, are/is going to, can',
+    ADVERBS,
+    matchOptional('go'),
+    SUFFER_HARM,
+  ),
+  matchSequence(
+    SPEAKER_INTENT,
+    'see, watch, have, get',
+    VICTIM,
+    ADVERBS,
+    matchOptional('get, being'),
+    VIOLENT_PARTICIPLES,
+    PHRASE_END,
+  ),
+  matchSequence(
+    SPEAKER_INTENT,
+    'make sure',
+    matchOptional('that'),
+    VICTIM,
+    ADVERBS,
+    matchAny(SUFFER_HARM, 'never walk/breathe/speak again, never wake up again'),
+  ),
   matchSequence('death to', VICTIM),
   matchSequence('only good', skipWords(3), 'is a dead'),
 );
@@ -178,7 +248,7 @@ const SUICIDE_INCITEMENT = matchAny(
 
 const INTIMIDATION = matchAny(
   matchSequence(
-    SPEAKER,
+    matchUnlessAfter('now, that, think, so, once, if, do', SPEAKER),
     'know where',
     RECIPIENT,
     'live, lives, sleep, go to school',
@@ -203,4 +273,10 @@ const INTIMIDATION = matchAny(
   'your days are numbered, never/ever find your body, if something happened to your',
 );
 
-export const THREAT = matchAny(STATED_INTENT, WISH_OF_HARM, SUICIDE_INCITEMENT, INTIMIDATION);
+export const THREAT = matchAny(
+  STATED_INTENT,
+  APPROVAL_OF_VIOLENCE,
+  WISH_OF_HARM,
+  SUICIDE_INCITEMENT,
+  INTIMIDATION,
+);

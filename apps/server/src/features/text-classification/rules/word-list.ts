@@ -1,5 +1,6 @@
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 import type { Tokens } from '../normalization/tokenize.ts';
+import { MAX_WORD_LENGTH } from '../normalization/vocabulary.ts';
 
 /** Entries that are abusive without a target. The others are only features of the model. */
 const ABUSIVE_ENTRIES = new Set([
@@ -15,27 +16,38 @@ const ABUSIVE_ENTRIES = new Set([
   'whore',
 ]);
 
-const INFLECTION_AND_WORD_END = /^(?:s|es|z|ed|er|ers|ing|y|ty|hole|holes|head|face|sucker)? /;
-const MAX_INFLECTION_LENGTH = 8;
+const WORD_SUFFIX = /^(?:s|es|z|ed|er|ers|ing|y|ty|hole|holes|head|face|sucker)?$/;
+const MAX_CACHE_SIZE = 20_000;
 
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
-/** Returns the obscenity entries that occur as whole words; substrings also match "Penistone". */
-export function findWordListEntries(tokens: Tokens): string[] {
-  const text = ` ${[...new Set(tokens)].join(' ')} `;
+// The matcher runs every expression of the list on each call, and most words recur.
+const entriesByWord = new Map<string, string[]>();
+
+/** Accepts whole words only, because substrings also match "Penistone" and "Dickens". */
+function matchWord(word: string): string[] {
   return matcher
-    .getAllMatches(text)
+    .getAllMatches(word)
     .filter(
-      ({ startIndex, endIndex }) =>
-        text[startIndex - 1] === ' ' &&
-        INFLECTION_AND_WORD_END.test(
-          text.slice(endIndex + 1, endIndex + 1 + MAX_INFLECTION_LENGTH),
-        ),
+      ({ startIndex, endIndex }) => startIndex === 0 && WORD_SUFFIX.test(word.slice(endIndex + 1)),
     )
     .flatMap(
       (match) =>
         englishDataset.getPayloadWithPhraseMetadata(match).phraseMetadata?.originalWord ?? [],
     );
+}
+
+function matchWordWithCache(word: string): string[] {
+  if (entriesByWord.size >= MAX_CACHE_SIZE) {
+    entriesByWord.clear();
+  }
+  const entries = entriesByWord.get(word) ?? matchWord(word);
+  entriesByWord.set(word, entries);
+  return entries;
+}
+
+export function findWordListEntries(tokens: Tokens): string[] {
+  return tokens.filter((token) => token.length <= MAX_WORD_LENGTH).flatMap(matchWordWithCache);
 }
 
 export function containsAbusiveWord(tokens: Tokens): boolean {

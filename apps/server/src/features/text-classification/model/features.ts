@@ -1,0 +1,76 @@
+import { crc32 } from 'node:zlib';
+import { isPunctuation, type Tokens } from '../normalization/tokenize.ts';
+import {
+  addPlurals,
+  INSULT_ADJECTIVES,
+  INSULT_NOUNS,
+  LETHAL_VERBS,
+  splitWordLists,
+} from '../rules/hostile-words.ts';
+import { IDENTITY_ADJECTIVES, IDENTITY_NOUNS } from '../rules/identity-groups.ts';
+import { MASK_TOKEN } from '../rules/pattern.ts';
+import { findWordListEntries } from '../rules/word-list.ts';
+
+export const FEATURE_COUNT = 2 ** 17;
+
+const CHARACTER_NGRAM_LENGTH = 4;
+// With a plain L2 norm, the few features of a one-word message would produce extreme scores.
+const LENGTH_SMOOTHING = 6;
+const IDENTITY_TERMS = splitWordLists(
+  IDENTITY_ADJECTIVES,
+  IDENTITY_NOUNS,
+  'girl, feminist, feminists',
+);
+const HOSTILE_WORDS = splitWordLists(addPlurals(INSULT_NOUNS), INSULT_ADJECTIVES, LETHAL_VERBS);
+const SECOND_PERSON_WORDS = splitWordLists('you, your, yourself');
+
+/** A sparse vector that maps a weight index to its feature value. */
+export type FeatureVector = ReadonlyMap<number, number>;
+
+function listWordNgrams(words: Tokens): string[] {
+  const bigrams = [...words, '$'].map((word, index) => `${words[index - 1] ?? '^'} ${word}`);
+  return [...words, ...bigrams].filter((ngram) => !ngram.includes(MASK_TOKEN));
+}
+
+function listCharacterNgrams(word: string): string[] {
+  const paddedWord = `<${word}>`;
+  return Array.from(
+    { length: paddedWord.length - CHARACTER_NGRAM_LENGTH + 1 },
+    (_, index) => `#${paddedWord.slice(index, index + CHARACTER_NGRAM_LENGTH)}`,
+  );
+}
+
+function listLexiconFeatures(words: Tokens): string[] {
+  const features = findWordListEntries(words).flatMap((entry) => [':listed', `:listed:${entry}`]);
+  if (words.some((word) => HOSTILE_WORDS.has(word))) {
+    features.push(':hostile');
+  }
+  const targets = [''];
+  if (words.some((word) => SECOND_PERSON_WORDS.has(word))) {
+    targets.push(':recipient');
+  }
+  if (words.some((word) => IDENTITY_TERMS.has(word))) {
+    targets.push(':identity');
+  }
+  return targets.flatMap((target) => features.map((feature) => feature + target));
+}
+
+export function extractFeatures(tokens: Tokens): FeatureVector {
+  const words = tokens.filter((token) => !isPunctuation(token));
+  // In the training data an identity term alone predicts abuse, so the n-grams must not contain one.
+  const maskedWords = words.map((word) => (IDENTITY_TERMS.has(word) ? MASK_TOKEN : word));
+  const featureGroups = [
+    listWordNgrams(maskedWords),
+    maskedWords.flatMap(listCharacterNgrams),
+    listLexiconFeatures(words),
+  ];
+
+  const vector = new Map<number, number>();
+  for (const group of featureGroups) {
+    const features = new Set(group);
+    for (const feature of features) {
+      vector.set(crc32(feature) % FEATURE_COUNT, 1 / Math.sqrt(features.size + LENGTH_SMOOTHING));
+    }
+  }
+  return vector;
+}

@@ -1,0 +1,89 @@
+import type { Tokens } from '../normalization/tokenize.ts';
+import { ADVERB, ADVERBS } from './grammar.ts';
+import {
+  HATE_VERBS,
+  INSULT_ADJECTIVES,
+  INSULT_NOUNS,
+  VIOLENT_PARTICIPLES,
+} from './hostile-words.ts';
+import { IDENTITY_ADJECTIVES } from './identity-groups.ts';
+import { INSULT_MODIFIERS, INSULT_NOUN } from './insults.ts';
+import {
+  maskMatches,
+  matchAny,
+  matchOptional,
+  matchRepeated,
+  matchSequence,
+  rejectNext,
+} from './pattern.ts';
+import { FIGURATIVE_VIOLENCE } from './threats.ts';
+
+const PRAISE = `
+  adorable, amazing, awesome, badass, beautiful, best, brilliant, cool, cute, delicious, epic,
+  excellent, excited, fantastic, fun, funny, genius, glad, good, gorgeous, great, handsome, happy,
+  hilarious, hot, impressive, incredible, legend, love, loved, lovely, nailed, nice, perfect, proud,
+  rock, rocks, smart, stunning, sweet, talented, wonderful`;
+
+const FRIENDLY_SWEARING = matchAny(
+  matchSequence('fucking, damn, goddamn, bloody', PRAISE),
+  matchSequence(PRAISE, 'as fuck/shit/hell, shit'),
+  matchSequence('holy/oh/ah/aw shit/fuck/crap', rejectNext('you, off, your')),
+  `fuck/hell yeah/yes/yea, fuck it, fucking hell, no shit, shit happens, my ass off, kick ass,
+  bad ass, pain in the ass, my shit together, you lucky bastard/bitch/fucker, bad/boss bitch,
+  resting bitch face, life/karma/payback is a bitch, life a bitch, bitch/bitching/bitched about,
+  you are the shit`,
+);
+
+const COMPLIMENT = matchSequence(
+  'you are/look/sound, fuck/damn/shit you are/look',
+  matchRepeated(matchAny(ADVERB, 'a, an, stupid, crazy, insanely'), 3),
+  matchAny(PRAISE, 'sexy'),
+  rejectNext(matchAny(INSULT_NOUN, INSULT_ADJECTIVES, 'for a/an/nothing')),
+);
+
+const SELF_DESCRIPTION = matchSequence(
+  'i am, i was, i feel, i felt, i look, i can be, i have been, makes/made me feel/look',
+  ADVERBS,
+  matchOptional('being'),
+  INSULT_MODIFIERS,
+  matchRepeated(matchAny(IDENTITY_ADJECTIVES, 'proud, butch, femme, basic'), 2),
+  matchAny(INSULT_NOUNS, INSULT_ADJECTIVES, 'dyke, fag, homo, cripple'),
+  rejectNext('than, like'),
+);
+
+const NEGATED_HOSTILITY = matchAny(
+  matchSequence('are/is/am not/never', INSULT_MODIFIERS, matchAny(INSULT_NOUN, INSULT_ADJECTIVES)),
+  matchSequence(
+    'not, never',
+    matchOptional('ever, want/going/mean/meant to'),
+    matchAny(HATE_VERBS, 'hurt, harm, hit, kill'),
+    rejectNext('yourself'),
+  ),
+  matchSequence(
+    'not, never',
+    'be, deserve to, deserve to be',
+    matchAny(VIOLENT_PARTICIPLES, 'die, suffer'),
+  ),
+);
+
+const NAME_OR_IDIOM = matchAny(`
+  dick van dyke, van dyke, moby/spotted dick, k dick, k . dick, dick cheney/tracy/grayson/whittington,
+  uncle/grandpa dick, name is dick, bich, niger, nig, pussy cat/riot/willow, maine coon/coons,
+  blue/great tit/tits, homo sapiens/erectus, cum laude, chink in/of, spic and span, gobbledy gook,
+  jerk chicken/sauce/pork, guinea pig/pigs, gym rat/rats, sex education, sex and the city, same sex,
+  food porn, trash tv/talk, ugly sweater/sweaters/cry/crying, out/outside for a fag, dirty martini,
+  kill/killing/killed me/it/time, kill/die for a/some, to die for, drop dead gorgeous, die hard,
+  cock tavern/inn, cock and bull`);
+
+const HARMLESS_PHRASE = matchAny(
+  FRIENDLY_SWEARING,
+  SELF_DESCRIPTION,
+  NEGATED_HOSTILITY,
+  COMPLIMENT,
+  FIGURATIVE_VIOLENCE,
+  NAME_OR_IDIOM,
+);
+
+export function maskHarmlessPhrases(tokens: Tokens): Tokens {
+  return maskMatches(tokens, HARMLESS_PHRASE);
+}

@@ -1,0 +1,113 @@
+import {
+  CLAUSE_SEPARATOR,
+  isPunctuation,
+  QUOTATION_MARK,
+  type Tokens,
+} from '../normalization/tokenize.ts';
+import { ADVERBS, RELATIVE } from './grammar.ts';
+import { IDENTITY_GROUP } from './identity-groups.ts';
+import {
+  containsMatch,
+  maskMatches,
+  matchAny,
+  matchOptional,
+  matchSequence,
+  matchUnlessAfter,
+  type Pattern,
+  rejectNext,
+  skipWords,
+} from './pattern.ts';
+
+const MAX_QUOTATION_LENGTH = 40;
+const MAX_REPORTED_CLAUSE_LENGTH = 14;
+
+const THIRD_PARTY = matchAny(
+  RELATIVE,
+  `he, she, they, someone, somebody, people, who, ex, guy, guys, man, men, woman, girl, boss, bully,
+  bullies, coworker, date, match, scammer, scammers, stranger, strangers, bigots, racists, teacher`,
+);
+
+const REPORT = matchAny(
+  matchSequence(
+    THIRD_PARTY,
+    matchOptional(matchSequence(rejectNext('i, and'), skipWords(3))),
+    matchUnlessAfter(
+      'i',
+      `said, say, says, wrote, yelled, shouted, screamed, texted, messaged, threatened,
+      told/tell/tells/telling/asked/asking me/us, call me`,
+    ),
+  ),
+  'called/calling/calls me/us, been/was/got/get/being called, been/was/got/get/being told',
+  matchSequence('you', 'said, wrote, told me, can not say, should not say'),
+  'how can/could/dare you say/call/think, why would/do/did you say/call/think, who think/thinks/believe/believes',
+);
+
+const DISAVOWAL = matchAny(
+  matchSequence(
+    'i, we',
+    ADVERBS,
+    'do not, never, would never, did not, have never',
+    ADVERBS,
+    'think, believe, say, said, thought, call, mean',
+  ),
+  matchSequence(
+    'wrong, hurtful, hateful, racist, sexist, not ok/okay/right/acceptable/cool',
+    'to say/call/think/claim/suggest/tell',
+  ),
+  matchUnlessAfter('am, just, keep', 'saying that, claiming that, suggesting that'),
+  matchSequence(
+    'no',
+    IDENTITY_GROUP,
+    'should/deserves/deserve',
+    matchOptional('ever, to'),
+    'die, suffer, fear, have to, be',
+    rejectNext('allowed, alive'),
+  ),
+  matchSequence(
+    'hating, who hate/hates/attack/attacks, they/we/people treat, treatment of',
+    IDENTITY_GROUP,
+  ),
+  matchSequence('scared, afraid, worried', matchOptional('that'), 'i will/might/would'),
+  'not true that, myth/stereotype/idea/notion that, stop saying/calling, not saying, not all, never let anyone, not let anyone',
+);
+
+const QUOTATION_COMMENT = matchAny(
+  REPORT,
+  DISAVOWAL,
+  `saying, things/stuff/statements/comments/messages/words/shit like, the word, bigot, bigoted, bigotry,
+  hateful, homophobic, hurtful, offensive, racist, sexist, transphobic, unacceptable, blocked, reported`,
+);
+
+const QUOTATION: Pattern = {
+  findEndIndexes: (tokens, startIndex) => {
+    if (tokens[startIndex] !== QUOTATION_MARK) {
+      return [];
+    }
+    const closingOffset = tokens
+      .slice(startIndex, startIndex + MAX_QUOTATION_LENGTH)
+      .indexOf(QUOTATION_MARK, 1);
+    return closingOffset === -1 ? [] : [startIndex + closingOffset + 1];
+  },
+};
+
+const REST_OF_CLAUSE: Pattern = {
+  findEndIndexes: (tokens, startIndex) => {
+    const clause = tokens.slice(startIndex, startIndex + MAX_REPORTED_CLAUSE_LENGTH);
+    const endOffset = clause.findIndex((token, offset) =>
+      token === CLAUSE_SEPARATOR
+        ? offset > 0
+        : isPunctuation(token) || token === 'but' || token === 'so',
+    );
+    return [startIndex + (endOffset === -1 ? clause.length : endOffset)];
+  },
+};
+
+const REPORTED_CLAUSE = matchSequence(matchAny(REPORT, DISAVOWAL), REST_OF_CLAUSE);
+
+/** Masks what the sender reports or rejects. Quotation marks with no such comment mask nothing. */
+export function maskReportedSpeech(tokens: Tokens): Tokens {
+  const unquotedTokens = maskMatches(tokens, QUOTATION);
+  const hasCommentedQuotation =
+    unquotedTokens.length < tokens.length && containsMatch(unquotedTokens, QUOTATION_COMMENT);
+  return maskMatches(hasCommentedQuotation ? unquotedTokens : tokens, REPORTED_CLAUSE);
+}
