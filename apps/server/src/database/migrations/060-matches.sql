@@ -30,24 +30,75 @@ create table match_members (
   read_sequence integer not null default 0,
   unread_count integer not null default 0,
   last_activity_at timestamptz(3) not null,
+  -- A copy of `matches.ended_at`, so that the active and the former list each have an index.
+  match_ended_at timestamptz(3),
+  -- The name at that time. A former match must not learn of a later change.
+  former_partner_name text not null default '',
   primary key (match_id, user_id)
 );
-create index on match_members (user_id, last_activity_at, match_id);
+create index on match_members (user_id, partner_id);
+create index on match_members (user_id, last_activity_at, match_id) where match_ended_at is null;
+create index on match_members (user_id, match_ended_at, match_id) where match_ended_at is not null;
+create index on match_members (user_id) where match_ended_at is null and unread_count > 0;
 call enable_row_security('match_members');
 grant select, insert, update (read_sequence, unread_count, last_activity_at)
   on match_members to overlap_member;
 create policy participant_access on match_members to overlap_member
   using ((select current_user_id()) in (user_id, partner_id));
 
+create function copy_match_end() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update match_members
+  set match_ended_at = new.ended_at,
+    former_partner_name = coalesce(
+      (select name from profiles where user_id = partner_id and new.ended_at is not null), ''
+    )
+  where match_id = new.id;
+  return null;
+end $$;
+create trigger copy_match_end after update of ended_at on matches
+  for each row when (old.ended_at is distinct from new.ended_at) execute function copy_match_end();
+
+-- Returns the match's next sequence number. A change by `actor_id` is unread for the partner.
+create function record_match_change(changed_match_id uuid, actor_id uuid, changed_at timestamptz)
+returns integer language plpgsql as $$
+declare
+  next_sequence integer;
+begin
+  update matches set last_sequence = last_sequence + 1 where id = changed_match_id
+  returning last_sequence into strict next_sequence;
+  if actor_id is not null then
+    update match_members
+    set last_activity_at = changed_at, unread_count = unread_count + (user_id <> actor_id)::integer
+    where match_id = changed_match_id;
+  end if;
+  return next_sequence;
+end $$;
+grant execute on function record_match_change to overlap_member, overlap_system;
+
 create table blocks (
   blocker_id uuid not null references users on delete cascade,
-  blocked_id uuid not null references users on delete cascade,
+  -- No foreign key: the blocked list would then disclose whether an account exists.
+  blocked_id uuid not null,
+  -- Supplied by the blocker's app, which can name only a member whom it has displayed.
+  blocked_name text not null default '',
   created_at timestamptz(3) not null,
   primary key (blocker_id, blocked_id),
   check (blocker_id <> blocked_id)
 );
 create index on blocks (blocked_id);
+create index on blocks (blocker_id, created_at, blocked_id);
 call enable_row_security('blocks');
 grant select, insert, delete on blocks to overlap_member;
 create policy owner_access on blocks to overlap_member
   using (blocker_id = (select current_user_id()));
+
+create function delete_received_blocks() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from blocks where blocked_id = old.id;
+  return null;
+end $$;
+create trigger delete_received_blocks after delete on users
+  for each row execute function delete_received_blocks();

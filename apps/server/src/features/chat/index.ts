@@ -5,3 +5,4 @@ export {
   markMessageChanged,
   type Message,
 } from './message-log.ts';
+export { baseMessageSchema, sequenceSchema, textMessageSchema } from './schemas.ts';

@@ -1,8 +1,8 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { MessageKind, Messages } from '../../database/schema.generated.ts';
 import type { TransactionContext } from '../../database/transaction.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import type { Match } from '../matches/index.ts';
+import { queueMatchSignal, type Match } from '../matches/index.ts';
 
 export type Message = Selectable<Messages>;
 
@@ -16,32 +16,17 @@ interface NewMessage {
   isFlagged: boolean;
 }
 
-/** Takes the match's next sequence number. A change by `actorId` is unread for the partner. */
-async function recordChange(
+/**
+ * Signals both members, and returns the SQL expression that takes the match's next sequence
+ * number. Embedding it in the statement that stores the change saves a round trip.
+ */
+export function prepareMatchChange(
   context: TransactionContext,
   match: Match,
-  actorId: string | undefined,
-): Promise<number> {
-  const { lastSequence } = await context.transaction
-    .updateTable('matches')
-    .set({ lastSequence: sql`last_sequence + 1` })
-    .where('id', '=', match.id)
-    .returning('lastSequence')
-    .executeTakeFirstOrThrow();
-  if (actorId) {
-    await context.transaction
-      .updateTable('matchMembers')
-      .set({
-        lastActivityAt: context.currentTime,
-        unreadCount: sql`unread_count + (user_id <> ${actorId})::integer`,
-      })
-      .where('matchId', '=', match.id)
-      .execute();
-  }
-  for (const userId of [match.firstUserId, match.secondUserId]) {
-    context.queueSignal(userId, { type: 'match_changed', matchId: match.id });
-  }
-  return lastSequence;
+  actorId?: string,
+): RawBuilder<number> {
+  queueMatchSignal(context, match, 'match_changed');
+  return sql`record_match_change(${match.id}, ${actorId ?? null}, ${context.currentTime})`;
 }
 
 /** Finds the message that an earlier attempt of the member's request stored. */
@@ -58,21 +43,22 @@ export function findMessageByClientId(
 }
 
 /** The caller holds the lock of `match`, and sends the notification. */
-export async function appendMessage(
+export function appendMessage(
   context: TransactionContext,
   match: Match,
   message: NewMessage,
 ): Promise<Message> {
-  const sequence = await recordChange(context, match, message.senderId);
+  const nextSequence = prepareMatchChange(context, match, message.senderId);
   return context.transaction
+    .with('change', (query) => query.selectNoFrom(nextSequence.as('sequence')))
     .insertInto('messages')
-    .values({
+    .values((expression) => ({
       ...message,
       matchId: match.id,
-      sequence,
-      changeSequence: sequence,
+      sequence: expression.selectFrom('change').select('change.sequence'),
+      changeSequence: expression.selectFrom('change').select('change.sequence'),
       createdAt: context.currentTime,
-    })
+    }))
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -87,10 +73,9 @@ export async function markMessageChanged(
   messageId: string,
   actorId?: string,
 ): Promise<void> {
-  const changeSequence = await recordChange(context, match, actorId);
   await context.transaction
     .updateTable('messages')
-    .set({ changeSequence })
+    .set({ changeSequence: prepareMatchChange(context, match, actorId) })
     .where('id', '=', messageId)
     .execute();
 }

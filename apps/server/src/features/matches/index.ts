@@ -8,4 +8,11 @@ export {
   sortPair,
   type Match,
 } from './match-access.ts';
-export { createMatch, endAllMatches, insertMatch, matchEndedJob } from './match-lifecycle.ts';
+export {
+  createMatch,
+  endAllMatches,
+  insertMatch,
+  matchEndedJob,
+  queueMatchSignal,
+  restoreMatches,
+} from './match-lifecycle.ts';

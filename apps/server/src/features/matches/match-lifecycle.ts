@@ -1,7 +1,9 @@
 import type { Compatibility } from '@overlap/domain';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { MatchEndReason } from '../../database/schema.generated.ts';
 import type { TransactionContext } from '../../database/transaction.ts';
+import type { RequestContext } from '../../http/request-context.ts';
 import { enqueueJob, type JobDefinition } from '../../jobs/job.ts';
 import { sendNotification } from '../notifications/index.ts';
 import { getPartnerId, sortPair, type Match } from './match-access.ts';
@@ -11,6 +13,15 @@ export const matchEndedJob: JobDefinition<{ matchId: string }> = {
   name: 'handle_ended_match',
   payloadSchema: z.object({ matchId: z.uuid() }),
 };
+
+export function queueMatchSignal(
+  context: TransactionContext,
+  match: Match,
+  type: 'match_changed' | 'match_ended',
+): void {
+  context.queueSignal(match.firstUserId, { type, matchId: match.id });
+  context.queueSignal(match.secondUserId, { type, matchId: match.id });
+}
 
 /** Inserts the match, without notifying its members. */
 export async function insertMatch(
@@ -45,11 +56,36 @@ export async function createMatch(
 ): Promise<Match> {
   const match = await insertMatch(context, userIds, compatibility);
   const matchId = match.id;
+  queueMatchSignal(context, match, 'match_changed');
   for (const userId of userIds) {
-    context.queueSignal(userId, { type: 'match_changed', matchId });
     await sendNotification(context, { userId, type: 'new_match', sourceId: matchId, matchId });
   }
   return match;
+}
+
+/** Both members receive the same signal, whoever ended the match and why. */
+async function announceMatchEnd(context: TransactionContext, match: Match): Promise<void> {
+  queueMatchSignal(context, match, 'match_ended');
+  await enqueueJob(context.transaction, matchEndedJob, { matchId: match.id });
+}
+
+/** Permanently ends the member's match with `partnerId`, if there is one. */
+export async function endMatch(
+  context: RequestContext,
+  partnerId: string,
+  endReason: 'unmatch' | 'block',
+): Promise<void> {
+  const match = await context.transaction
+    .updateTable('matches')
+    .set({ endedAt: sql`coalesce(ended_at, ${context.currentTime})`, endReason })
+    .where((expression) => expression.and(sortPair(context.userId, partnerId)))
+    // Replacing the reason `ban` keeps `restoreMatches` from undoing the member's decision.
+    .where((expression) => expression('endedAt', 'is', null).or('endReason', '=', 'ban'))
+    .returningAll()
+    .executeTakeFirst();
+  if (match) {
+    await announceMatchEnd(context, match);
+  }
 }
 
 /** Ends every active match of a banned or deleting member. */
@@ -65,9 +101,36 @@ export async function endAllMatches(
     .where('endedAt', 'is', null)
     .returningAll()
     .execute();
-  for (const { id: matchId, firstUserId, secondUserId } of matches) {
-    context.queueSignal(firstUserId, { type: 'match_ended', matchId });
-    context.queueSignal(secondUserId, { type: 'match_ended', matchId });
-    await enqueueJob(context.transaction, matchEndedJob, { matchId });
+  for (const match of matches) {
+    await announceMatchEnd(context, match);
+  }
+}
+
+/** Restores the matches that a reversed ban ended, unless the partner is banned or deleting. */
+export async function restoreMatches(context: TransactionContext, userId: string): Promise<void> {
+  const matches = await context.transaction
+    .updateTable('matches')
+    .set({ endedAt: null, endReason: null })
+    .where((expression) => expression.or({ firstUserId: userId, secondUserId: userId }))
+    .where('endReason', '=', 'ban')
+    .where((expression) =>
+      expression.exists(
+        expression
+          .selectFrom('users as partners')
+          .select('partners.id')
+          .where('partners.id', 'in', [
+            expression.ref('firstUserId'),
+            expression.ref('secondUserId'),
+          ])
+          .where('partners.id', '<>', userId)
+          .where('partners.status', 'in', ['active', 'warned'])
+          // Without the lock, a concurrent ban of the partner would miss the restored match.
+          .forShare(),
+      ),
+    )
+    .returningAll()
+    .execute();
+  for (const match of matches) {
+    queueMatchSignal(context, match, 'match_changed');
   }
 }
