@@ -724,6 +724,192 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/journal-notes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["JournalNote"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/{matchId}/journal-notes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["JournalNote"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/journal-notes/{noteId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    noteId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        title: string;
+                        body: string;
+                        matchId: string | null;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["JournalNote"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    noteId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/matches/{matchId}": {
         parameters: {
             query?: never;
@@ -1397,17 +1583,15 @@ export interface components {
             points: number;
             createdAt: unknown;
         };
-        PhotoInput: {
+        JournalNoteInput: {
             /** Format: uuid */
             id: string;
-            url: string;
-        };
-        OwnPhotoInput: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-            /** @enum {string} */
-            state: "pending" | "approved";
+            matchId: string | null;
+            partnerName: string | null;
+            title: string;
+            body: string;
+            createdAt: unknown;
+            updatedAt: unknown;
         };
         CurrentUserInput: {
             /** Format: uuid */
@@ -1421,6 +1605,18 @@ export interface components {
             isPremium: boolean;
             trustScore: number;
             timeZone: string;
+        };
+        PhotoInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+        };
+        OwnPhotoInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            /** @enum {string} */
+            state: "pending" | "approved";
         };
         MemberSummaryInput: {
             /** Format: uuid */
@@ -1559,17 +1755,17 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
-        Photo: {
+        JournalNote: {
             /** Format: uuid */
             id: string;
-            url: string;
-        };
-        OwnPhoto: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-            /** @enum {string} */
-            state: "pending" | "approved";
+            matchId: string | null;
+            partnerName: string | null;
+            title: string;
+            body: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
         };
         CurrentUser: {
             /** Format: uuid */
@@ -1583,6 +1779,18 @@ export interface components {
             isPremium: boolean;
             trustScore: number;
             timeZone: string;
+        };
+        Photo: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+        };
+        OwnPhoto: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            /** @enum {string} */
+            state: "pending" | "approved";
         };
         MemberSummary: {
             /** Format: uuid */

@@ -1,1 +1,1 @@
-export {};
+export * from './journal-note-input.ts';

@@ -1,0 +1,56 @@
+import { createMatchedPair } from '../../../test/factories.ts';
+import { createGame, sendGameMove, sendGameSetup, SETUPS } from '../../../test/games.ts';
+import { setUpTestServer } from '../../../test/test-server.ts';
+
+const server = await setUpTestServer();
+
+const INSULT = 'You are a stupid bitch';
+const FLAGGED_SETUP = { ...SETUPS.two_truths, statements: ['I sail', INSULT, 'I bake'] };
+const FLAGGED_MOVE = { kind: 'roulette', answer: INSULT } as const;
+
+function listFlaggedTexts() {
+  return server.database.selectFrom('flaggedTexts').selectAll().execute();
+}
+
+function listSessionStates() {
+  return server.database.selectFrom('gameSessions').select('state').execute();
+}
+
+test('a flagged statement requires confirmation and starts no game', async () => {
+  const { member, matchId } = await createMatchedPair(server);
+
+  const response = await sendGameSetup(member, matchId, FLAGGED_SETUP);
+
+  expect(response.json().code).toBe('warning_confirmation_required');
+  expect(await listSessionStates()).toEqual([]);
+});
+
+test('a confirmed flagged statement is queued for the moderators', async () => {
+  const { member, matchId } = await createMatchedPair(server);
+
+  await sendGameSetup(member, matchId, FLAGGED_SETUP, { isWarningConfirmed: true });
+
+  expect(await listFlaggedTexts()).toMatchObject([
+    { authorId: member.id, source: 'game', matchId, text: expect.stringContaining(INSULT) },
+  ]);
+});
+
+test('a flagged answer requires confirmation and leaves the game open', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  const game = await createGame(member, matchId, SETUPS.roulette);
+
+  const response = await sendGameMove(partner, game, FLAGGED_MOVE);
+
+  expect(response.json().code).toBe('warning_confirmation_required');
+  expect(await listSessionStates()).toEqual([{ state: 'open' }]);
+});
+
+test('a retried flagged answer is queued once', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  const game = await createGame(member, matchId, SETUPS.roulette);
+
+  await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
+  await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
+
+  expect(await listFlaggedTexts()).toMatchObject([{ authorId: partner.id, text: INSULT }]);
+});
