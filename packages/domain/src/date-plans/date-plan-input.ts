@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { createTextSchema } from '../text/user-text.ts';
+import { MINUTE_MS } from '../time.ts';
 import { datePlanPinSchema } from './date-plan.ts';
 
 export const MAX_DATE_TITLE_LENGTH = 80;
 export const MAX_DATE_PLACE_LENGTH = 200;
 export const MAX_DATE_SLOT_COUNT = 3;
-
-const MINUTE_MS = 60 * 1000;
 
 // Comparing exact instants would accept slots that differ only in seconds and display identically.
 function hasDistinctMinutes(slots: string[]): boolean {

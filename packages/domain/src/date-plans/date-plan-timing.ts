@@ -1,21 +1,20 @@
+import { addDuration, DAY_MS, HOUR_MS } from '../time.ts';
 import type { DatePlanErrorCode } from './date-plan-error.ts';
 import type { DatePlanState } from './date-plan.ts';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** The duration of the calendar event. */
 export const DATE_DURATION_MS = 2 * HOUR_MS;
 /** From the chosen slot to the opening of the meeting prompt. */
 export const MEETING_PROMPT_DELAY_MS = 2 * HOUR_MS;
 /** From the opening of the meeting prompt to its deadline. */
-export const MEETING_PROMPT_TIMEOUT_MS = 7 * 24 * HOUR_MS;
+export const MEETING_PROMPT_TIMEOUT_MS = 7 * DAY_MS;
 
 export function getMeetingPromptTime(chosenSlot: Date): Date {
-  return new Date(chosenSlot.getTime() + MEETING_PROMPT_DELAY_MS);
+  return addDuration(chosenSlot, MEETING_PROMPT_DELAY_MS);
 }
 
 export function getMeetingPromptDeadline(chosenSlot: Date): Date {
-  return new Date(getMeetingPromptTime(chosenSlot).getTime() + MEETING_PROMPT_TIMEOUT_MS);
+  return addDuration(getMeetingPromptTime(chosenSlot), MEETING_PROMPT_TIMEOUT_MS);
 }
 
 /** Returns the phase of a confirmed plan or view at `currentTime`, or null in any other state. */

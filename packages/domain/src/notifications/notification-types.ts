@@ -2,6 +2,7 @@ export const NOTIFICATION_TYPES = [
   'new_match',
   'new_message',
   'date_proposed',
+  'date_confirmed',
   'date_updated',
   'date_cancelled',
   'did_you_meet',

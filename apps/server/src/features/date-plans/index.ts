@@ -1,2 +1,3 @@
 export { registerDatePlanRoutes } from './routes.ts';
 export { datePlanJobHandlers } from './jobs.ts';
+export { loadDatePlanViews } from './views.ts';
