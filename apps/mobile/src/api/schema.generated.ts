@@ -1359,6 +1359,474 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/me/profile": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/profile/basics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        name: string;
+                        /** Format: date */
+                        birthdate: string;
+                        /** @enum {string} */
+                        gender: "woman" | "man" | "non_binary";
+                        genderDescription: string;
+                        orientation: string;
+                        isOrientationVisible: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/profile/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        photoIds: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/profile/about": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        bio: string;
+                        prompts: {
+                            promptId: string;
+                            answer: string;
+                        }[];
+                        interests: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/profile/lifestyle": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        drinking: number;
+                        smoking: number;
+                        activity: number;
+                        socialEnergy: number;
+                        childrenPreference: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/profile/values": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                        topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/profile/goals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+                        isSocialProtectionDiscoverable: boolean;
+                        seeking: ("woman" | "man" | "non_binary")[];
+                        minAge: number;
+                        maxAge: number;
+                        maxDistanceKm: number;
+                        cityId: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/visibility": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        isDiscoverable?: boolean;
+                        isIncognito?: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["OwnProfile"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        trace?: never;
+    };
+    "/v1/me/time-zone": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        timeZone: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/trust": {
         parameters: {
             query?: never;
@@ -1606,6 +2074,49 @@ export interface components {
             trustScore: number;
             timeZone: string;
         };
+        OwnProfileInput: {
+            isDiscoverable: boolean;
+            isIncognito: boolean;
+            onboardingStep: number;
+            basics: {
+                name: string;
+                /** Format: date */
+                birthdate: string;
+                /** @enum {string} */
+                gender: "woman" | "man" | "non_binary";
+                genderDescription: string;
+                orientation: string;
+                isOrientationVisible: boolean;
+            } | null;
+            about: {
+                bio: string;
+                prompts: {
+                    promptId: string;
+                    answer: string;
+                }[];
+                interests: string[];
+            } | null;
+            lifestyle: {
+                drinking: number;
+                smoking: number;
+                activity: number;
+                socialEnergy: number;
+                childrenPreference: number;
+            } | null;
+            values: {
+                valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            } | null;
+            goals: {
+                goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+                isSocialProtectionDiscoverable: boolean;
+                seeking: ("woman" | "man" | "non_binary")[];
+                minAge: number;
+                maxAge: number;
+                maxDistanceKm: number;
+                cityId: number;
+            } | null;
+        };
         PhotoInput: {
             /** Format: uuid */
             id: string;
@@ -1779,6 +2290,49 @@ export interface components {
             isPremium: boolean;
             trustScore: number;
             timeZone: string;
+        };
+        OwnProfile: {
+            isDiscoverable: boolean;
+            isIncognito: boolean;
+            onboardingStep: number;
+            basics: {
+                name: string;
+                /** Format: date */
+                birthdate: string;
+                /** @enum {string} */
+                gender: "woman" | "man" | "non_binary";
+                genderDescription: string;
+                orientation: string;
+                isOrientationVisible: boolean;
+            } | null;
+            about: {
+                bio: string;
+                prompts: {
+                    promptId: string;
+                    answer: string;
+                }[];
+                interests: string[];
+            } | null;
+            lifestyle: {
+                drinking: number;
+                smoking: number;
+                activity: number;
+                socialEnergy: number;
+                childrenPreference: number;
+            } | null;
+            values: {
+                valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            } | null;
+            goals: {
+                goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+                isSocialProtectionDiscoverable: boolean;
+                seeking: ("woman" | "man" | "non_binary")[];
+                minAge: number;
+                maxAge: number;
+                maxDistanceKm: number;
+                cityId: number;
+            } | null;
         };
         Photo: {
             /** Format: uuid */

@@ -1,0 +1,39 @@
+import { Temporal } from 'temporal-polyfill';
+import { z } from 'zod';
+import { ApiError } from '../../http/api-error.ts';
+import type { RequestContext } from '../../http/request-context.ts';
+
+// Temporal also accepts an offset or a timestamp as a time zone.
+export const timeZoneNameSchema = z
+  .string()
+  .trim()
+  .regex(/^[A-Za-z][\w+/-]{0,63}$/, 'expected an IANA time zone name');
+
+function normalizeTimeZone(timeZone: string): string {
+  try {
+    return new Temporal.ZonedDateTime(0n, timeZone).timeZoneId;
+  } catch {
+    throw new ApiError(400, 'unknown_time_zone', `timeZone ${timeZone} is not an IANA name`);
+  }
+}
+
+export async function setTimeZone(context: RequestContext, timeZone: string): Promise<void> {
+  await context.transaction
+    .updateTable('users')
+    .set({ timeZone: normalizeTimeZone(timeZone) })
+    .where('id', '=', context.userId)
+    .execute();
+}
+
+/** Returns the current `YYYY-MM-DD` date in the member's time zone. */
+export async function getLocalDate(context: RequestContext): Promise<string> {
+  const { timeZone } = await context.transaction
+    .selectFrom('users')
+    .select('timeZone')
+    .where('id', '=', context.userId)
+    .executeTakeFirstOrThrow();
+  return Temporal.Instant.fromEpochMilliseconds(context.currentTime.getTime())
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toString();
+}
