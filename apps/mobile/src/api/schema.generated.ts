@@ -381,7 +381,43 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: number;
+                    limit?: number;
+                };
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["Message"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
         put?: never;
         post: {
             parameters: {
@@ -522,6 +558,236 @@ export interface paths {
             };
         };
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["MatchSummary"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/unread-count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            unreadCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        cursors: {
+                            /** Format: uuid */
+                            matchId: string;
+                            sequence: number | null;
+                        }[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            changes: components["schemas"]["MatchChange"][];
+                            endedMatchIds: string[];
+                            unreadCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/{matchId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["MatchSummary"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
         options?: never;
         head?: never;
         patch?: never;
@@ -880,52 +1146,6 @@ export interface paths {
                 header?: never;
                 path: {
                     noteId: string;
-                };
-                cookie?: never;
-            };
-            requestBody?: never;
-            responses: {
-                /** @description Default Response */
-                204: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": unknown;
-                    };
-                };
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["ErrorResponse"];
-                    };
-                };
-            };
-        };
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/v1/matches/{matchId}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        post?: never;
-        delete: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path: {
-                    matchId: string;
                 };
                 cookie?: never;
             };
@@ -2051,16 +2271,6 @@ export interface components {
             points: number;
             createdAt: unknown;
         };
-        JournalNoteInput: {
-            /** Format: uuid */
-            id: string;
-            matchId: string | null;
-            partnerName: string | null;
-            title: string;
-            body: string;
-            createdAt: unknown;
-            updatedAt: unknown;
-        };
         CurrentUserInput: {
             /** Format: uuid */
             id: string;
@@ -2135,6 +2345,88 @@ export interface components {
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["PhotoInput"] | null;
+        };
+        MessageInput: components["schemas"]["TextMessageInput"] | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** Format: uuid */
+            senderId: string;
+            /** Format: uuid */
+            clientId: string;
+            sequence: number;
+            createdAt: unknown;
+            /** @constant */
+            kind: "game";
+            game: components["schemas"]["GameViewInput"];
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** Format: uuid */
+            senderId: string;
+            /** Format: uuid */
+            clientId: string;
+            sequence: number;
+            createdAt: unknown;
+            /** @constant */
+            kind: "date";
+            datePlan: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                matchId: string;
+                /** @enum {string} */
+                state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                revision: number;
+                isProposer: boolean;
+                title: string;
+                place: string;
+                pin: {
+                    latitude: number;
+                    longitude: number;
+                } | null;
+                slots: string[];
+                chosenSlot: string | null;
+                isMeetingPromptOpen: boolean;
+                viewerMeetingAnswer: boolean | null;
+            };
+        };
+        MatchSummaryInput: {
+            /** Format: uuid */
+            id: string;
+            partner: components["schemas"]["MemberSummaryInput"];
+            totalScore: number;
+            createdAt: unknown;
+            lastActivityAt: unknown;
+            lastMessage: components["schemas"]["MessageInput"] | null;
+            unreadCount: number;
+            lastSequence: number;
+            partnerReadSequence: number;
+        };
+        MatchChangeInput: {
+            match: components["schemas"]["MatchSummaryInput"];
+            messages: components["schemas"]["MessageInput"][];
+            /** @constant */
+            type: "delta";
+        } | {
+            match: components["schemas"]["MatchSummaryInput"];
+            messages: components["schemas"]["MessageInput"][];
+            /** @constant */
+            type: "snapshot";
+            hasOlderMessages: boolean;
+        };
+        JournalNoteInput: {
+            /** Format: uuid */
+            id: string;
+            matchId: string | null;
+            partnerName: string | null;
+            title: string;
+            body: string;
+            createdAt: unknown;
+            updatedAt: unknown;
         };
         GameView: {
             /** Format: uuid */
@@ -2266,18 +2558,6 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
-        JournalNote: {
-            /** Format: uuid */
-            id: string;
-            matchId: string | null;
-            partnerName: string | null;
-            title: string;
-            body: string;
-            /** Format: date-time */
-            createdAt: string;
-            /** Format: date-time */
-            updatedAt: string;
-        };
         CurrentUser: {
             /** Format: uuid */
             id: string;
@@ -2352,6 +2632,94 @@ export interface components {
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["Photo"] | null;
+        };
+        Message: components["schemas"]["TextMessage"] | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** Format: uuid */
+            senderId: string;
+            /** Format: uuid */
+            clientId: string;
+            sequence: number;
+            /** Format: date-time */
+            createdAt: string;
+            /** @constant */
+            kind: "game";
+            game: components["schemas"]["GameView"];
+        } | {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** Format: uuid */
+            senderId: string;
+            /** Format: uuid */
+            clientId: string;
+            sequence: number;
+            /** Format: date-time */
+            createdAt: string;
+            /** @constant */
+            kind: "date";
+            datePlan: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                matchId: string;
+                /** @enum {string} */
+                state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                revision: number;
+                isProposer: boolean;
+                title: string;
+                place: string;
+                pin: {
+                    latitude: number;
+                    longitude: number;
+                } | null;
+                slots: string[];
+                chosenSlot: string | null;
+                isMeetingPromptOpen: boolean;
+                viewerMeetingAnswer: boolean | null;
+            };
+        };
+        MatchSummary: {
+            /** Format: uuid */
+            id: string;
+            partner: components["schemas"]["MemberSummary"];
+            totalScore: number;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            lastActivityAt: string;
+            lastMessage: components["schemas"]["Message"] | null;
+            unreadCount: number;
+            lastSequence: number;
+            partnerReadSequence: number;
+        };
+        MatchChange: {
+            match: components["schemas"]["MatchSummary"];
+            messages: components["schemas"]["Message"][];
+            /** @constant */
+            type: "delta";
+        } | {
+            match: components["schemas"]["MatchSummary"];
+            messages: components["schemas"]["Message"][];
+            /** @constant */
+            type: "snapshot";
+            hasOlderMessages: boolean;
+        };
+        JournalNote: {
+            /** Format: uuid */
+            id: string;
+            matchId: string | null;
+            partnerName: string | null;
+            title: string;
+            body: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
         };
     };
     responses: never;

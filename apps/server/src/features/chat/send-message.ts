@@ -46,7 +46,7 @@ export async function sendMessage(
     (await createTextMessage(context, match, input));
   if (message.kind !== 'text') {
     const description = `clientId ${input.clientId} belongs to a message of kind ${message.kind}`;
-    throw new ApiError(409, 'client_id_reused', description);
+    throw new ApiError(409, 'client_id_conflict', description);
   }
   return { ...message, kind: message.kind };
 }
