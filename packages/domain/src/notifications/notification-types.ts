@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const NOTIFICATION_TYPES = [
   'new_match',
   'new_message',
@@ -13,3 +15,10 @@ export const NOTIFICATION_TYPES = [
   'account_updated',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** What a push carries besides its text. It selects the screen that a tap opens. */
+export const pushDataSchema = z.object({
+  type: z.enum(NOTIFICATION_TYPES),
+  matchId: z.uuid().optional(),
+});
+export type PushData = z.infer<typeof pushDataSchema>;

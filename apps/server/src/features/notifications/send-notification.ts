@@ -1,28 +1,32 @@
-import { NOTIFICATION_TYPES } from '@overlap/domain';
-import { z } from 'zod';
 import type { TransactionContext } from '../../database/transaction.ts';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { insertNotification } from './list-repository.ts';
+import type { PushSubject } from './push-message.ts';
+import { deliverNotificationJob } from './push-service.ts';
 
-const newNotificationSchema = z.object({
-  userId: z.uuid(),
-  type: z.enum(NOTIFICATION_TYPES),
-  /** The match, message, date plan, photo or case. A repeated type and source is delivered once. */
-  sourceId: z.uuid(),
-  matchId: z.uuid().optional(),
+interface NewNotification extends PushSubject {
+  /** Distinguishes repeated events of one source, such as each counter of a date plan. */
+  sourceRevision?: number;
   /** A moderator's reason. It is displayed in the app, never in a push. */
-  reason: z.string().optional(),
-});
-export type NewNotification = z.infer<typeof newNotificationSchema>;
+  reason?: string;
+}
 
-export const deliverNotificationJob: JobDefinition<NewNotification> = {
-  name: 'deliver_notification',
-  payloadSchema: newNotificationSchema,
-};
-
-/** Notifies the member in the app and by push, if the transaction commits. */
-export function sendNotification(
+/**
+ * Notifies the member in the app and by push, if the transaction commits. A repeated type, source
+ * and revision is delivered once. `new_message` is only pushed, and is not deduplicated.
+ */
+export async function sendNotification(
   context: TransactionContext,
   notification: NewNotification,
 ): Promise<void> {
-  return enqueueJob(context.transaction, deliverNotificationJob, notification);
+  const { transaction, currentTime: createdAt } = context;
+  const { userId, type, sourceId, matchId, slot } = notification;
+  if (type !== 'new_message') {
+    const isInserted = await insertNotification(transaction, { ...notification, type, createdAt });
+    if (!isInserted) {
+      return;
+    }
+    context.queueSignal(userId, { type: 'notifications_changed' });
+  }
+  await enqueueJob(transaction, deliverNotificationJob, { userId, type, sourceId, matchId, slot });
 }

@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@overlap/domain';
+import { createMatchedPair, createMember, type TestMember } from '../../../test/factories.ts';
+import { createHttpClient } from '../../../test/http-client.ts';
+import { endMatches, notifyMember, registerDevice } from '../../../test/notifications.ts';
+import { setUpTestServer } from '../../../test/test-server.ts';
+import { runSystemTransaction } from '../../database/transaction.ts';
+import { createLogger } from '../../logger.ts';
+import { createSession } from '../auth/index.ts';
+
+const RETRYABLE_RESULT = { status: 'retryable', reason: 'ServiceUnavailable' } as const;
+
+const logLines: string[] = [];
+const server = await setUpTestServer({
+  logger: createLogger('warn', { write: (line) => logLines.push(line) }),
+});
+
+async function createMemberWithDevice() {
+  const member = await createMember(server);
+  await registerDevice(member, 'first-token');
+  return member;
+}
+
+async function deliverNotification(
+  member: TestMember,
+  overrides?: Parameters<typeof notifyMember>[2],
+) {
+  await notifyMember(server, member, overrides);
+  await server.runDueJobs();
+}
+
+async function runJobsAfter(durationMs: number) {
+  server.clock.advanceTime(durationMs);
+  await server.runDueJobs();
+}
+
+function listAttemptedTokens() {
+  return server.pushSender.pushes.map(({ deviceToken }) => deviceToken);
+}
+
+test('a repeated type and source is pushed once', async () => {
+  const member = await createMemberWithDevice();
+  const sourceId = randomUUID();
+
+  await deliverNotification(member, { sourceId });
+  await deliverNotification(member, { sourceId });
+
+  expect(listAttemptedTokens()).toEqual(['first-token']);
+});
+
+test("a refreshed token replaces the session's previous one", async () => {
+  const member = await createMemberWithDevice();
+  await registerDevice(member, 'second-token');
+
+  await deliverNotification(member);
+
+  expect(listAttemptedTokens()).toEqual(['second-token']);
+});
+
+test('sign-out removes the token', async () => {
+  const member = await createMemberWithDevice();
+  await member.delete('/v1/auth/sessions/current');
+
+  await deliverNotification(member);
+
+  expect(listAttemptedTokens()).toEqual([]);
+});
+
+test('a token moves to the account that registered it last', async () => {
+  const previousOwner = await createMemberWithDevice();
+  const currentOwner = await createMemberWithDevice();
+
+  await deliverNotification(previousOwner, { type: 'photo_rejected' });
+  await deliverNotification(currentOwner, { type: 'report_reviewed' });
+
+  expect(server.pushSender.pushes).toMatchObject([{ data: { type: 'report_reviewed' } }]);
+});
+
+test.each(['', '../token', 'a'.repeat(1025)])('refuses malformed token %#', async (token) => {
+  const member = await createMember(server);
+
+  const response = await member.put('/v1/notifications/push-token', { platform: 'ios', token });
+
+  expect(response.statusCode).toBe(400);
+});
+
+test('an invalid token is not used again', async () => {
+  const member = await createMemberWithDevice();
+  server.pushSender.queuedResults = [{ status: 'invalid_token' }];
+
+  await deliverNotification(member);
+  await deliverNotification(member);
+
+  expect(server.pushSender.pushes).toHaveLength(1);
+});
+
+test('a rejected push is not retried', async () => {
+  const member = await createMemberWithDevice();
+  server.pushSender.queuedResults = [{ status: 'rejected', reason: 'PayloadTooLarge' }];
+
+  await deliverNotification(member);
+  await runJobsAfter(HOUR_MS);
+
+  expect(server.pushSender.pushes).toHaveLength(1);
+});
+
+test('a failing push is retried 3 times', async () => {
+  const member = await createMemberWithDevice();
+  server.pushSender.queuedResults = Array.from({ length: 6 }, () => RETRYABLE_RESULT);
+
+  await deliverNotification(member);
+  for (let hourCount = 0; hourCount < 5; hourCount++) {
+    await runJobsAfter(HOUR_MS);
+  }
+
+  expect(server.pushSender.pushes).toHaveLength(4);
+});
+
+test('a retry waits for retryAfterSeconds', async () => {
+  const member = await createMemberWithDevice();
+  server.pushSender.queuedResults = [{ ...RETRYABLE_RESULT, retryAfterSeconds: 900 }];
+  await deliverNotification(member);
+
+  await runJobsAfter(14 * MINUTE_MS);
+  const earlyAttemptCount = server.pushSender.pushes.length;
+  await runJobsAfter(MINUTE_MS);
+
+  expect([earlyAttemptCount, server.pushSender.pushes.length]).toEqual([1, 2]);
+});
+
+test('a retry goes only to the device that failed', async () => {
+  const member = await createMemberWithDevice();
+  const sessionToken = await runSystemTransaction(server.dependencies, (context) =>
+    createSession(context, member.id, 'Second phone'),
+  );
+  await registerDevice(createHttpClient(server.app, sessionToken), 'second-token');
+  server.pushSender.queuedResults = [RETRYABLE_RESULT];
+
+  await deliverNotification(member);
+  const [failedToken, deliveredToken] = listAttemptedTokens();
+  await runJobsAfter(HOUR_MS);
+
+  expect(listAttemptedTokens()).toEqual([failedToken, deliveredToken, failedToken]);
+});
+
+test('a failure is logged without the token', async () => {
+  const member = await createMemberWithDevice();
+  server.pushSender.queuedResults = [{ status: 'rejected', reason: 'BadTopic' }];
+
+  await deliverNotification(member);
+
+  expect(logLines.at(-1)).toContain('BadTopic');
+  expect(logLines.at(-1)).not.toContain('first-token');
+});
+
+test('a pending retry is dropped when its match ends', async () => {
+  const { member, matchId } = await createMatchedPair(server);
+  await registerDevice(member);
+  server.pushSender.queuedResults = [RETRYABLE_RESULT];
+  await deliverNotification(member, { type: 'new_message', matchId });
+
+  await endMatches(server, member);
+  await runJobsAfter(HOUR_MS);
+
+  expect(server.pushSender.pushes).toHaveLength(1);
+});
+
+test('a deleting account receives no push', async () => {
+  const member = await createMemberWithDevice();
+  await server.database.updateTable('users').set({ status: 'deleting' }).execute();
+
+  await deliverNotification(member);
+
+  expect(listAttemptedTokens()).toEqual([]);
+});
