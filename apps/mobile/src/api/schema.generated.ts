@@ -793,6 +793,688 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/date-plans": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query: {
+                    cursor?: string;
+                    limit?: number;
+                    section: "unanswered" | "upcoming" | "past";
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["DatePlanListItem"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/unanswered-count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            unansweredCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/matches/{matchId}/date-plans": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    matchId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        title: string;
+                        place: string;
+                        pin?: {
+                            latitude: number;
+                            longitude: number;
+                        } | null;
+                        slots: string[];
+                        /** Format: uuid */
+                        clientId: string;
+                        /** @default false */
+                        isWarningConfirmed?: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/accept": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        revision: number;
+                        slotIndex: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/counter": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        revision: number;
+                        slots: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/decline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        revision: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/meeting-answer": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        hasMet: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            matchId: string;
+                            /** @enum {string} */
+                            state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                            revision: number;
+                            isProposer: boolean;
+                            title: string;
+                            place: string;
+                            pin: {
+                                latitude: number;
+                                longitude: number;
+                            } | null;
+                            slots: string[];
+                            chosenSlot: string | null;
+                            isMeetingPromptOpen: boolean;
+                            viewerMeetingAnswer: boolean | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/calendar-link": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            url: string;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/date-plans/{datePlanId}/event.ics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query: {
+                    expires: string;
+                    signature: string;
+                };
+                header?: never;
+                path: {
+                    datePlanId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/matches/{matchId}/games": {
         parameters: {
             query?: never;
@@ -1353,6 +2035,299 @@ export interface paths {
                 };
             };
         };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["Notification"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notifications/unread-count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            unreadCount: number;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notifications/read-marker": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        newestId: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notifications/preferences": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            isMatchPushEnabled: boolean;
+                            isMessagePushEnabled: boolean;
+                            isDatePushEnabled: boolean;
+                            isAccountPushEnabled: boolean;
+                            isPreviewEnabled: boolean;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        isMatchPushEnabled?: boolean;
+                        isMessagePushEnabled?: boolean;
+                        isDatePushEnabled?: boolean;
+                        isAccountPushEnabled?: boolean;
+                        isPreviewEnabled?: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            isMatchPushEnabled: boolean;
+                            isMessagePushEnabled: boolean;
+                            isDatePushEnabled: boolean;
+                            isAccountPushEnabled: boolean;
+                            isPreviewEnabled: boolean;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        trace?: never;
+    };
+    "/v1/notifications/push-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        platform: "ios" | "android";
+                        token: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -2228,6 +3203,18 @@ export interface components {
                 [key: string]: string | number | boolean;
             };
         };
+        NotificationInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            type: "new_match" | "new_message" | "date_proposed" | "date_confirmed" | "date_updated" | "date_cancelled" | "did_you_meet" | "photo_rejected" | "verification_approved" | "verification_rejected" | "report_reviewed" | "account_updated";
+            matchId: string | null;
+            partnerName: string | null;
+            slot: unknown | null;
+            reason: string | null;
+            isRead: boolean;
+            createdAt: unknown;
+        };
         BlockInput: {
             /** Format: uuid */
             userId: string;
@@ -2345,6 +3332,29 @@ export interface components {
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["PhotoInput"] | null;
+        };
+        DatePlanListItemInput: {
+            datePlan: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                matchId: string;
+                /** @enum {string} */
+                state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                revision: number;
+                isProposer: boolean;
+                title: string;
+                place: string;
+                pin: {
+                    latitude: number;
+                    longitude: number;
+                } | null;
+                slots: string[];
+                chosenSlot: string | null;
+                isMeetingPromptOpen: boolean;
+                viewerMeetingAnswer: boolean | null;
+            };
+            partner: components["schemas"]["MemberSummaryInput"];
         };
         MessageInput: components["schemas"]["TextMessageInput"] | {
             /** Format: uuid */
@@ -2511,6 +3521,19 @@ export interface components {
                 [key: string]: string | number | boolean;
             };
         };
+        Notification: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            type: "new_match" | "new_message" | "date_proposed" | "date_confirmed" | "date_updated" | "date_cancelled" | "did_you_meet" | "photo_rejected" | "verification_approved" | "verification_rejected" | "report_reviewed" | "account_updated";
+            matchId: string | null;
+            partnerName: string | null;
+            slot: string | null;
+            reason: string | null;
+            isRead: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
         Block: {
             /** Format: uuid */
             userId: string;
@@ -2632,6 +3655,29 @@ export interface components {
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["Photo"] | null;
+        };
+        DatePlanListItem: {
+            datePlan: {
+                /** Format: uuid */
+                id: string;
+                /** Format: uuid */
+                matchId: string;
+                /** @enum {string} */
+                state: "proposed" | "countered" | "confirmed" | "declined" | "cancelled" | "met" | "not_met";
+                revision: number;
+                isProposer: boolean;
+                title: string;
+                place: string;
+                pin: {
+                    latitude: number;
+                    longitude: number;
+                } | null;
+                slots: string[];
+                chosenSlot: string | null;
+                isMeetingPromptOpen: boolean;
+                viewerMeetingAnswer: boolean | null;
+            };
+            partner: components["schemas"]["MemberSummary"];
         };
         Message: components["schemas"]["TextMessage"] | {
             /** Format: uuid */

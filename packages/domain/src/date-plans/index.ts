@@ -1,3 +1,4 @@
+export * from './calendar-event.ts';
 export { listDatePlanActions, type DatePlanAction } from './date-plan-actions.ts';
 export type { DatePlanErrorCode } from './date-plan-error.ts';
 export * from './date-plan-input.ts';

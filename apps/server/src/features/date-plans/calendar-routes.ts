@@ -1,0 +1,68 @@
+import {
+  buildCalendarEvent,
+  RuleViolationError,
+  type DatePlan,
+  type DatePlanErrorCode,
+} from '@overlap/domain';
+import { ICalCalendar } from 'ical-generator';
+import { z } from 'zod';
+import { runSystemTransaction } from '../../database/transaction.ts';
+import { runRequestTransaction } from '../../http/request-context.ts';
+import type { App } from '../../http/route-types.ts';
+import { createSignedUrl, signedUrlQuerySchema } from '../../http/signed-url.ts';
+import { datePlanParamsSchema } from './schemas.ts';
+import { getDatePlan } from './service.ts';
+
+function getConfirmedSlot({ id, state, chosenSlot }: DatePlan): Date {
+  if (state !== 'confirmed' || !chosenSlot) {
+    throw new RuleViolationError<DatePlanErrorCode>(
+      'date_plan_not_upcoming',
+      `datePlanId ${id} has state ${state}, expected confirmed`,
+    );
+  }
+  return chosenSlot;
+}
+
+function serializeCalendar(datePlan: DatePlan, currentTime: Date): string {
+  const { id, pin } = datePlan;
+  const event = buildCalendarEvent(datePlan, getConfirmedSlot(datePlan));
+  const calendar = new ICalCalendar();
+  calendar.createEvent({
+    id,
+    stamp: currentTime,
+    start: event.startTime,
+    end: event.endTime,
+    summary: event.title,
+    location: {
+      title: event.location,
+      ...(pin && { geo: { lat: pin.latitude, lon: pin.longitude } }),
+    },
+  });
+  return calendar.toString();
+}
+
+export function registerCalendarRoutes(app: App): void {
+  app.get(
+    '/v1/date-plans/:datePlanId/calendar-link',
+    { schema: { params: datePlanParamsSchema, response: { 200: z.object({ url: z.string() }) } } },
+    (request) =>
+      runRequestTransaction(request, async (context) => {
+        const { id } = await getDatePlan(context, request.params.datePlanId);
+        return { url: createSignedUrl(context, `/v1/date-plans/${id}/event.ics`) };
+      }),
+  );
+
+  app.get(
+    '/v1/date-plans/:datePlanId/event.ics',
+    {
+      config: { access: 'signed_url' },
+      schema: { params: datePlanParamsSchema, querystring: signedUrlQuerySchema },
+    },
+    async ({ params }, reply) => {
+      const content = await runSystemTransaction(app.dependencies, async (context) =>
+        serializeCalendar(await getDatePlan(context, params.datePlanId), context.currentTime),
+      );
+      return reply.type('text/calendar; charset=utf-8').send(content);
+    },
+  );
+}
