@@ -7,8 +7,6 @@ import {
 import { createGame, MOVES, sendGameMove, sendGameSetup, SETUPS } from '../../../test/games.ts';
 import type { HttpClient } from '../../../test/http-client.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
-import { runSystemTransaction } from '../../database/transaction.ts';
-import { endAllMatches } from '../matches/index.ts';
 
 const server = await setUpTestServer();
 
@@ -32,9 +30,7 @@ test('every game route answers 404 after the match ends', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   const game = await createGame(member, matchId, SETUPS.roulette);
 
-  await runSystemTransaction(server.dependencies, (context) =>
-    endAllMatches(context, member.id, 'deletion'),
-  );
+  await member.delete(`/v1/matches/${matchId}`);
 
   expect(await listRouteStatusCodes(partner, game)).toEqual([404, 404, 404]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { GAME_KINDS } from '@overlap/domain';
+import { sendText } from '../../../test/chat.ts';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
 import {
   buildStoryMove,
@@ -78,6 +79,16 @@ test('concurrent starts with one clientId create one game', async () => {
 
   expect(secondResponse.json()).toEqual(firstResponse.json());
   expect(await listMessages()).toHaveLength(1);
+});
+
+test('rejects the clientId of a text message', async () => {
+  const { member, matchId } = await createMatchedPair(server);
+  const options = { clientId: randomUUID() };
+  await sendText(member, matchId, 'Hello', options);
+
+  const response = await sendGameSetup(member, matchId, SETUPS.roulette, options);
+
+  expect([response.statusCode, response.json().code]).toEqual([409, 'client_id_conflict']);
 });
 
 test('a retried move returns the same view and records no change', async () => {

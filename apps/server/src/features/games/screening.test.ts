@@ -1,12 +1,12 @@
+import { FLAGGED_MESSAGE } from '../../../test/chat.ts';
 import { createMatchedPair } from '../../../test/factories.ts';
 import { createGame, sendGameMove, sendGameSetup, SETUPS } from '../../../test/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-const INSULT = 'You are a stupid bitch';
-const FLAGGED_SETUP = { ...SETUPS.two_truths, statements: ['I sail', INSULT, 'I bake'] };
-const FLAGGED_MOVE = { kind: 'roulette', answer: INSULT } as const;
+const FLAGGED_SETUP = { ...SETUPS.two_truths, statements: ['I sail', FLAGGED_MESSAGE, 'I bake'] };
+const FLAGGED_MOVE = { kind: 'roulette', answer: FLAGGED_MESSAGE } as const;
 
 function listFlaggedTexts() {
   return server.database.selectFrom('flaggedTexts').selectAll().execute();
@@ -31,7 +31,12 @@ test('a confirmed flagged statement is queued for the moderators', async () => {
   await sendGameSetup(member, matchId, FLAGGED_SETUP, { isWarningConfirmed: true });
 
   expect(await listFlaggedTexts()).toMatchObject([
-    { authorId: member.id, source: 'game', matchId, text: expect.stringContaining(INSULT) },
+    {
+      authorId: member.id,
+      source: 'game',
+      matchId,
+      text: expect.stringContaining(FLAGGED_MESSAGE),
+    },
   ]);
 });
 
@@ -52,5 +57,5 @@ test('a retried flagged answer is queued once', async () => {
   await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
   await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
 
-  expect(await listFlaggedTexts()).toMatchObject([{ authorId: partner.id, text: INSULT }]);
+  expect(await listFlaggedTexts()).toMatchObject([{ authorId: partner.id, text: FLAGGED_MESSAGE }]);
 });

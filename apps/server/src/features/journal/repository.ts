@@ -1,11 +1,15 @@
 import type { JournalNoteInput } from '@overlap/domain';
 import { sql, type Selectable } from 'kysely';
 import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
-import type { JournalNotes } from '../../database/schema.generated.ts';
+import type { JournalNotes, MatchMembers } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import type { JournalNoteRequest } from './schemas.ts';
 
 export type NoteRow = Selectable<JournalNotes>;
+type PartnerRow = Pick<
+  Selectable<MatchMembers>,
+  'matchId' | 'partnerId' | 'matchEndedAt' | 'formerPartnerName'
+>;
 
 /** Serializes the member's saves, so that neither a retry nor the note limit is subject to a race. */
 export async function lockJournal({ transaction, userId }: RequestContext): Promise<void> {
@@ -97,16 +101,14 @@ export async function isMatchMember(
   return row !== undefined;
 }
 
-export function listActivePartners(
+export function listPartners(
   { transaction, userId }: RequestContext,
   matchIds: string[],
-): Promise<{ matchId: string; partnerId: string }[]> {
+): Promise<PartnerRow[]> {
   return transaction
     .selectFrom('matchMembers')
-    .innerJoin('matches', 'matches.id', 'matchMembers.matchId')
-    .select(['matchId', 'partnerId'])
+    .select(['matchId', 'partnerId', 'matchEndedAt', 'formerPartnerName'])
     .where('userId', '=', userId)
     .where('matchId', '=', sql<string>`any(${matchIds})`)
-    .where('endedAt', 'is', null)
     .execute();
 }

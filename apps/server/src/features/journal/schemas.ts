@@ -13,7 +13,7 @@ export const journalNoteSchema = z
     id: z.uuid(),
     /** Null once the other member is purged. */
     matchId: z.uuid().nullable(),
-    /** Null unless the match is active. */
+    /** For an ended match, the name at its end. Null when `matchId` is. */
     partnerName: z.string().nullable(),
     title: z.string(),
     body: z.string(),

@@ -7,7 +7,7 @@ import {
   countNotes,
   insertNote,
   isMatchMember,
-  listActivePartners,
+  listPartners,
   lockJournal,
   selectNotePage,
   updateNote,
@@ -17,18 +17,17 @@ import type { JournalNote, JournalNoteRequest } from './schemas.ts';
 
 type PartnerNames = Map<string | null, string | undefined>;
 
-/** Loads names by match id. An ended match has none: it must not disclose a current profile. */
+/** Loads names by match id. An ended match must not disclose a later change of name. */
 async function loadPartnerNames(context: RequestContext, rows: NoteRow[]): Promise<PartnerNames> {
-  const partners = await listActivePartners(
-    context,
-    rows.flatMap(({ matchId }) => matchId ?? []),
-  );
-  const summaries = await loadMemberSummaries(
-    context,
-    partners.map(({ partnerId }) => partnerId),
-  );
+  const matchIds = rows.flatMap(({ matchId }) => matchId ?? []);
+  const partners = await listPartners(context, matchIds);
+  const partnerIds = partners.map(({ partnerId }) => partnerId);
+  const summaries = await loadMemberSummaries(context, partnerIds);
   return new Map(
-    partners.map(({ matchId, partnerId }) => [matchId, summaries.get(partnerId)?.name]),
+    partners.map(({ matchId, partnerId, matchEndedAt, formerPartnerName }) => [
+      matchId,
+      matchEndedAt ? formerPartnerName : summaries.get(partnerId)?.name,
+    ]),
   );
 }
 

@@ -1,0 +1,79 @@
+import type { GameSetup } from '@overlap/domain';
+import { fetchChanges, fetchMatch } from '../../../test/chat.ts';
+import { createMatchedPair } from '../../../test/factories.ts';
+import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
+import { setUpTestServer } from '../../../test/test-server.ts';
+import { connectSocket } from '../../../test/test-socket.ts';
+
+const server = await setUpTestServer();
+
+const URL_TIME_OR_UUID_PATTERN = /http[^"]+|\d{4}-\d\d-\d\dT[\d:.]+Z|[\da-f-]{36}/g;
+
+/** Returns every response that mentions an open game to its responder, with random values removed. */
+async function recordResponderResponses(setup: GameSetup) {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  const game = await createGame(member, matchId, setup);
+  const bodies = [
+    (await partner.get('/v1/matches')).json(),
+    (await partner.get(`/v1/matches/${matchId}/messages`)).json(),
+    (await partner.get(`/v1/matches/${matchId}/games/prompt-usage`)).json(),
+    (await sendGameMove(partner, game, MOVES.emoji_story)).json(),
+    await fetchMatch(partner, matchId),
+    await fetchChanges(partner, matchId, null),
+    await fetchChanges(partner, matchId, 0),
+  ];
+  return JSON.stringify(bodies).replace(URL_TIME_OR_UUID_PATTERN, '');
+}
+
+test.each([
+  ['two_truths', { lieIndex: 2 }],
+  ['this_or_that', { optionIndex: 1 }],
+  ['would_you_rather', { optionIndex: 1 }],
+  ['roulette', { answer: 'A different answer' }],
+] as const)(
+  'responses to an open %s game do not depend on its hidden value',
+  async (kind, hiddenValue) => {
+    const firstResponses = await recordResponderResponses(SETUPS[kind]);
+    const secondResponses = await recordResponderResponses({ ...SETUPS[kind], ...hiddenValue });
+
+    expect(firstResponses).toContain(`"kind":"${kind}"`);
+    expect(secondResponses).toBe(firstResponses);
+  },
+);
+
+test('the signal of a new game holds only the match id', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  const partnerSocket = await connectSocket(server.url, partner.token);
+
+  await createGame(member, matchId, SETUPS.roulette);
+
+  await partnerSocket.waitForMessage('match_changed');
+  expect(partnerSocket.messages).toEqual([{ type: 'ready' }, { type: 'match_changed', matchId }]);
+});
+
+test.each([
+  ['two_truths', { lieIndex: 1 }],
+  ['this_or_that', { partnerOptionIndex: 0 }],
+  ['would_you_rather', { partnerOptionIndex: 0 }],
+  ['roulette', { partnerAnswer: SETUPS.roulette.answer }],
+] as const)(
+  'answering %s reveals the hidden value to the responder',
+  async (kind, expectedFields) => {
+    const { member, partner, matchId } = await createMatchedPair(server);
+    const game = await createGame(member, matchId, SETUPS[kind]);
+
+    const response = await sendGameMove(partner, game, MOVES[kind]);
+
+    expect(response.json()).toMatchObject({ state: 'done', ...expectedFields });
+  },
+);
+
+test("the starter's changes hold the responder's answer", async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  const game = await createGame(member, matchId, SETUPS.roulette);
+
+  await sendGameMove(partner, game, MOVES.roulette);
+
+  const { changes } = await fetchChanges(member, matchId, 1);
+  expect(changes[0].messages).toMatchObject([{ game: { partnerAnswer: MOVES.roulette.answer } }]);
+});
