@@ -7,7 +7,7 @@ import { registerBillingRoutes } from './features/billing/index.ts';
 import { registerChatRoutes } from './features/chat/index.ts';
 import { registerConversationRoutes } from './features/conversations/index.ts';
 import { registerDatePlanRoutes } from './features/date-plans/index.ts';
-import { registerDiscoveryRoutes } from './features/discovery/index.ts';
+import { registerDiscoveryRoutes, startRankingIndex } from './features/discovery/index.ts';
 import { registerGameRoutes } from './features/games/index.ts';
 import { registerHiddenContactRoutes } from './features/hidden-contacts/index.ts';
 import { registerJournalRoutes } from './features/journal/index.ts';
@@ -32,7 +32,9 @@ export async function createApp(dependencies: Dependencies): Promise<App> {
   await registerOpenApi(app);
   await registerSocketRoutes(app);
   registerFileRoutes(app);
-  registerHealthRoutes(app, [dependencies.signalBus.isListening]);
+  const rankingIndex = startRankingIndex(dependencies);
+  app.addHook('onClose', rankingIndex.close);
+  registerHealthRoutes(app, [dependencies.signalBus.isListening, rankingIndex.isLoaded]);
 
   registerAccountRoutes(app);
   registerAdRoutes(app);
@@ -42,7 +44,7 @@ export async function createApp(dependencies: Dependencies): Promise<App> {
   registerChatRoutes(app);
   registerConversationRoutes(app);
   registerDatePlanRoutes(app);
-  registerDiscoveryRoutes(app);
+  registerDiscoveryRoutes(app, rankingIndex);
   registerGameRoutes(app);
   registerHiddenContactRoutes(app);
   registerJournalRoutes(app);

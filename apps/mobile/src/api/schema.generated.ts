@@ -1475,6 +1475,428 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/discovery/cards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["DiscoveryCards"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/discovery/filters": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            minAge: number;
+                            maxAge: number;
+                            maxDistanceKm: number;
+                            goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+                            advanced: {
+                                values: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                                lifestyleRanges: {
+                                    drinking: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    smoking: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    activity: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    socialEnergy: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    childrenPreference: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                };
+                                isVerifiedOnly: boolean;
+                                minTrustScore: number;
+                            };
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        minAge: number;
+                        maxAge: number;
+                        maxDistanceKm: number;
+                        goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+                        advanced: {
+                            values: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                            lifestyleRanges: {
+                                drinking: {
+                                    min: number;
+                                    max: number;
+                                };
+                                smoking: {
+                                    min: number;
+                                    max: number;
+                                };
+                                activity: {
+                                    min: number;
+                                    max: number;
+                                };
+                                socialEnergy: {
+                                    min: number;
+                                    max: number;
+                                };
+                                childrenPreference: {
+                                    min: number;
+                                    max: number;
+                                };
+                            };
+                            isVerifiedOnly: boolean;
+                            minTrustScore: number;
+                        };
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            minAge: number;
+                            maxAge: number;
+                            maxDistanceKm: number;
+                            goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+                            advanced: {
+                                values: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+                                lifestyleRanges: {
+                                    drinking: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    smoking: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    activity: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    socialEnergy: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                    childrenPreference: {
+                                        min: number;
+                                        max: number;
+                                    };
+                                };
+                                isVerifiedOnly: boolean;
+                                minTrustScore: number;
+                            };
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/members/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    userId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["MemberDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/swipes/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    userId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        kind: "pass" | "like" | "super_like";
+                        comment?: {
+                            /** @enum {string} */
+                            subject: "prompt";
+                            promptId: string;
+                            text: string;
+                        } | {
+                            /** @enum {string} */
+                            subject: "photo";
+                            /** Format: uuid */
+                            photoId: string;
+                            text: string;
+                        };
+                        /** @default false */
+                        isWarningConfirmed?: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["SwipeResult"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/passes/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    userId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/likes/received": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ReceivedLikes"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/matches/{matchId}/games": {
         parameters: {
             query?: never;
@@ -1667,6 +2089,138 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/hidden-contacts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["HiddenContact"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        identifier: string;
+                        regionCode?: string;
+                        label?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["HiddenContact"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/hidden-contacts/{contactId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    contactId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
         options?: never;
         head?: never;
         patch?: never;
@@ -3428,6 +3982,109 @@ export interface components {
             type: "snapshot";
             hasOlderMessages: boolean;
         };
+        ComparableAnswersInput: {
+            lifestyle: {
+                drinking: number;
+                smoking: number;
+                activity: number;
+                socialEnergy: number;
+                childrenPreference: number;
+            };
+            valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+            interests: string[];
+        };
+        MemberProfileInput: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            age: number;
+            /** @enum {string} */
+            gender: "woman" | "man" | "non_binary";
+            genderDescription: string;
+            orientation: string | null;
+            bio: string;
+            prompts: {
+                promptId: string;
+                question: string;
+                answer: string;
+            }[];
+            lifestyle: {
+                drinking: number;
+                smoking: number;
+                activity: number;
+                socialEnergy: number;
+                childrenPreference: number;
+            };
+            valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+            interests: string[];
+            photos: components["schemas"]["PhotoInput"][];
+            cityName: string;
+            distanceKm: number;
+            compatibility: {
+                totalScore: number;
+                axisScores: {
+                    lifestyle: number;
+                    values: number;
+                    goals: number;
+                    proximity: number;
+                    interests: number;
+                };
+            };
+            trustScore: number;
+            isVerified: boolean;
+            hasSuperLikedViewer: boolean;
+        };
+        LikeAllowanceInput: {
+            remainingLikeCount: number | null;
+            remainingSuperLikeCount: number | null;
+            resetsAt: unknown;
+        };
+        DiscoveryCardsInput: {
+            cards: components["schemas"]["MemberProfileInput"][];
+            viewer: components["schemas"]["ComparableAnswersInput"];
+            viewerHiddenReason: ("account_status" | "low_trust" | "photos" | "discovery_off") | null;
+            allowance: components["schemas"]["LikeAllowanceInput"];
+        };
+        MemberDetailInput: {
+            profile: components["schemas"]["MemberProfileInput"];
+            viewer: components["schemas"]["ComparableAnswersInput"];
+            relationship: {
+                canSwipe: boolean;
+                hasLiked: boolean;
+                matchId: string | null;
+            };
+        };
+        SwipeResultInput: {
+            matchId: string | null;
+            allowance: components["schemas"]["LikeAllowanceInput"];
+        };
+        ReceivedLikeInput: {
+            profile: components["schemas"]["MemberProfileInput"];
+            comment: {
+                text: string;
+                quotedText: string;
+            } | null;
+            createdAt: unknown;
+        };
+        ReceivedLikesInput: {
+            items: components["schemas"]["ReceivedLikeInput"][];
+            nextCursor: string | null;
+            likeCount: number;
+            isLocked: boolean;
+        };
+        HiddenContactInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "email" | "phone";
+            hint: string;
+            label: string;
+            createdAt: unknown;
+        };
         JournalNoteInput: {
             /** Format: uuid */
             id: string;
@@ -3754,6 +4411,112 @@ export interface components {
             /** @constant */
             type: "snapshot";
             hasOlderMessages: boolean;
+        };
+        ComparableAnswers: {
+            lifestyle: {
+                drinking: number;
+                smoking: number;
+                activity: number;
+                socialEnergy: number;
+                childrenPreference: number;
+            };
+            valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+            interests: string[];
+        };
+        MemberProfile: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            age: number;
+            /** @enum {string} */
+            gender: "woman" | "man" | "non_binary";
+            genderDescription: string;
+            orientation: string | null;
+            bio: string;
+            prompts: {
+                promptId: string;
+                question: string;
+                answer: string;
+            }[];
+            lifestyle: {
+                drinking: number;
+                smoking: number;
+                activity: number;
+                socialEnergy: number;
+                childrenPreference: number;
+            };
+            valueRanking: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            topValues: ("honesty" | "family" | "growth" | "kindness" | "adventure" | "independence" | "ambition" | "faith")[];
+            goals: ("companionship" | "partnership" | "marriage" | "social_protection" | "friendship" | "casual")[];
+            interests: string[];
+            photos: components["schemas"]["Photo"][];
+            cityName: string;
+            distanceKm: number;
+            compatibility: {
+                totalScore: number;
+                axisScores: {
+                    lifestyle: number;
+                    values: number;
+                    goals: number;
+                    proximity: number;
+                    interests: number;
+                };
+            };
+            trustScore: number;
+            isVerified: boolean;
+            hasSuperLikedViewer: boolean;
+        };
+        LikeAllowance: {
+            remainingLikeCount: number | null;
+            remainingSuperLikeCount: number | null;
+            /** Format: date-time */
+            resetsAt: string;
+        };
+        DiscoveryCards: {
+            cards: components["schemas"]["MemberProfile"][];
+            viewer: components["schemas"]["ComparableAnswers"];
+            viewerHiddenReason: ("account_status" | "low_trust" | "photos" | "discovery_off") | null;
+            allowance: components["schemas"]["LikeAllowance"];
+        };
+        MemberDetail: {
+            profile: components["schemas"]["MemberProfile"];
+            viewer: components["schemas"]["ComparableAnswers"];
+            relationship: {
+                canSwipe: boolean;
+                hasLiked: boolean;
+                matchId: string | null;
+            };
+        };
+        SwipeResult: {
+            matchId: string | null;
+            allowance: components["schemas"]["LikeAllowance"];
+        };
+        ReceivedLike: {
+            profile: components["schemas"]["MemberProfile"];
+            comment: {
+                text: string;
+                quotedText: string;
+            } | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ReceivedLikes: {
+            items: components["schemas"]["ReceivedLike"][];
+            nextCursor: string | null;
+            likeCount: number;
+            isLocked: boolean;
+        };
+        HiddenContact: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "email" | "phone";
+            hint: string;
+            label: string;
+            /** Format: date-time */
+            createdAt: string;
         };
         JournalNote: {
             /** Format: uuid */

@@ -1,1 +1,3 @@
-export {};
+export * from './filters.ts';
+export * from './hidden-contacts.ts';
+export * from './swipes.ts';

@@ -1,1 +1,2 @@
+export { startRankingIndex } from './ranking/ranking-index.ts';
 export { registerDiscoveryRoutes } from './routes.ts';

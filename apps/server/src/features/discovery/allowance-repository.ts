@@ -1,0 +1,42 @@
+import { sql, type Selectable } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
+import type { DailyLikeCounts } from '../../database/schema.generated.ts';
+
+export type LikeCounts = Selectable<DailyLikeCounts>;
+
+export function findLikeCounts(
+  transaction: Transaction,
+  userId: string,
+): Promise<LikeCounts | undefined> {
+  return transaction
+    .selectFrom('dailyLikeCounts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+/** An advisory lock, because the row does not exist before the member's first like. */
+export async function lockLikeCounts(transaction: Transaction, userId: string): Promise<void> {
+  const lockName = `daily_like_counts:${userId}`;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+}
+
+export async function upsertLikeCounts(
+  transaction: Transaction,
+  counts: LikeCounts,
+): Promise<void> {
+  await transaction
+    .insertInto('dailyLikeCounts')
+    .values(counts)
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(counts))
+    .execute();
+}
+
+export async function getTimeZone(transaction: Transaction, userId: string): Promise<string> {
+  const { timeZone } = await transaction
+    .selectFrom('users')
+    .select('timeZone')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return timeZone;
+}

@@ -1,0 +1,58 @@
+import {
+  computeAge,
+  MIN_AGE,
+  type Gender,
+  type Goal,
+  type Lifestyle,
+  type PersonalValue,
+} from '@overlap/domain';
+import type { UserStatus } from '../../../database/schema.generated.ts';
+
+/** The `attributes` column of `member_records`. Its instants are ISO 8601 strings. */
+export interface MemberAttributes {
+  userKey: number;
+  status: UserStatus;
+  isVerified: boolean;
+  trustScore: number;
+  lastActiveAt: string;
+  birthdate: string;
+  gender: Gender;
+  isDiscoverable: boolean;
+  isIncognito: boolean;
+  interests: string[];
+  lifestyle: Lifestyle;
+  valueRanking: PersonalValue[];
+  topValues: PersonalValue[];
+  goals: Goal[];
+  isSocialProtectionDiscoverable: boolean;
+  seeking: Gender[];
+  minAge: number;
+  maxAge: number;
+  maxDistanceKm: number;
+  cityId: number;
+  boostExpiresAt: string | null;
+  approvedPhotoCount: number;
+}
+
+/** Omits `social_protection` from `goals` unless `isSocialProtectionKept`. */
+export function filterGoals(goals: Goal[], isSocialProtectionKept: boolean): Goal[] {
+  return goals.filter((goal) => goal !== 'social_protection' || isSocialProtectionKept);
+}
+
+/** Returns the goals that Discover may score and filter by. */
+export function listScoredGoals(member: MemberAttributes): Goal[] {
+  return filterGoals(member.goals, member.isSocialProtectionDiscoverable);
+}
+
+export function hasDiscoverableSocialProtection(member: MemberAttributes): boolean {
+  return listScoredGoals(member).includes('social_protection');
+}
+
+export function formatUtcDate(time: Date): string {
+  return time.toISOString().slice(0, 10);
+}
+
+/** Ages follow the UTC date, by which a member who signs up on turning 18 can still be 17. */
+export function computeMemberAge(member: MemberAttributes, currentTime: Date): number {
+  return Math.max(MIN_AGE, computeAge(member.birthdate, formatUtcDate(currentTime)));
+}

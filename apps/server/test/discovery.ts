@@ -1,0 +1,78 @@
+import {
+  addDuration,
+  DEFAULT_ADVANCED_FILTERS,
+  MINUTE_MS,
+  type AdvancedFilters,
+  type DiscoveryFilters,
+  type SwipeKind,
+} from '@overlap/domain';
+import type { MemberProfile } from '../src/features/discovery/schemas.ts';
+import { createMember, type MemberOverrides, type TestMember } from './factories.ts';
+import type { TestServer } from './test-server.ts';
+
+export function createMembers(server: TestServer, count: number, overrides?: MemberOverrides) {
+  return Promise.all(Array.from({ length: count }, () => createMember(server, overrides)));
+}
+
+export async function createPair(
+  server: TestServer,
+  viewerOverrides?: MemberOverrides,
+  otherOverrides?: MemberOverrides,
+) {
+  const viewer = await createMember(server, viewerOverrides);
+  const other = await createMember(server, otherOverrides);
+  return { viewer, other };
+}
+
+export async function listCards(viewer: TestMember): Promise<MemberProfile[]> {
+  return (await viewer.get('/v1/discovery/cards')).json().cards;
+}
+
+export async function listCardIds(viewer: TestMember) {
+  return (await listCards(viewer)).map((card) => card.id);
+}
+
+export async function getReceivedLikes(viewer: TestMember) {
+  return (await viewer.get('/v1/likes/received')).json();
+}
+
+export function sendSwipe(
+  member: TestMember,
+  target: { id: string },
+  kind: SwipeKind,
+  fields?: object,
+) {
+  return member.put(`/v1/swipes/${target.id}`, { kind, ...fields });
+}
+
+export type FilterOverrides = Partial<Omit<DiscoveryFilters, 'advanced'>> & {
+  advanced?: Partial<AdvancedFilters>;
+};
+
+export function saveFilters(member: TestMember, overrides: FilterOverrides) {
+  return member.put('/v1/discovery/filters', {
+    minAge: 18,
+    maxAge: 80,
+    maxDistanceKm: 50,
+    goals: [],
+    ...overrides,
+    advanced: { ...DEFAULT_ADVANCED_FILTERS, ...overrides.advanced },
+  });
+}
+
+/** Starts a 30-minute boost for a premium member. */
+export async function startBoost(server: TestServer, member: { id: string }) {
+  await server.database
+    .updateTable('entitlements')
+    .set({ boostExpiresAt: addDuration(server.clock.getCurrentTime(), 30 * MINUTE_MS) })
+    .where('userId', '=', member.id)
+    .execute();
+}
+
+export async function endPremium(server: TestServer, member: { id: string }) {
+  await server.database
+    .updateTable('entitlements')
+    .set({ premiumExpiresAt: server.clock.getCurrentTime() })
+    .where('userId', '=', member.id)
+    .execute();
+}
