@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   applyGameMove,
   buildGameView,
@@ -99,16 +98,15 @@ export async function playGameMove(
   const storedSession = await getGameSession(transaction, matchId, gameId);
   const session = applyGameMove(storedSession, userId, move);
   if (session !== storedSession) {
-    // With gameId as the source, a later turn would be deduplicated as a retry of an earlier one.
-    const moveId = randomUUID();
+    const sourceKey = move.kind === 'emoji_story' ? `${gameId}:${move.turnIndex}` : gameId;
     await screenText(
       context,
-      { source: 'game', sourceKey: moveId, text: joinGameTexts(move), matchId },
+      { source: 'game', sourceKey, text: joinGameTexts(move), matchId },
       isWarningConfirmed,
     );
     await updateGameSession(transaction, session);
     await markMessageChanged(context, match, gameId, userId);
-    await notifyPartner(context, match, moveId);
+    await notifyPartner(context, match, gameId);
   }
   return buildGameView(session, userId);
 }
