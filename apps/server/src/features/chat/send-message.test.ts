@@ -3,6 +3,7 @@ import { MAX_MESSAGE_LENGTH } from '@overlap/domain';
 import { FLAGGED_MESSAGE, listStoredBodies, sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
 import { sendGameSetup, SETUPS } from '../../../test/games.ts';
+import { registerDevice } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { MESSAGE_RATE_LIMIT } from './routes.ts';
@@ -115,6 +116,19 @@ test("a message signals the partner's socket", async () => {
   await sendText(member, matchId, 'Hello');
 
   expect(await socket.waitForMessage('match_changed')).toEqual({ type: 'match_changed', matchId });
+});
+
+test('a retried message sends one push, to the partner', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  await registerDevice(member);
+  const deviceToken = await registerDevice(partner);
+  const clientId = randomUUID();
+
+  await sendText(member, matchId, 'Hello', { clientId });
+  await sendText(member, matchId, 'Hello', { clientId });
+  await server.runDueJobs();
+
+  expect(server.pushSender.pushes).toMatchObject([{ deviceToken }]);
 });
 
 test("typing signals the partner's socket", async () => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@overlap/domain';
 import { fetchMatch, insertHistory, sendText } from '../../../test/chat.ts';
+import { createProposedDate } from '../../../test/date-plans.ts';
 import {
   createMatch,
   createMatchedPair,
@@ -86,6 +87,14 @@ test('the history withholds the lie of an open game from the partner', async () 
   const { items } = (await partner.get(`/v1/matches/${matchId}/messages`)).json();
 
   expect(items).toMatchObject([{ kind: 'game', game: { kind: 'two_truths', lieIndex: null } }]);
+});
+
+test("the history embeds a date plan in the reader's view", async () => {
+  const { partner, matchId, datePlan } = await createProposedDate(server);
+
+  const { items } = (await partner.get(`/v1/matches/${matchId}/messages`)).json();
+
+  expect(items).toMatchObject([{ kind: 'date', datePlan: { ...datePlan, isProposer: false } }]);
 });
 
 test('a member outside the match cannot read its history', async () => {
