@@ -2594,6 +2594,548 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/moderation/queues": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            queues: components["schemas"]["QueueCount"][];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/moderation/cases/{caseKind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path: {
+                    caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["CaseSummary"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/moderation/cases/{caseKind}/{caseId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+                    caseId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CaseDetail"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/moderation/cases/{caseKind}/{caseId}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+                    caseId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        action: "approve" | "dismiss" | "reverse_ban";
+                    } | {
+                        /** @enum {string} */
+                        action: "reject" | "warn" | "ban";
+                        reason: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["DecisionResult"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/moderation/audit-log": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["AuditEntry"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
+                        /** @default  */
+                        note?: string;
+                        /** Format: uuid */
+                        clientId: string;
+                        /** Format: uuid */
+                        targetId: string;
+                        /** Format: uuid */
+                        messageId?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/sanctions/active": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ActiveSanctions"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/warnings/{warningId}/acknowledgement": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    warningId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/bans/{banId}/appeal": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    banId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        text: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/verifications/current": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["VerificationStatus"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/verifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PoseChallenge"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/notifications": {
         parameters: {
             query?: never;
@@ -3670,6 +4212,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/verifications/{verificationId}/selfie": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    verificationId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "image/jpeg": string;
+                    "image/png": string;
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -4094,6 +4687,139 @@ export interface components {
             body: string;
             createdAt: unknown;
             updatedAt: unknown;
+        };
+        PoseChallengeInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            expiresAt: unknown;
+        };
+        VerificationStatusInput: {
+            /** @enum {string} */
+            state: "unverified" | "pending" | "approved" | "rejected" | "lapsed";
+            rejectionReason: string | null;
+        };
+        EvidenceMessageInput: {
+            sequence: number;
+            isFromTarget: boolean;
+            isReported: boolean;
+            /** @enum {string} */
+            kind: "text" | "game" | "date";
+            text: string;
+            createdAt: unknown;
+        };
+        CaseEvidenceInput: {
+            /** @constant */
+            kind: "photo";
+            photo: components["schemas"]["PhotoInput"];
+        } | {
+            /** @constant */
+            kind: "report";
+            /** @enum {string} */
+            reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
+            note: string;
+            isFinalStrike: boolean;
+            messages: components["schemas"]["EvidenceMessageInput"][];
+        } | {
+            /** @constant */
+            kind: "flagged_text";
+            /** @enum {string} */
+            source: "message" | "game" | "date_plan" | "like_comment" | "profile";
+            text: string;
+            messages: components["schemas"]["EvidenceMessageInput"][];
+        } | {
+            /** @constant */
+            kind: "verification";
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            selfie: components["schemas"]["PhotoInput"];
+            comparedPhotos: components["schemas"]["PhotoInput"][];
+        } | {
+            /** @constant */
+            kind: "ban";
+            reason: string;
+            createdAt: unknown;
+            appealText: string | null;
+        };
+        QueueCountInput: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            caseCount: number;
+            urgentCount: number;
+        };
+        CaseSummaryInput: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            createdAt: unknown;
+            target: components["schemas"]["MemberSummaryInput"] | null;
+        };
+        AuditEntryInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** @enum {string} */
+            action: "approve" | "dismiss" | "reverse_ban" | "reject" | "warn" | "ban";
+            reason: string;
+            sanctionKind: ("warning" | "ban") | null;
+            moderatorName: string | null;
+            targetName: string | null;
+            createdAt: unknown;
+        };
+        CaseTargetInput: {
+            /** Format: uuid */
+            id: string;
+            name: string | null;
+            age: number | null;
+            /** @enum {string} */
+            status: "active" | "warned" | "banned" | "deleting";
+            isVerified: boolean;
+            trustScore: number;
+            strikeCount: number;
+            createdAt: unknown;
+            bio: string;
+            promptAnswers: string[];
+            photos: components["schemas"]["PhotoInput"][];
+        };
+        CaseDetailInput: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            createdAt: unknown;
+            evidence: components["schemas"]["CaseEvidenceInput"];
+            target: components["schemas"]["CaseTargetInput"];
+            history: components["schemas"]["AuditEntryInput"][];
+        };
+        DecisionResultInput: {
+            sanctionKind: ("warning" | "ban") | null;
+            nextCaseId: string | null;
+        };
+        BanInput: {
+            /** Format: uuid */
+            id: string;
+            reason: string;
+            createdAt: unknown;
+            appeal: {
+                text: string;
+                rejectionReason: string | null;
+            } | null;
+        };
+        ActiveSanctionsInput: {
+            warning: {
+                /** Format: uuid */
+                id: string;
+                reason: string;
+                createdAt: unknown;
+            } | null;
+            ban: components["schemas"]["BanInput"] | null;
         };
         GameView: {
             /** Format: uuid */
@@ -4529,6 +5255,148 @@ export interface components {
             createdAt: string;
             /** Format: date-time */
             updatedAt: string;
+        };
+        PoseChallenge: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        VerificationStatus: {
+            /** @enum {string} */
+            state: "unverified" | "pending" | "approved" | "rejected" | "lapsed";
+            rejectionReason: string | null;
+        };
+        EvidenceMessage: {
+            sequence: number;
+            isFromTarget: boolean;
+            isReported: boolean;
+            /** @enum {string} */
+            kind: "text" | "game" | "date";
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CaseEvidence: {
+            /** @constant */
+            kind: "photo";
+            photo: components["schemas"]["Photo"];
+        } | {
+            /** @constant */
+            kind: "report";
+            /** @enum {string} */
+            reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
+            note: string;
+            isFinalStrike: boolean;
+            messages: components["schemas"]["EvidenceMessage"][];
+        } | {
+            /** @constant */
+            kind: "flagged_text";
+            /** @enum {string} */
+            source: "message" | "game" | "date_plan" | "like_comment" | "profile";
+            text: string;
+            messages: components["schemas"]["EvidenceMessage"][];
+        } | {
+            /** @constant */
+            kind: "verification";
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            selfie: components["schemas"]["Photo"];
+            comparedPhotos: components["schemas"]["Photo"][];
+        } | {
+            /** @constant */
+            kind: "ban";
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+            appealText: string | null;
+        };
+        QueueCount: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            caseCount: number;
+            urgentCount: number;
+        };
+        CaseSummary: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            target: components["schemas"]["MemberSummary"] | null;
+        };
+        AuditEntry: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** @enum {string} */
+            action: "approve" | "dismiss" | "reverse_ban" | "reject" | "warn" | "ban";
+            reason: string;
+            sanctionKind: ("warning" | "ban") | null;
+            moderatorName: string | null;
+            targetName: string | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CaseTarget: {
+            /** Format: uuid */
+            id: string;
+            name: string | null;
+            age: number | null;
+            /** @enum {string} */
+            status: "active" | "warned" | "banned" | "deleting";
+            isVerified: boolean;
+            trustScore: number;
+            strikeCount: number;
+            /** Format: date-time */
+            createdAt: string;
+            bio: string;
+            promptAnswers: string[];
+            photos: components["schemas"]["Photo"][];
+        };
+        CaseDetail: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            evidence: components["schemas"]["CaseEvidence"];
+            target: components["schemas"]["CaseTarget"];
+            history: components["schemas"]["AuditEntry"][];
+        };
+        DecisionResult: {
+            sanctionKind: ("warning" | "ban") | null;
+            nextCaseId: string | null;
+        };
+        Ban: {
+            /** Format: uuid */
+            id: string;
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+            appeal: {
+                text: string;
+                rejectionReason: string | null;
+            } | null;
+        };
+        ActiveSanctions: {
+            warning: {
+                /** Format: uuid */
+                id: string;
+                reason: string;
+                /** Format: date-time */
+                createdAt: string;
+            } | null;
+            ban: components["schemas"]["Ban"] | null;
         };
     };
     responses: never;

@@ -43,3 +43,9 @@ export const caseDecisionSchema = z.discriminatedUnion('action', [
   adverseDecisionSchema,
 ]);
 export type CaseDecision = z.infer<typeof caseDecisionSchema>;
+
+export function isAdverseDecision(
+  decision: CaseDecision,
+): decision is z.infer<typeof adverseDecisionSchema> {
+  return 'reason' in decision;
+}

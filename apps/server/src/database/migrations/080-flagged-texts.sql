@@ -28,3 +28,24 @@ create policy moderator_access on flagged_texts to overlap_moderator using (
     where matches.id = match_id and (select current_user_id()) in (first_user_id, second_user_id)
   )
 );
+
+-- Removes a confirmed text from each profile field that holds it. Moderators cannot edit profiles.
+create function remove_profile_text(flagged_text_id uuid) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  with confirmed as (
+    select author_id, text from flagged_texts where id = flagged_text_id and state = 'confirmed'
+  ), updated_basics as (
+    update profiles
+    set name = coalesce(nullif(name, text), 'Member'),
+      gender_description = coalesce(nullif(gender_description, text), ''),
+      orientation = coalesce(nullif(orientation, text), '')
+    from confirmed where user_id = author_id
+  )
+  update profile_descriptions
+  set bio = coalesce(nullif(bio, text), ''),
+    prompts = jsonb_path_query_array(
+      prompts, '$[*] ? (@.answer != $text)', jsonb_build_object('text', text)
+    )
+  from confirmed where user_id = author_id
+$$;
+grant execute on function remove_profile_text to overlap_moderator;

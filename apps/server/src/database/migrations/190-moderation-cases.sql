@@ -27,10 +27,13 @@ create policy moderator_access on moderation_decisions to overlap_moderator
   using (target_id <> (select current_user_id()))
   with check (target_id <> moderator_id and moderator_id = (select current_user_id()));
 
--- A page cursor holds one timestamp, so an urgent case is backdated by 11 years to sort first.
+-- A page cursor holds one timestamp, so an urgent case is backdated by 10 years to sort first.
 create function get_queue_time(created_at timestamptz, is_urgent boolean) returns timestamptz
 language sql immutable
-return case when is_urgent then created_at - interval '100000 hours' else created_at end;
+return case
+  when is_urgent then (created_at at time zone 'UTC' - interval '10 years') at time zone 'UTC'
+  else created_at
+end;
 grant execute on function get_queue_time to overlap_member, overlap_moderator, overlap_system;
 
 create index on reports (get_queue_time(created_at, is_urgent), id) where state = 'open';
@@ -38,31 +41,3 @@ create index on flagged_texts (get_queue_time(created_at, is_urgent), id) where 
 create index on verifications (submitted_at, id) where state = 'pending';
 create index on appeals (created_at, ban_id) where rejection_reason is null;
 create index on sanctions (created_at, id) where kind = 'ban' and ended_at is null;
-
--- Every case that the current moderator may decide. The policies of each table apply.
-create view open_cases with (security_invoker) as
-select * from (
-  select 'photo'::case_kind as kind, id, user_id as target_id, '{}'::text[] as categories,
-    false as is_urgent, created_at, created_at as queue_time
-  from photos where state = 'pending'
-  union all
-  select 'report', id, target_id, array[reason::text],
-    is_urgent, created_at, get_queue_time(created_at, is_urgent)
-  from reports where state = 'open'
-  union all
-  select 'flagged_text', id, author_id, categories,
-    is_urgent, created_at, get_queue_time(created_at, is_urgent)
-  from flagged_texts where state = 'pending'
-  union all
-  select 'verification', id, user_id, '{}', false, submitted_at, submitted_at
-  from verifications where state = 'pending'
-  union all
-  select 'appeal', ban_id, user_id, '{}', false, appeals.created_at, appeals.created_at
-  from appeals join sanctions on sanctions.id = ban_id
-  where rejection_reason is null and ended_at is null
-  union all
-  select 'ban', id, user_id, '{}', false, created_at, created_at
-  from sanctions where kind = 'ban' and ended_at is null
-) as cases
-where target_id <> (select current_user_id());
-grant select on open_cases to overlap_moderator;

@@ -68,11 +68,30 @@ export async function screenText(
   return true;
 }
 
-/** Queues flagged profile text for the moderators, without a warning or a penalty. */
+async function isConfirmedProfileText(
+  { transaction, userId }: RequestContext,
+  sourceKey: string,
+): Promise<boolean> {
+  const row = await transaction
+    .selectFrom('flaggedTexts')
+    .select('state')
+    .where((expression) => expression.and({ authorId: userId, source: 'profile', sourceKey }))
+    .executeTakeFirst();
+  return row?.state === 'confirmed';
+}
+
+/**
+ * Queues flagged profile text for the moderators, without a warning or a penalty.
+ * Text that a moderator already removed throws `profile_text_rejected`.
+ */
 export async function screenProfileText(context: RequestContext, text: string): Promise<void> {
   const { flagged, categories } = classifyMessage(text);
-  if (flagged) {
-    const sourceKey = hash('sha256', text);
-    await insertFlaggedText(context, { source: 'profile', sourceKey, text }, categories);
+  if (!flagged) {
+    return;
   }
+  const sourceKey = hash('sha256', text);
+  if (await isConfirmedProfileText(context, sourceKey)) {
+    throw new ApiError(422, 'profile_text_rejected', 'a moderator rejected this profile text');
+  }
+  await insertFlaggedText(context, { source: 'profile', sourceKey, text }, categories);
 }

@@ -1,0 +1,141 @@
+import { sendText } from '../../../../test/chat.ts';
+import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
+import {
+  createModerator,
+  decideFirstCase,
+  DECISION_REASON,
+  getCurrentUser,
+  getFirstCase,
+  INSULT,
+  listCaseIds,
+  selectNotifications,
+  STATISTICALLY_FLAGGED_TEXT,
+} from '../../../../test/moderation.ts';
+import { CHAPTER_ANSWERS, putChapter } from '../../../../test/profiles.ts';
+import { setUpTestServer } from '../../../../test/test-server.ts';
+import type { EvidenceMessage } from '../evidence-schemas.ts';
+
+const server = await setUpTestServer();
+
+async function createFlaggedMessage(text = INSULT) {
+  const { member, matchId } = await createMatchedPair(server);
+  await sendText(member, matchId, text, { isWarningConfirmed: true });
+  return { member, moderator: await createModerator(server) };
+}
+
+test.each([
+  { flagSource: 'a rule', text: INSULT, action: 'approve', expectedScore: 50 },
+  { flagSource: 'a rule', text: INSULT, action: 'reject', expectedScore: 45 },
+  {
+    flagSource: 'the model',
+    text: STATISTICALLY_FLAGGED_TEXT,
+    action: 'approve',
+    expectedScore: 50,
+  },
+  {
+    flagSource: 'the model',
+    text: STATISTICALLY_FLAGGED_TEXT,
+    action: 'reject',
+    expectedScore: 45,
+  },
+] as const)(
+  'action $action on a message flagged by $flagSource leaves score $expectedScore',
+  async ({ text, action, expectedScore }) => {
+    const { member, moderator } = await createFlaggedMessage(text);
+
+    await decideFirstCase(moderator, 'flagged_text', action);
+
+    expect((await getCurrentUser(member)).trustScore).toBe(expectedScore);
+  },
+);
+
+test.each(['reject', 'warn'] as const)(
+  'action %s gives the author the reason once',
+  async (action) => {
+    const { member, moderator } = await createFlaggedMessage();
+
+    await decideFirstCase(moderator, 'flagged_text', action);
+
+    expect(await selectNotifications(server, member)).toEqual([
+      { type: 'account_updated', reason: DECISION_REASON },
+    ]);
+  },
+);
+
+test('the case shows 10 messages before the flagged one and 5 after it', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  for (let index = 0; index < 20; index++) {
+    await (index === 12
+      ? sendText(member, matchId, INSULT, { isWarningConfirmed: true })
+      : sendText(partner, matchId, 'Hello'));
+  }
+
+  const { evidence } = await getFirstCase(await createModerator(server), 'flagged_text');
+
+  expect(evidence.messages).toHaveLength(16);
+  expect(evidence.messages.findIndex((message: EvidenceMessage) => message.isReported)).toBe(10);
+});
+
+test('the surrounding messages are unreadable after the decision', async () => {
+  const { moderator } = await createFlaggedMessage();
+  const [caseId] = await listCaseIds(moderator, 'flagged_text');
+  await decideFirstCase(moderator, 'flagged_text', 'approve');
+
+  const statement = `select * from list_surrounding_messages('${caseId}')`;
+
+  expect(await queryAsMember(server, moderator, statement, 'overlap_moderator')).toEqual([]);
+});
+
+test.each(['messages', 'message_texts'])(
+  'a moderator cannot select from %s',
+  async (relationName) => {
+    const moderator = await createModerator(server);
+
+    await expect(
+      queryAsMember(server, moderator, `select * from ${relationName}`, 'overlap_moderator'),
+    ).rejects.toThrow('permission denied');
+  },
+);
+
+test.each(['approve', 'reject'] as const)(
+  'action %s on profile text changes no points',
+  async (action) => {
+    const member = await createMember(server);
+    await putChapter(member, 'about', { bio: INSULT });
+
+    await decideFirstCase(await createModerator(server), 'flagged_text', action);
+
+    expect((await getCurrentUser(member)).trustScore).toBe(50);
+  },
+);
+
+test.each([
+  { field: 'name', chapter: 'basics', value: INSULT },
+  { field: 'genderDescription', chapter: 'basics', value: INSULT },
+  { field: 'orientation', chapter: 'basics', value: INSULT },
+  { field: 'bio', chapter: 'about', value: INSULT },
+  {
+    field: 'prompts',
+    chapter: 'about',
+    value: CHAPTER_ANSWERS.about.prompts.with(0, { promptId: 'rainy_day', answer: INSULT }),
+  },
+] as const)('rejected text is removed from $field', async ({ field, chapter, value }) => {
+  const member = await createMember(server);
+  await putChapter(member, chapter, { [field]: value });
+
+  await decideFirstCase(await createModerator(server), 'flagged_text', 'reject');
+
+  const response = await member.get('/v1/me/profile');
+  expect(response.statusCode).toBe(200);
+  expect(response.body).not.toContain(INSULT);
+});
+
+test('rejected profile text cannot be saved again', async () => {
+  const member = await createMember(server);
+  await putChapter(member, 'about', { bio: INSULT });
+  await decideFirstCase(await createModerator(server), 'flagged_text', 'reject');
+
+  const response = await putChapter(member, 'about', { bio: INSULT });
+
+  expect(response.json().code).toBe('profile_text_rejected');
+});
