@@ -76,3 +76,14 @@ export async function endPremium(server: TestServer, member: { id: string }) {
     .where('userId', '=', member.id)
     .execute();
 }
+
+/** Reads every route that can describe `other`, omitting the signed URLs, which vary with time. */
+export async function readDiscoveryResponses(viewer: TestMember, other: { id: string }) {
+  const readBody = async (url: string) =>
+    JSON.parse((await viewer.get(url)).body, (key, value) => (key === 'url' ? undefined : value));
+  return {
+    cards: await readBody('/v1/discovery/cards'),
+    detail: await readBody(`/v1/members/${other.id}`),
+    likes: await readBody('/v1/likes/received'),
+  };
+}

@@ -1,0 +1,105 @@
+import { sql, type KyselyPlugin } from 'kysely';
+import { createMembers, createPair, listCardIds } from '../../../../test/discovery.ts';
+import { createMember, type TestMember } from '../../../../test/factories.ts';
+import { createHttpClient } from '../../../../test/http-client.ts';
+import { setUpTestServer, startTestServer, type TestServer } from '../../../../test/test-server.ts';
+import { waitUntil } from '../../../../test/wait-until.ts';
+import type { Database } from '../../../database/database.ts';
+import { createLogger } from '../../../logger.ts';
+import { startRankingIndex } from './ranking-index.ts';
+
+const server = await setUpTestServer();
+
+async function runWithSecondServer(
+  operation: (secondServer: TestServer) => Promise<void>,
+  logger = createLogger('error'),
+) {
+  const secondServer = await startTestServer({ databaseUrl: server.databaseUrl, logger });
+  await operation(secondServer).finally(secondServer.close);
+}
+
+function turnDiscoveryOff(database: Database, member: TestMember) {
+  return database
+    .updateTable('profiles')
+    .set({ isDiscoverable: false })
+    .where('userId', '=', member.id)
+    .execute();
+}
+
+test('a change through one server shows in the next request to another', async () => {
+  const { viewer, other } = await createPair(server);
+
+  await runWithSecondServer(async (secondServer) => {
+    const secondViewer = { ...viewer, ...createHttpClient(secondServer.app, viewer.token) };
+    const initialIds = await listCardIds(secondViewer);
+
+    await other.patch('/v1/me/visibility', { isIncognito: true });
+
+    expect([initialIds, await listCardIds(secondViewer)]).toEqual([[other.id], []]);
+  });
+});
+
+test('applies a transaction that commits after a later one', async () => {
+  const { viewer, other } = await createPair(server);
+  const earlierTransaction = await server.database.startTransaction().execute();
+  await turnDiscoveryOff(earlierTransaction, other);
+  const laterMember = await createMember(server);
+  await listCardIds(viewer);
+
+  await earlierTransaction.commit().execute();
+
+  expect(await listCardIds(viewer)).toEqual([laterMember.id]);
+});
+
+test('concurrent requests each see the write that preceded them', async () => {
+  const viewer = await createMember(server);
+  const others = await createMembers(server, 20);
+
+  const staleCardIds = await Promise.all(
+    others.map(async (other) => {
+      await other.patch('/v1/me/visibility', { isDiscoverable: false });
+      return (await listCardIds(viewer)).filter((id) => id === other.id);
+    }),
+  );
+
+  expect(staleCardIds.flat()).toEqual([]);
+});
+
+test('a caller does not share a refresh that read its changes earlier', async () => {
+  const queryCompletion = Promise.withResolvers<void>();
+  const resultRelease = Promise.withResolvers<void>();
+  const delayingPlugin: KyselyPlugin = {
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      queryCompletion.resolve();
+      await resultRelease.promise;
+      return result;
+    },
+  };
+  const database = server.database.withPlugin(delayingPlugin);
+  const rankingIndex = startRankingIndex({ ...server.dependencies, database });
+  await queryCompletion.promise;
+  await createMember(server);
+
+  const store = rankingIndex.synchronizeStore();
+  resultRelease.resolve();
+
+  expect((await store).columns.isListed).toContain(1);
+});
+
+test('is not ready while the initial load fails, and retries until it succeeds', async () => {
+  await createMember(server);
+  await sql`alter view member_records rename to renamed_records`.execute(server.database);
+  const logLines: string[] = [];
+  const logger = createLogger('warn', { write: (line) => logLines.push(line) });
+
+  await runWithSecondServer(async ({ anonymous }) => {
+    await waitUntil(() => logLines.length > 0);
+    const initialResponse = await anonymous.get('/readyz');
+
+    await sql`alter view renamed_records rename to member_records`.execute(server.database);
+
+    expect(initialResponse.statusCode).toBe(503);
+    await waitUntil(async () => (await anonymous.get('/readyz')).statusCode === 200);
+  }, logger);
+});
