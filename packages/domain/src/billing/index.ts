@@ -1,1 +1,3 @@
+export * from './ad-reports.ts';
+export * from './boost.ts';
 export * from './plans.ts';

@@ -1,3 +1,3 @@
-export { registerBillingRoutes } from './routes.ts';
+export { hasPremium, requirePremium } from './entitlement-service.ts';
 export { billingJobHandlers } from './jobs.ts';
-export { hasPremium, requirePremium } from './premium-status.ts';
+export { registerBillingRoutes } from './routes.ts';
