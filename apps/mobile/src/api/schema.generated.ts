@@ -178,6 +178,158 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/ads/next": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            ad: components["schemas"]["Ad"] | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/ads/{adId}/impressions/{idempotencyKey}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    adId: string;
+                    idempotencyKey: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        isTapped: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/ads/{adId}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    adId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        reason: "offensive" | "misleading" | "irrelevant";
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/config": {
         parameters: {
             query?: never;
@@ -369,6 +521,234 @@ export interface paths {
                 };
             };
         };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/billing/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["BillingStatus"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/billing/boosts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["BillingStatus"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/billing/purchases": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        storePlatform: "ios" | "android";
+                        purchaseToken: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["BillingStatus"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/billing/notifications/app-store": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/billing/notifications/google-play": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -4118,6 +4498,118 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/telemetry/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        name: "onboarding_chapter_done";
+                        chapterNumber: number;
+                    } | {
+                        /** @enum {string} */
+                        name: "match_created" | "date_met";
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/telemetry/crash-reports/{reportId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    reportId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        platform: "ios" | "android";
+                        appVersion: string;
+                        isFatal: boolean;
+                        errorName: string;
+                        stackFrames: string[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/trust": {
         parameters: {
             query?: never;
@@ -4332,16 +4824,14 @@ export interface components {
                 emoji: string;
             }[];
         };
-        AppConfigInput: {
-            signInMethods: ("email" | "phone")[];
-            pushPlatforms: ("ios" | "android")[];
-            storePlatforms: ("ios" | "android")[];
-            productIds: {
-                monthly: string;
-                quarterly: string;
-            };
-            adFrequency: number;
-            supportEmail: string;
+        AdInput: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            body: string;
+            linkUrl: string;
+            linkHost: string;
+            imageUrl: string | null;
         };
         ErrorResponseInput: {
             code: string;
@@ -4349,6 +4839,34 @@ export interface components {
             details?: {
                 [key: string]: string | number | boolean;
             };
+        };
+        BillingStatusInput: {
+            isPremium: boolean;
+            subscription: {
+                /** @enum {string} */
+                plan: "monthly" | "quarterly";
+                storePlatform: ("ios" | "android") | null;
+                /** @enum {string} */
+                state: "pending" | "active" | "grace_period" | "billing_retry" | "paused" | "expired";
+                expiresAt: unknown | null;
+                willRenew: boolean;
+            } | null;
+            boost: {
+                remainingMs: number;
+                nextAvailableAt: unknown | null;
+            };
+        };
+        PhotoInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+        };
+        OwnPhotoInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            /** @enum {string} */
+            state: "pending" | "approved";
         };
         NotificationInput: {
             /** Format: uuid */
@@ -4361,6 +4879,17 @@ export interface components {
             reason: string | null;
             isRead: boolean;
             createdAt: unknown;
+        };
+        AppConfigInput: {
+            signInMethods: ("email" | "phone")[];
+            pushPlatforms: ("ios" | "android")[];
+            storePlatforms: ("ios" | "android")[];
+            productIds: {
+                monthly: string;
+                quarterly: string;
+            };
+            adFrequency: number;
+            supportEmail: string;
         };
         BlockInput: {
             /** Format: uuid */
@@ -4460,18 +4989,6 @@ export interface components {
                 maxDistanceKm: number;
                 cityId: number;
             } | null;
-        };
-        PhotoInput: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-        };
-        OwnPhotoInput: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-            /** @enum {string} */
-            state: "pending" | "approved";
         };
         MemberSummaryInput: {
             /** Format: uuid */
@@ -4886,16 +5403,14 @@ export interface components {
                 emoji: string;
             }[];
         };
-        AppConfig: {
-            signInMethods: ("email" | "phone")[];
-            pushPlatforms: ("ios" | "android")[];
-            storePlatforms: ("ios" | "android")[];
-            productIds: {
-                monthly: string;
-                quarterly: string;
-            };
-            adFrequency: number;
-            supportEmail: string;
+        Ad: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            body: string;
+            linkUrl: string;
+            linkHost: string;
+            imageUrl: string | null;
         };
         ErrorResponse: {
             code: string;
@@ -4903,6 +5418,34 @@ export interface components {
             details?: {
                 [key: string]: string | number | boolean;
             };
+        };
+        BillingStatus: {
+            isPremium: boolean;
+            subscription: {
+                /** @enum {string} */
+                plan: "monthly" | "quarterly";
+                storePlatform: ("ios" | "android") | null;
+                /** @enum {string} */
+                state: "pending" | "active" | "grace_period" | "billing_retry" | "paused" | "expired";
+                expiresAt: string | null;
+                willRenew: boolean;
+            } | null;
+            boost: {
+                remainingMs: number;
+                nextAvailableAt: string | null;
+            };
+        };
+        Photo: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+        };
+        OwnPhoto: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            /** @enum {string} */
+            state: "pending" | "approved";
         };
         Notification: {
             /** Format: uuid */
@@ -4916,6 +5459,17 @@ export interface components {
             isRead: boolean;
             /** Format: date-time */
             createdAt: string;
+        };
+        AppConfig: {
+            signInMethods: ("email" | "phone")[];
+            pushPlatforms: ("ios" | "android")[];
+            storePlatforms: ("ios" | "android")[];
+            productIds: {
+                monthly: string;
+                quarterly: string;
+            };
+            adFrequency: number;
+            supportEmail: string;
         };
         Block: {
             /** Format: uuid */
@@ -5019,18 +5573,6 @@ export interface components {
                 maxDistanceKm: number;
                 cityId: number;
             } | null;
-        };
-        Photo: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-        };
-        OwnPhoto: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-            /** @enum {string} */
-            state: "pending" | "approved";
         };
         MemberSummary: {
             /** Format: uuid */

@@ -1,1 +1,2 @@
-export {};
+export * from './analytics-events.ts';
+export * from './crash-reports.ts';
