@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './text.tsx';
+import { createStylesHook, RADII } from './theme.ts';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+export function CountBadge({ count }: { count: number }): ReactElement | null {
+  const styles = useStyles();
+  return count > 0 ? (
+    <View style={styles.badge}>
+      <Text variant="captionStrong" color="onPrimary">
+        {formatBadgeCount(count)}
+      </Text>
+    </View>
+  ) : null;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 22,
+    minWidth: 22,
+    paddingHorizontal: 6,
+    backgroundColor: colors.primary,
+    borderRadius: RADII.pill,
+  },
+}));

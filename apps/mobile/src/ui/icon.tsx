@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColors, type ColorName } from './theme.ts';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  isFilled?: boolean;
+  /** Without a label, screen readers skip the icon. */
+  label?: string;
+}
+
+export function Icon({
+  icon: Glyph,
+  size = 22,
+  color = 'text',
+  isFilled,
+  label,
+}: IconProps): ReactElement {
+  const colorValue = useColors()[color];
+  return (
+    <View accessible={Boolean(label)} aria-hidden={!label} aria-label={label} role="img">
+      <Glyph size={size} color={colorValue} fill={isFilled ? colorValue : 'none'} />
+    </View>
+  );
+}

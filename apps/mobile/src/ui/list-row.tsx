@@ -1,0 +1,107 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+import { Card } from './card.tsx';
+import { Icon } from './icon.tsx';
+import { Column, layoutStyles, Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+}
+
+function RowContent({ label, description, icon, isDestructive }: RowContentProps): ReactElement {
+  const color = isDestructive ? 'primary' : 'text';
+  return (
+    <>
+      {icon && <Icon icon={icon} color={color} />}
+      <Column style={layoutStyles.fill}>
+        <Text color={color}>{label}</Text>
+        {description ? (
+          <Text variant="small" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress: () => void;
+  accessory?: ReactNode;
+}
+
+export function ListRow({ onPress, accessory, ...content }: ListRowProps): ReactElement {
+  return (
+    <Touchable
+      label={content.label}
+      accessibilityHint={content.description}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      {accessory}
+      <Icon icon={ChevronRight} size={18} color="textMuted" />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onValueChange,
+  isDisabled,
+  ...content
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Row style={styles.row}>
+      <RowContent {...content} />
+      <Switch
+        accessibilityLabel={content.label}
+        value={value}
+        onValueChange={onValueChange}
+        disabled={isDisabled}
+        trackColor={{ false: colors.textMuted, true: colors.accent }}
+        thumbColor={colors.onScrim}
+      />
+    </Row>
+  );
+}
+
+/** A card of `ListRow` and `SwitchRow` items. */
+export function ListSection({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap={8}>
+      {title ? (
+        <Text variant="smallStrong" color="textMuted" role="heading">
+          {title}
+        </Text>
+      ) : null}
+      <Card style={styles.section}>{children}</Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 8 },
+  section: { gap: 0, paddingVertical: 4 },
+});
