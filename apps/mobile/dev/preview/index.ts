@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { PreviewApp } from './preview-app.tsx';
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  DeleteAccount: undefined;
+  ExportData: undefined;
+};

@@ -1,0 +1,3 @@
+export type DateRoutes = {
+  DatePlanner: { matchId: string; partnerId: string };
+};

@@ -1,0 +1,3 @@
+export function usePendingDateCount(): number {
+  return 0;
+}

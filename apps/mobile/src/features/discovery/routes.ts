@@ -1,0 +1,5 @@
+export type DiscoveryRoutes = {
+  ProfileDetail: { userId: string };
+  Filters: undefined;
+  LikedYou: undefined;
+};

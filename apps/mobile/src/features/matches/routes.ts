@@ -1,0 +1,4 @@
+export type MatchRoutes = {
+  FormerMatches: undefined;
+  BlockedMembers: undefined;
+};

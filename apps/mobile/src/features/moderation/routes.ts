@@ -1,0 +1,3 @@
+export type ModerationRoutes = {
+  ModerationQueue: undefined;
+};

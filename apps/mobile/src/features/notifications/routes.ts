@@ -1,0 +1,4 @@
+export type NotificationRoutes = {
+  Notifications: undefined;
+  NotificationSettings: undefined;
+};

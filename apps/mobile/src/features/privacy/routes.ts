@@ -1,0 +1,3 @@
+export type PrivacyRoutes = {
+  Privacy: undefined;
+};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function IncognitoSwitch(): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ProfileSummary(): ReactNode {
+  return null;
+}

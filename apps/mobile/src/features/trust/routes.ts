@@ -1,0 +1,4 @@
+export type TrustRoutes = {
+  Trust: undefined;
+  Verification: undefined;
+};

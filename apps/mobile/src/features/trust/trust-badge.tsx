@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TrustBadge(_props: { trustScore: number }): ReactNode {
+  return null;
+}

@@ -1,0 +1,11 @@
+export function createEmitter<Values extends unknown[]>() {
+  const listeners = new Set<(...values: Values) => void>();
+  return {
+    emit: (...values: Values) => [...listeners].forEach((listener) => listener(...values)),
+    hasListeners: () => listeners.size > 0,
+    subscribe: (listener: (...values: Values) => void) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { spawnSync } from 'node:child_process';
+
+const JEST_PATH = 'node_modules/jest/bin/jest.js';
+
+// The server's tests need Jest's ES module runtime. Under it, React Native's libraries would
+// import every lazy export of react-native, including those that need a device.
+const JEST_COMMANDS = [
+  ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', JEST_PATH],
+  [JEST_PATH, '--config', 'apps/mobile/jest.config.js'],
+];
+
+for (const command of JEST_COMMANDS) {
+  const commandArguments = [...command, '--passWithNoTests', ...process.argv.slice(2)];
+  if (spawnSync(process.execPath, commandArguments, { stdio: 'inherit' }).status !== 0) {
+    process.exitCode = 1;
+  }
+}
