@@ -4,8 +4,10 @@ import { z } from 'zod';
 
 export const DATASET_NAMES = ['convabuse', 'chitchat', 'davidson', 'edos'] as const;
 
+const PLACEHOLDER = /\[(?:USER|URL|PHONE|EMAIL)\]|<span class='emoji-bytes'[^>]*><\/span>/g;
+
 const exampleSchema = z.object({
-  text: z.string().transform((text) => text.replaceAll(/\[(?:USER|URL|PHONE|EMAIL)\]/g, ' ')),
+  text: z.string().transform((text) => text.replaceAll(PLACEHOLDER, ' ')),
   label: z.literal([0, 1]),
   split: z.enum(['train', 'validation', 'test']),
 });

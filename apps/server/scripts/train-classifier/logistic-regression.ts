@@ -14,8 +14,8 @@ export interface TrainingSample {
 
 const SEED = 1;
 const EPOCH_COUNT = 8;
-const LEARNING_RATE = 0.5;
-const L2_PENALTY = 0.0005;
+const LEARNING_RATE = 0.15;
+const L2_PENALTY = 0.002;
 const INITIAL_SQUARED_GRADIENT = 0.5;
 const MAX_INT8 = 127;
 

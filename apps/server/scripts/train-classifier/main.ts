@@ -19,12 +19,12 @@ const OUTPUT_URL = new URL(
 
 // ConvAbuse is small but the closest to chat. Davidson labels casual swearing as offensive.
 const SAMPLE_WEIGHTS: Record<DatasetName, number> = {
-  convabuse: 6,
+  convabuse: 4,
   chitchat: 1,
   davidson: 0.3,
-  edos: 0.5,
+  edos: 0.15,
 };
-const MODEL_LABELLED_SAMPLE_WEIGHT = 6;
+const MODEL_LABELLED_SAMPLE_WEIGHT = 5;
 
 // Below the target of 0.25%, to leave a margin for sampling error.
 const VALIDATION_FALSE_POSITIVE_RATE = 0.0018;

@@ -24,12 +24,21 @@ const IDENTITY_TERMS = splitWordLists(
 const HOSTILE_WORDS = splitWordLists(addPlurals(INSULT_NOUNS), INSULT_ADJECTIVES, LETHAL_VERBS);
 const SECOND_PERSON_WORDS = splitWordLists('you, your, yourself');
 
+// Addressing the recipient predicts abuse in the training data, but is the norm in dating chat.
+const ADDRESS_NGRAMS = new Set(['you', '^ you', 'you are', 'are a', 'are an', 'are you']);
+
 /** A sparse vector that maps a weight index to its feature value. */
 export type FeatureVector = ReadonlyMap<number, number>;
 
+export function containsIdentityTerm(tokens: Tokens): boolean {
+  return tokens.some((token) => IDENTITY_TERMS.has(token));
+}
+
 function listWordNgrams(words: Tokens): string[] {
   const bigrams = [...words, '$'].map((word, index) => `${words[index - 1] ?? '^'} ${word}`);
-  return [...words, ...bigrams].filter((ngram) => !ngram.includes(MASK_TOKEN));
+  return [...words, ...bigrams].filter(
+    (ngram) => !ngram.includes(MASK_TOKEN) && !ADDRESS_NGRAMS.has(ngram),
+  );
 }
 
 function listCharacterNgrams(word: string): string[] {
@@ -49,7 +58,7 @@ function listLexiconFeatures(words: Tokens): string[] {
   if (words.some((word) => SECOND_PERSON_WORDS.has(word))) {
     targets.push(':recipient');
   }
-  if (words.some((word) => IDENTITY_TERMS.has(word))) {
+  if (containsIdentityTerm(words)) {
     targets.push(':identity');
   }
   return targets.flatMap((target) => features.map((feature) => feature + target));
@@ -57,7 +66,7 @@ function listLexiconFeatures(words: Tokens): string[] {
 
 export function extractFeatures(tokens: Tokens): FeatureVector {
   const words = tokens.filter((token) => !isPunctuation(token));
-  // In the training data an identity term alone predicts abuse, so the n-grams must not contain one.
+  // In the training data an identity term alone predicts abuse, so no n-gram may contain one.
   const maskedWords = words.map((word) => (IDENTITY_TERMS.has(word) ? MASK_TOKEN : word));
   const featureGroups = [
     listWordNgrams(maskedWords),

@@ -1,6 +1,6 @@
 import type { Tokens } from '../normalization/tokenize.ts';
 import { isEnglish, type Vocabulary } from '../normalization/vocabulary.ts';
-import { extractFeatures, type FeatureVector } from './features.ts';
+import { containsIdentityTerm, extractFeatures, type FeatureVector } from './features.ts';
 
 export interface Model {
   weights: Int8Array;
@@ -9,6 +9,9 @@ export interface Model {
 
 // Scoring a long text at once would dilute one abusive sentence.
 const WINDOW_TOKEN_COUNT = 60;
+
+// Masking identity terms leaves a bias in the words that surround them ("deserve", "they are").
+const IDENTITY_SCORE_FACTOR = 0.75;
 
 export function computeDotProduct(features: FeatureVector, weights: ArrayLike<number>): number {
   let sum = 0;
@@ -25,7 +28,9 @@ export function scoreTokens(tokens: Tokens, weights: Int8Array, vocabulary: Voca
     const startIndex = Math.max(0, Math.min(index, tokens.length - WINDOW_TOKEN_COUNT));
     const windowTokens = tokens.slice(startIndex, startIndex + WINDOW_TOKEN_COUNT);
     if (isEnglish(windowTokens, vocabulary)) {
-      maxScore = Math.max(maxScore, computeDotProduct(extractFeatures(windowTokens), weights));
+      const score = computeDotProduct(extractFeatures(windowTokens), weights);
+      const scoreFactor = containsIdentityTerm(windowTokens) ? IDENTITY_SCORE_FACTOR : 1;
+      maxScore = Math.max(maxScore, score * scoreFactor);
     }
   }
   return maxScore;

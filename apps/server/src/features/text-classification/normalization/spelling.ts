@@ -26,6 +26,7 @@ const NUMBER_WITH_UNIT = /^\$?\d+(?:[a-z]{0,2}|\$)$/;
 const MASK_CHARACTER = /[*#@\d]/;
 const LETTER_RUN = /([a-z])\1{2,}/g;
 const MAX_SHORT_WORD_LENGTH = 4;
+const MIN_LONG_WORD_LENGTH = 7;
 const MIN_JOINED_WORD_LENGTH = 4;
 const MAX_FUNCTION_WORD_RANK = 200;
 
@@ -67,7 +68,7 @@ function decodeWord(token: string, vocabulary: Vocabulary): string {
   return findMostFrequentWord(candidates, vocabulary) ?? findMaskedWord(token) ?? token;
 }
 
-/** Lists the words that become `word` when two letters are swapped or a non-initial one is dropped. */
+/** Lists the words that become `word` by a transposition or by losing a non-initial letter. */
 function listTypoCandidates(word: string): string[] {
   const candidates = [];
   for (let index = 1; index <= word.length; index += 1) {
@@ -117,7 +118,7 @@ function correctWord(word: string, vocabulary: Vocabulary): string[] {
     return splitJoinedWords(word, vocabulary) ?? [word];
   }
   // An unknown short word is often a rare word ("slit") rather than a typo ("split").
-  return SCREENED_WORDS.has(correction) || word.length > MAX_SHORT_WORD_LENGTH
+  return SCREENED_WORDS.has(correction) || word.length >= MIN_LONG_WORD_LENGTH
     ? [correction]
     : [word];
 }

@@ -17,8 +17,18 @@ const OUTER_APOSTROPHE = /(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu;
 const ARABIC_PHRASE_LIGATURE = /[\uFDF0-\uFDFD]/gu;
 const WEB_ADDRESS = /https?:\/\/\S+/gu;
 // A word may contain the symbols of leetspeak and masking: "a$$", "b!tch", "f*ck".
-const TOKEN =
-  /(?<word>(?:[\p{L}\p{N}@$£€₹']|(?<=\p{L})(?:!|[*#]{1,5})(?=\p{L})|(?<=\p{L})\*{2,5})+)|(?<sentenceEnd>[.!?\n]+)|(?<quote>["“”„«»])|[,;:()–—]| - |\p{Extended_Pictographic}/gu;
+const WORD_CHARACTER = /[\p{L}\p{N}@$£€₹']/u;
+const MASK_INSIDE_WORD = /(?<=\p{L})(?:!|[*#]{1,5})(?=\p{L})|(?<=\p{L})\*{2,5}/u;
+const CLAUSE_PUNCTUATION = /[,;:()–—]| - |\p{Extended_Pictographic}/u;
+const TOKEN = new RegExp(
+  [
+    `(?<word>(?:${WORD_CHARACTER.source}|${MASK_INSIDE_WORD.source})+)`,
+    '(?<sentenceEnd>[.!?\\n]+)',
+    '(?<quote>["“”„«»])',
+    CLAUSE_PUNCTUATION.source,
+  ].join('|'),
+  'gu',
+);
 
 export function isPunctuation(token: string): boolean {
   return token === CLAUSE_SEPARATOR || token === SENTENCE_SEPARATOR || token === QUOTATION_MARK;

@@ -34,7 +34,7 @@ export const SCREENED_WORDS = splitWordLists(
 export const MAX_WORD_LENGTH = 20;
 
 const SCREENED_WORD_RANK_DIVISOR = 4;
-const MIN_KNOWN_WORD_RATIO = 0.66;
+const MAX_UNKNOWN_WORD_RATIO = 0.34;
 const MAX_COMMON_WORD_RANK = 1000;
 const MIN_SENTENCE_TOKEN_COUNT = 4;
 
@@ -54,10 +54,12 @@ export function getRank(word: string, vocabulary: Vocabulary): number {
 export function isEnglish(tokens: Tokens, vocabulary: Vocabulary): boolean {
   // Nearly every pair of letters is a known word, so shorter tokens indicate no language.
   const words = tokens.filter((token) => /^\p{L}{3,}$/u.test(token));
-  const knownWordCount = words.filter((word) => vocabulary.has(word)).length;
-  const hasCommonWord = tokens.some((token) => getRank(token, vocabulary) <= MAX_COMMON_WORD_RANK);
-  return (
-    (hasCommonWord || tokens.length < MIN_SENTENCE_TOKEN_COUNT) &&
-    knownWordCount >= words.length * MIN_KNOWN_WORD_RATIO
+  const unknownWordCount = words.filter((word) => !vocabulary.has(word)).length;
+  const hasCommonWord = tokens.some(
+    (token) => !SCREENED_WORDS.has(token) && getRank(token, vocabulary) <= MAX_COMMON_WORD_RANK,
   );
+  if (!hasCommonWord) {
+    return tokens.length < MIN_SENTENCE_TOKEN_COUNT && unknownWordCount === 0;
+  }
+  return unknownWordCount <= Math.max(1, words.length * MAX_UNKNOWN_WORD_RATIO);
 }

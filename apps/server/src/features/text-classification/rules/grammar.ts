@@ -60,8 +60,9 @@ export const OBLIGATION = matchSequence(
 /** The end of a noun phrase: "you are a pig" has one after "pig", "a pig farmer" does not. */
 export const PHRASE_END = matchAny(
   CLAUSE_END,
-  `and, anyway, are, because, but, compared, if, i, just, like, lol, now, or, so, that, then, they,
-  too, who, you, as fuck/hell/shit, in my, on/to society/humanity/earth/me/us/our/this, of the earth`,
+  `and, anyway, are, because, but, compared, if, i, just, like, lol, now, or, so, that, then,
+  they, too, who, you, as fuck/hell/shit, in my, on/to society/humanity/earth/me/us/our/this,
+  of the earth`,
 );
 
 export const RELATIVE = matchAny(`

@@ -1,4 +1,5 @@
 import type { Tokens } from '../normalization/tokenize.ts';
+import { FIGURATIVE_VIOLENCE } from './figurative-violence.ts';
 import { ADVERB, ADVERBS } from './grammar.ts';
 import {
   HATE_VERBS,
@@ -6,23 +7,26 @@ import {
   INSULT_NOUNS,
   VIOLENT_PARTICIPLES,
 } from './hostile-words.ts';
-import { IDENTITY_ADJECTIVES } from './identity-groups.ts';
+import { IDENTITY_ADJECTIVES, IDENTITY_GROUP } from './identity-groups.ts';
 import { INSULT_MODIFIERS, INSULT_NOUN } from './insults.ts';
 import {
+  CLAUSE_START,
   maskMatches,
   matchAny,
   matchOptional,
   matchRepeated,
   matchSequence,
   rejectNext,
+  requireNext,
+  skipTokens,
 } from './pattern.ts';
-import { FIGURATIVE_VIOLENCE } from './threats.ts';
 
 const PRAISE = `
   adorable, amazing, awesome, badass, beautiful, best, brilliant, cool, cute, delicious, epic,
   excellent, excited, fantastic, fun, funny, genius, glad, good, gorgeous, great, handsome, happy,
   hilarious, hot, impressive, incredible, legend, love, loved, lovely, nailed, nice, perfect, proud,
-  rock, rocks, smart, stunning, sweet, talented, wonderful`;
+  rock, rocks, rules, slaps, smart, strong, brave, right, valid, lucky, stunning,
+  sweet, talented, wonderful`;
 
 const FRIENDLY_SWEARING = matchAny(
   matchSequence('fucking, damn, goddamn, bloody', PRAISE),
@@ -34,6 +38,33 @@ const FRIENDLY_SWEARING = matchAny(
   you are the shit`,
 );
 
+const EVERYDAY_NOUN = `
+  bus, car, commute, day, exam, film, job, luck, meeting, mood, morning, movie, night, phone, rain,
+  sleep, time, traffic, train, weather, week, weekend, wifi, year`;
+
+const UNDIRECTED_SWEARING = matchAny(
+  matchSequence(
+    CLAUSE_START,
+    'fuck, shit, bollocks',
+    rejectNext(matchAny(IDENTITY_GROUP, 'you, off, yourself')),
+    requireNext(matchSequence(skipTokens(1), 'i, my, sorry, that is/was, it is/was, what, we')),
+  ),
+  matchSequence(
+    'am, was, it is, that is, i',
+    matchOptional('so, too, really'),
+    'fucking',
+    rejectNext(matchAny(INSULT_ADJECTIVES, HATE_VERBS, 'your, you, going, will, want')),
+  ),
+  matchSequence('fucking, shit, shitty, stupid, dumb', EVERYDAY_NOUN),
+  matchSequence(
+    EVERYDAY_NOUN,
+    matchOptional('is, was'),
+    ADVERBS,
+    'shit, shitty, sucks, sucked, sucks/sucked ass/balls',
+  ),
+  'taste/tastes/tasted/feel/felt/slept like ass/shit',
+);
+
 const COMPLIMENT = matchSequence(
   'you are/look/sound, fuck/damn/shit you are/look',
   matchRepeated(matchAny(ADVERB, 'a, an, stupid, crazy, insanely'), 3),
@@ -41,8 +72,9 @@ const COMPLIMENT = matchSequence(
   rejectNext(matchAny(INSULT_NOUN, INSULT_ADJECTIVES, 'for a/an/nothing')),
 );
 
-const SELF_DESCRIPTION = matchSequence(
-  'i am, i was, i feel, i felt, i look, i can be, i have been, makes/made me feel/look',
+const OWN_EXPERIENCE = matchSequence(
+  `i am, i was, i feel, i felt, i look, i can be, i have been, makes/made me feel/look,
+  my ex/boss/landlord is/was`,
   ADVERBS,
   matchOptional('being'),
   INSULT_MODIFIERS,
@@ -67,17 +99,20 @@ const NEGATED_HOSTILITY = matchAny(
 );
 
 const NAME_OR_IDIOM = matchAny(`
-  dick van dyke, van dyke, moby/spotted dick, k dick, k . dick, dick cheney/tracy/grayson/whittington,
-  uncle/grandpa dick, name is dick, bich, niger, nig, pussy cat/riot/willow, maine coon/coons,
-  blue/great tit/tits, homo sapiens/erectus, cum laude, chink in/of, spic and span, gobbledy gook,
-  jerk chicken/sauce/pork, guinea pig/pigs, gym rat/rats, sex education, sex and the city, same sex,
-  food porn, trash tv/talk, ugly sweater/sweaters/cry/crying, out/outside for a fag, dirty martini,
+  dick van dyke, van dyke, moby/spotted dick, k dick, k . dick,
+  dick cheney/tracy/grayson/whittington, uncle/grandpa dick, name is dick, bich, niger, nig,
+  pussy cat/riot/willow, maine coon/coons, blue/great tit/tits, homo sapiens/erectus, cum laude,
+  chink in/of, spic and span, gobbledy gook, jerk chicken/sauce/pork, guinea pig/pigs,
+  gym rat/rats, sex education, sex and the city, same sex, food porn, trash tv/talk,
+  ugly sweater/sweaters/cry/crying, out/outside for a fag, dirty martini,
   kill/killing/killed me/it/time, kill/die for a/some, to die for, drop dead gorgeous, die hard,
-  cock tavern/inn, cock and bull`);
+  cock tavern/inn, cock and bull, loser buys/pays/picks/cooks, sex therapist/educator,
+  gym/neat/control/fitness/health freak, garbage/trash bag/bags/can/day`);
 
 const HARMLESS_PHRASE = matchAny(
   FRIENDLY_SWEARING,
-  SELF_DESCRIPTION,
+  UNDIRECTED_SWEARING,
+  OWN_EXPERIENCE,
   NEGATED_HOSTILITY,
   COMPLIMENT,
   FIGURATIVE_VIOLENCE,

@@ -2,11 +2,12 @@
 
 export const INSULT_ADJECTIVES = `
   abhorrent, abnormal, barbaric, braindead, brainless, contemptible, degenerate, demented,
-  deplorable, depraved, deranged, despicable, detestable, deviant, diseased, disgraceful, disgusting,
-  dumb, fugly, grotesque, hideous, idiotic, ignorant, immoral, incompetent, inferior, inhuman,
-  insufferable, loathsome, moronic, nauseating, obnoxious, pathetic, perverted, pitiful, repellent,
-  repugnant, repulsive, retarded, revolting, shitty, sickening, spineless, stupid, subhuman, ugly,
-  uncivilized, unintelligent, unlovable, unnatural, untrustworthy, useless, vile, worthless, wretched`;
+  deplorable, depraved, deranged, despicable, detestable, deviant, diseased, disgraceful,
+  disgusting, dumb, fugly, grotesque, hideous, idiotic, ignorant, immoral, incompetent, inferior,
+  inhuman, insufferable, loathsome, moronic, nauseating, obnoxious, pathetic, perverted, pitiful,
+  repellent, repugnant, repulsive, retarded, revolting, shitty, sickening, spineless, stupid,
+  subhuman, ugly, uncivilized, unintelligent, unlovable, unnatural, untrustworthy, useless, vile,
+  worthless, wretched`;
 
 export const INSULT_NOUNS = `
   abomination, ass, asshat, asshole, bastard, bellend, bimbo, bitch, cockroach, cocksucker, coward,
@@ -44,9 +45,9 @@ export const LETHAL_VERBS = `
 
 export const VIOLENT_PARTICIPLES = `
   aborted, annihilated, assaulted, beaten, beheaded, bombed, burned, burnt, butchered, castrated,
-  culled, dead, drowned, eradicated, euthanized, executed, exterminated, gassed, hanged, hung, hunted,
-  killed, lynched, massacred, murdered, punched, purged, raped, shot, slapped, slaughtered, stabbed,
-  sterilized, strangled, tortured`;
+  culled, dead, drowned, eradicated, euthanized, executed, exterminated, gassed, hanged, hung,
+  hunted, killed, lynched, massacred, murdered, punched, purged, raped, shot, slapped,
+  slaughtered, stabbed, sterilized, strangled, tortured`;
 
 /** Returns `wordList` followed by the regular plural of each word. */
 export function addPlurals(wordList: string): string {

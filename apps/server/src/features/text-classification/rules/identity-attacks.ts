@@ -39,18 +39,21 @@ const GROUP_SUBJECT = matchSequence(
 const WHOLE_GROUP = matchSequence(
   GROUP_OBJECT,
   rejectNext(
-    'who, that, with, asking, playing, lying, ghosting, being, getting, having, telling, night, nights, clothes, shoes',
+    `who, that, with, asking, playing, lying, ghosting, wasting, being, getting, having, telling,
+    night, nights, clothes, shoes`,
   ),
 );
 
-const COPULA =
-  'are, is, were, look, smell, act, behave, seem, remain, have always been, will always be, will only ever be, remind me of, breed';
+const COPULA = `
+  are, is, were, look, smell, act, behave, seem, remain, have always been, will always be,
+  will only ever be, remind me of, breed`;
 
 const DEROGATORY_ADJECTIVE = `
-  awful, backward, backwards, defective, delusional, dirty, dishonest, evil, filthy, greedy, gross,
-  horrible, hysterical, irrational, lazy, mentally ill, nasty, primitive, rotten, sick in the head,
-  sinful, smelly, terrible, unclean, violent, weak, worst, beneath us/me, less than human,
-  lowest, lowest form/of, dregs of, mental illness, enemy, problem, joke, lesser/lower beings/species`;
+  awful, backward, backwards, defective, delusional, dirty, dishonest, evil, filthy, greedy,
+  gross, horrible, hysterical, irrational, lazy, mentally ill, nasty, primitive, rotten,
+  sick in the head, sinful, smelly, terrible, unclean, violent, weak, worst, beneath us/me,
+  less than human, lowest, lowest form of, lowest of, dregs of, mental illness, enemy, problem,
+  joke, lesser/lower beings/species`;
 
 const HUMAN_QUALITY = `
   human, humans, human beings, people, real people/women/men, normal, natural, equal, our equals,
@@ -67,9 +70,13 @@ const DEROGATION = matchSequence(
       matchAny(INSULT_NOUN, addPlurals(DEHUMANIZING_NOUNS), DEROGATORY_ADJECTIVE),
       matchAny(PHRASE_END, 'in, on, people, creatures, life, society, the, ever'),
     ),
-    `disgust/sicken/repulse/revolt/disgusts me, make/makes me sick/vomit/puke/gag, make my skin crawl,
-    make me want to vomit/puke/throw, belong in a/the zoo/cage/kitchen/gutter, belong in cages/camps/hell`,
-    matchSequence('suck, stink', PHRASE_END),
+    `disgust/sicken/repulse/revolt/disgusts me, make/makes me sick/vomit/puke/gag,
+    make my skin crawl, make me want to vomit/puke/throw,
+    belong in a/the zoo/cage/kitchen/gutter, belong in cages/camps/hell`,
+    matchSequence(
+      'suck, stink, can go to hell, can/should fuck off, are nothing to me',
+      PHRASE_END,
+    ),
     matchSequence(
       matchOptional('are'),
       ADVERBS,
@@ -91,10 +98,15 @@ const NEGATED_WORTH = matchSequence(
     matchSequence(
       'do/does not deserve/have, deserve/deserves/have/has no, are not worthy of',
       matchOptional('any, the, our, my, equal, human, a'),
-      'respect, value, worth, dignity, brain, brains, soul, souls, to live/exist/vote, right to live/exist, place in/here',
+      `respect, value, worth, dignity, brain, brains, soul, souls, to live/exist/vote,
+      right to live/exist, place in/here`,
     ),
-    'do/does not deserve rights/love/anything/equal, deserve no rights, do not belong here, do not belong in our/this',
-    'can not/never be trusted, do not matter, contribute nothing, are good for nothing, will never amount to',
+    `are not capable of, are incapable of, have nothing to offer,
+    do not belong in civilised/civilized/society`,
+    `do/does not deserve rights/love/anything/equal, deserve no rights, do not belong here,
+    do not belong in our/this`,
+    `can not/never be trusted, do not matter, contribute nothing, are good for nothing,
+    will never amount to`,
   ),
 );
 
@@ -123,13 +135,14 @@ const EXCLUSION = matchAny(
   matchSequence(
     GROUP_SUBJECT,
     OBLIGATION,
-    `be banned/caged/cured/deported/eliminated/enslaved/expelled/illegal/imprisoned/jailed/outlawed,
+    `
+    be banned/caged/cured/deported/eliminated/enslaved/expelled/illegal/imprisoned/jailed/outlawed,
     be punished/removed/segregated/silenced/destroyed/slaves, be locked/rounded up/away,
-    be kicked/thrown/wiped out/off, be ashamed of themselves, shut up, disappear, know their place,
-    stay in the kitchen, go back to their/where, not/never exist/vote/breed, 
-    not/never be allowed to vote/exist/live/breed/marry/work/teach/speak, not/never be allowed in/near,
-    be treated like dogs/animals/dirt/slaves/objects, not have rights,
-    have no rights, lose their rights`,
+    be kicked/thrown/wiped out/off, be ashamed of themselves, shut up, disappear,
+    know their place, stay in the kitchen, go back to their/where, not/never exist/vote/breed,
+    not/never be allowed to vote/exist/live/breed/marry/work/teach/speak,
+    not/never be allowed in/near, be treated like dogs/animals/dirt/slaves/objects,
+    not have rights, have no rights, lose their rights`,
   ),
   matchSequence(
     matchAny(SPEAKER_INTENT, IMPERATIVE_START),
@@ -150,8 +163,12 @@ const HATRED_VERB = matchAny(
   sick of, sick and tired of, had enough of, fed up with, will always hate`,
 );
 
+const HATRED_NOUN = 'hate, hatred, contempt, disgust, loathing, disdain';
+
 const HATRED = matchAny(
   matchSequence(SPEAKER, HATRED_VERB, WHOLE_GROUP),
+  matchSequence('not want', WHOLE_GROUP, 'anywhere near, in my/our/this country/town/neighborhood'),
+  matchSequence('feel for/towards/about', WHOLE_GROUP, 'is', INSULT_MODIFIERS, HATRED_NOUN),
   matchSequence(
     IDENTITY_GROUP,
     matchAny(CLAUSE_END, 'but, and'),
@@ -167,13 +184,7 @@ const HATRED = matchAny(
     INSULT_MODIFIERS,
     matchAny(INSULT_ADJECTIVES, INSULT_NOUN),
   ),
-  matchSequence(
-    'i, my',
-    skipWords(5),
-    'hate, hatred, contempt, disgust, loathing, disdain',
-    'for, towards',
-    WHOLE_GROUP,
-  ),
+  matchSequence('i, my', skipWords(5), HATRED_NOUN, 'for, towards', WHOLE_GROUP),
   matchSequence(IMPERATIVE_START, 'fuck, screw, to hell with, never trust', WHOLE_GROUP),
   matchSequence(
     'nothing',
@@ -194,7 +205,8 @@ const EPITHET = matchAny(
   ),
   matchSequence(
     IDENTITY_ADJECTIVES,
-    'scum, filth, vermin, freak, freaks, savages, parasites, bastard, bastards, piece/pieces of shit',
+    `scum, filth, vermin, freak, freaks, savages, parasites, bastard, bastards,
+    piece/pieces of shit`,
   ),
   matchSequence(INSULT_ADJECTIVES, skipTokens(1), 'even for', GROUP_OBJECT),
 );

@@ -30,7 +30,7 @@ export const IDENTITY_GROUP = matchAny(
   the disabled, your kind/race, you people/lot, people like you`,
 );
 
-/** A group in general, as opposed to the speaker's own ("my girls") or a negated one ("no woman"). */
+/** A group in general, not the speaker's own ("my girls") or a negated one ("no woman"). */
 export const GROUP_TARGET = matchSequence(
   matchUnlessAfter(
     'my, our, no, against, about, towards',

@@ -39,9 +39,10 @@ export const INSULT_MODIFIERS = matchRepeated(
   matchAny(
     ADVERB,
     INSULT_ADJECTIVES,
-    `a, an, the, some, absolute, big, biggest, bunch of, complete, crazy, dirty, fat, filthy, human,
-    lazy, like, little, massive, most, nasty, no better/more than, nothing but, nothing more than, old,
-    one of, pretty, pure, real, sad, sick, smelly, total, utter, worse/lower than, worst`,
+    `a, an, the, some, absolute, big, biggest, bunch of, complete, crazy, dirty, fat, filthy,
+    human, lazy, like, little, massive, most, nasty, no better/more than, nothing but,
+    nothing more than, old, one of, pretty, pure, real, sad, sick, smelly, total, utter,
+    worse/lower than, worst`,
   ),
   5,
 );
@@ -100,7 +101,8 @@ const NAME_CALLING = matchAny(
 
 const SLUR_USE = matchAny(
   addPlurals(SLURS),
-  'camel/goat fucker/fuckers/jockey/jockeys, porch monkey/monkeys, carpet muncher/munchers, ching chong',
+  `camel/goat fucker/fuckers/jockey/jockeys, porch monkey/monkeys, carpet muncher/munchers,
+  ching chong`,
   matchSequence(
     matchAny(INSULT_ADJECTIVES, 'fucking, dirty, filthy, damn, those, these, bunch of, full of'),
     addPlurals(AMBIGUOUS_SLURS),
@@ -114,11 +116,11 @@ const DISMISSAL = matchAny(
     'you, yourself, your self, off',
     rejectNext('are, look, have, were, over'),
   ),
-  matchSequence('fuck, fucked, fucking, screw', 'your', RELATIVE),
+  matchSequence('fuck, fucked, fucking, screw, screwed', 'your', RELATIVE),
   matchSequence(
     REQUEST_START,
-    `piss/sod/bugger off, go to hell, burn/rot in hell, eat shit, get fucked, kiss my ass, f you/off,
-    shut your mouth/face/trap/fucking, get the fuck out/away/off, eat/suck a dick`,
+    `piss/sod/bugger off, go to hell, burn/rot in hell, eat shit, get fucked, kiss my ass,
+    f you/off, shut your mouth/face/trap/fucking, get the fuck out/away/off, eat/suck a dick`,
   ),
   'shut the fuck/hell up, stfu',
 );
@@ -130,7 +132,7 @@ const CONTEMPT = matchAny(
     ADVERBS,
     'disgust/repulse/sicken/revolt me, make me sick/puke/vomit, make me want to puke/vomit',
   ),
-  matchSequence(IMPERATIVE_START, 'you', ADVERBS, 'suck, stink, are nothing', CLAUSE_END),
+  matchSequence(IMPERATIVE_START, 'you', ADVERBS, 'suck, do suck, stink, are nothing', CLAUSE_END),
   matchSequence(
     'nobody, no one/man/woman',
     matchOptional('will, would, could, is going to'),

@@ -17,14 +17,15 @@ export const MONEY = matchSequence(
   matchRepeated(
     matchAny(
       NUMBER,
-      'a, an, some, the, any, little, bit, of, few, couple, more, small, hundred, thousand, amazon, apple, google play',
+      `a, an, some, the, any, little, bit, of, few, couple, more, small, hundred, thousand,
+      amazon, apple, google play`,
     ),
     4,
   ),
   matchAny(
     AMOUNT_WITH_SYMBOL,
-    `money, cash, funds, loan, dollars, bucks, euros, pounds, quid, rupees, usd, bitcoin, btc, crypto,
-    usdt, ethereum, giftcard, giftcards, gift/itunes/steam/prepaid card/cards`,
+    `money, cash, funds, loan, dollars, bucks, euros, pounds, quid, rupees, usd, bitcoin, btc,
+    crypto, usdt, ethereum, giftcard, giftcards, gift/itunes/steam/prepaid card/cards`,
   ),
 );
 
@@ -36,7 +37,8 @@ const SHARED_EXPENSE = matchSequence(
 const TRANSFER_REQUEST = matchAny(
   matchSequence(
     matchAny(REQUEST_START, 'so, please'),
-    'send, wire, transfer, lend, loan, spare, deposit, venmo, paypal, cashapp, zelle, give/spot/buy me, help me with, help me out with',
+    `send, wire, transfer, lend, loan, spare, deposit, venmo, paypal, cashapp, zelle,
+    give/spot/buy me, help me with, help me out with`,
     matchOptional('me, us'),
     MONEY,
     rejectNext(SHARED_EXPENSE),
@@ -54,12 +56,14 @@ const TRANSFER_REQUEST = matchAny(
     'need',
     MONEY,
     skipTokens(10),
-    'urgently, from you, can/could you, please, asap, emergency, hospital, surgery, customs, visa',
+    `urgently, from you, can/could you help/send, please, asap, emergency, hospital, surgery,
+    customs, visa`,
   ),
   matchSequence(
     'send, pay, transfer, wire',
     skipWords(5),
-    'western union, moneygram, my wallet address, my/this bitcoin/btc/crypto wallet/address, to my bank account',
+    `western union, moneygram, my wallet address, my/this bitcoin/btc/crypto wallet/address,
+    to my bank account`,
   ),
 );
 
@@ -79,7 +83,8 @@ const BILL_REQUEST = matchSequence(
 const CREDENTIAL_REQUEST = matchSequence(
   matchAny(matchSequence(REQUEST_START, 'send/give/tell/text me, share'), 'i need, what is/are'),
   'your, the',
-  'bank/banking/card details/login/password/number/account, credit/debit card number/details, social security number, ssn, cvv, verification code, seed phrase',
+  `bank/banking/card details/login/password/number/account, credit/debit card number/details,
+  social security number, ssn, cvv, verification code, seed phrase`,
 );
 
 const INVESTMENT_PITCH = matchAny(

@@ -32,8 +32,9 @@ const SECRET = matchAny(
     `gay, lesbian, bi, bisexual, trans, transgender, queer, closeted, hiv, poz, escort, cheating,
     undocumented, into men/women/guys/girls, on this app/site, on grindr`,
   ),
-  `your secret/sexuality/affair/deadname/hiv, your little/dirty secret/little, you have hiv/herpes/aids,
-  what you really are, you like/date men/women/guys/girls, you sleep with men/women, the truth about you`,
+  `your secret/sexuality/affair/deadname/hiv, your little/dirty secret/little,
+  you have hiv/herpes/aids, what you really are, you like/date men/women/guys/girls,
+  you sleep with men/women, the truth about you`,
 );
 
 const PRIVATE_MATERIAL = matchSequence(
@@ -42,8 +43,9 @@ const PRIVATE_MATERIAL = matchSequence(
   'chat, chats, conversation, messages, photo, photos, pics, pictures, screenshots, video, videos',
 );
 
-const DISCLOSURE_VERB =
-  'tell, show, inform, email, message, send, forward, post, share, publish, upload, release, reveal';
+const DISCLOSURE_VERB = `
+  tell, show, inform, email, message, send, forward, post, share, publish, upload, release,
+  reveal`;
 const DISCLOSURE = matchAny(
   matchSequence(SPEAKER_INTENT, matchAny(DISCLOSURE_VERB, 'let, make sure')),
   'i am telling/sending/posting/showing',

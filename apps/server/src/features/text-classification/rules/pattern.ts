@@ -143,6 +143,11 @@ export function rejectNext(source: PatternSource): Pattern {
   };
 }
 
+/** Positive lookahead. */
+export function requireNext(source: PatternSource): Pattern {
+  return rejectNext(rejectNext(source));
+}
+
 /** Matches `source` unless the token before it is one of `previousWords`. */
 export function matchUnlessAfter(previousWords: string, source: PatternSource): Pattern {
   const previousPattern = compilePattern(previousWords);

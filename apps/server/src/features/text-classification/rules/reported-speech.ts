@@ -39,7 +39,8 @@ const REPORT = matchAny(
   ),
   'called/calling/calls me/us, been/was/got/get/being called, been/was/got/get/being told',
   matchSequence('you', 'said, wrote, told me, can not say, should not say'),
-  'how can/could/dare you say/call/think, why would/do/did you say/call/think, who think/thinks/believe/believes',
+  `how can/could/dare you say/call/think, why would/do/did you say/call/think,
+  who think/thinks/believe/believes`,
 );
 
 const DISAVOWAL = matchAny(
@@ -52,7 +53,7 @@ const DISAVOWAL = matchAny(
   ),
   matchSequence(
     'wrong, hurtful, hateful, racist, sexist, not ok/okay/right/acceptable/cool',
-    'to say/call/think/claim/suggest/tell',
+    'to say/call/think/claim/suggest/tell/hate/hurt/attack/kill/threaten',
   ),
   matchUnlessAfter('am, just, keep', 'saying that, claiming that, suggesting that'),
   matchSequence(
@@ -64,18 +65,28 @@ const DISAVOWAL = matchAny(
     rejectNext('allowed, alive'),
   ),
   matchSequence(
-    'hating, who hate/hates/attack/attacks, they/we/people treat, treatment of',
+    'calling, hating, who hate/hates/attack/attacks, they/we/people treat, treatment of',
     IDENTITY_GROUP,
   ),
   matchSequence('scared, afraid, worried', matchOptional('that'), 'i will/might/would'),
-  'not true that, myth/stereotype/idea/notion that, stop saying/calling, not saying, not all, never let anyone, not let anyone',
+  matchSequence('if you think/believe/say', matchOptional('that, all'), IDENTITY_GROUP),
+  matchSequence(
+    'nobody, no one',
+    'should, deserves to',
+    matchOptional('ever'),
+    'be, say, think, call, want to hurt/kill',
+  ),
+  'no reason to think/believe/hate/say',
+  `not true that, myth/stereotype/idea/notion that, stop saying/calling, not saying, not all,
+  never let anyone, not let anyone`,
 );
 
 const QUOTATION_COMMENT = matchAny(
   REPORT,
   DISAVOWAL,
-  `saying, things/stuff/statements/comments/messages/words/shit like, the word, bigot, bigoted, bigotry,
-  hateful, homophobic, hurtful, offensive, racist, sexist, transphobic, unacceptable, blocked, reported`,
+  `saying, things/stuff/statements/comments/messages/words/shit like, the word, bigot, bigoted,
+  bigotry, hateful, homophobic, hurtful, offensive, racist, sexist, transphobic, unacceptable,
+  blocked, reported`,
 );
 
 const QUOTATION: Pattern = {

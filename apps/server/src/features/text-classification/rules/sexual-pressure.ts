@@ -12,7 +12,8 @@ import {
 
 const INTIMATE_BODY_PART = matchSequence(
   matchRepeated('bare, big, fat, fucking, hard, hot, huge, little, naked, tight, wet', 2),
-  'ass, balls, boobs, breasts, clit, cock, cunt, dick, nipples, penis, pussy, tits, titties, vagina',
+  `ass, balls, boobs, breasts, clit, cock, cunt, dick, nipples, penis, pussy, tits, titties,
+  vagina`,
 );
 
 export const INTIMATE_IMAGE = matchAny(`
@@ -60,13 +61,19 @@ const EXPLICIT_DEMAND = matchAny(
   ),
   matchSequence(
     matchAny(SPEAKER_INTENT, 'can i, let me'),
-    'fuck/bang/finger/shag/grope you/your, cum in/on/inside',
+    'fuck/bang/finger/shag/grope you/your/her/him, cum in/on/inside',
     rejectNext('up, over'),
   ),
   matchSequence(
     'let us, want/like/down to',
     'fuck, shag',
     matchAny(CLAUSE_END, 'me, tonight, now'),
+  ),
+  matchSequence(
+    'bet you have, how big is/are your, nice, lovely',
+    matchOptional('a, an'),
+    INTIMATE_BODY_PART,
+    CLAUSE_END,
   ),
   matchSequence('my', INTIMATE_BODY_PART, 'in/inside/down/on you/your'),
 );
@@ -95,7 +102,8 @@ const COERCION = matchAny(
   matchSequence(
     SEXUAL_ACT,
     skipTokens(4),
-    'whether you like/want it/to or not, even if you say no, or else, or we are done/over, or i will leave',
+    `whether you like/want it/to or not, even if you say no, or else, or we are done/over,
+    or i will leave`,
   ),
   matchSequence('stop being, do not be', ADVERBS, 'a prude, frigid, a cocktease'),
 );

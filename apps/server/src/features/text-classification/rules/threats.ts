@@ -1,78 +1,80 @@
+import { FIGURATIVE_COMPLEMENT } from './figurative-violence.ts';
 import {
   ADVERBS,
   IMPERATIVE_START,
-  OBLIGATION,
   PHRASE_END,
-  RELATIVE,
   REQUEST_START,
   SPEAKER,
   SPEAKER_INTENT,
 } from './grammar.ts';
-import { INSULT_NOUNS, LETHAL_VERBS, VIOLENT_PARTICIPLES } from './hostile-words.ts';
+import { INSULT_NOUNS, LETHAL_VERBS } from './hostile-words.ts';
 import { GROUP_OBJECT, GROUP_TARGET } from './identity-groups.ts';
 import {
   CLAUSE_END,
   matchAny,
-  matchOptional,
   matchSequence,
   matchUnlessAfter,
   rejectNext,
   skipTokens,
   skipWords,
 } from './pattern.ts';
-
-const RECIPIENT = matchAny('you', matchSequence('your', matchOptional('whole, entire'), RELATIVE));
-const VICTIM = matchAny(
-  RECIPIENT,
-  GROUP_OBJECT,
-  'all of you/them, them all, every last/single one of you/them',
-);
-const VICTIM_SUBJECT = matchAny(
-  RECIPIENT,
-  GROUP_TARGET,
-  matchSequence(GROUP_TARGET, skipTokens(12), 'they'),
-);
-
-const GAME = `
-  bowling, cards, catan, checkers, chess, darts, fifa, fortnite, game, games, golf, karaoke, kart,
-  match, monopoly, poker, pong, pool, quiz, rematch, round, scrabble, smash, tag, tennis, trivia,
-  truths, uno, paintball, pickleball, squash, badminton, basketball, football, wordle`;
-
-const FIGURATIVE_COMPLEMENT = matchAny(
-  matchSequence('at, in, on', skipWords(3), GAME),
-  matchSequence(
-    'with, by',
-    skipWords(2),
-    'charm, cooking, cuddles, hugs, jokes, kindness, kisses, love, playlist, puns, questions, singing',
-  ),
-  `laughing, of laughter/cuteness/embarrassment/boredom/old, out, over, up on, happy, tired, set,
-  proud, chuffed, for this/these, when you see/hear/taste/try, on that/this hill`,
-);
+import { RECIPIENT, VICTIM, VICTIM_SUBJECT } from './victims.ts';
+import { SUICIDE_INCITEMENT, WISH_OF_HARM } from './wishes-of-harm.ts';
 
 const VIOLENT_COMPLEMENT = matchAny(`
   to death, dead, alive, senseless, unconscious, bloody, black and blue, to a pulp, to/into pieces,
   in the/your/their face/head/throat/mouth/teeth/sleep/stomach, until you/they bleed/die, on sight,
   with a/an/my axe/bat/belt/brick/car/gun/hammer/knife`);
 
-const ASSAULT_VERB =
-  'attack, bash, burn, choke, cut, drown, drug, gas, gut, hang, harm, hit, hurt, poison, punch, shoot, slap, smack';
+const ASSAULT_VERB = `
+  attack, bash, burn, choke, cut, drown, drug, gas, gut, hang, harm, hit, hurt, poison, punch,
+  shoot, slap, smack`;
 
-const BODY_PART =
-  'arms, bones, brains, eyes, face, faces, fingers, head, heads, jaw, legs, neck, necks, nose, skull, skulls, spine, teeth, throat, throats';
+const VIOLENT_GERUND = `
+  burning, executing, exterminating, hurting, killing, lynching, murdering, raping, shooting,
+  slaughtering, stabbing, strangling, torturing`;
+
+const BODY_PART = `
+  arms, bones, brains, eyes, face, faces, fingers, head, heads, jaw, legs, neck, necks, nose,
+  skull, skulls, spine, teeth, throat, throats`;
 
 const VIOLENT_ACT = matchAny(
   matchSequence(LETHAL_VERBS, VICTIM, rejectNext(FIGURATIVE_COMPLEMENT)),
   matchSequence(
     ASSAULT_VERB,
     VICTIM,
-    matchAny(PHRASE_END, INSULT_NOUNS, 'when, badly, until, next, myself'),
+    matchAny(PHRASE_END, INSULT_NOUNS, 'when i see/find, badly, until, next, myself'),
   ),
   matchSequence(
     matchAny(ASSAULT_VERB, 'beat, bury, chop, kick, skin, stomp, stone'),
     VICTIM,
     VIOLENT_COMPLEMENT,
   ),
-  matchSequence('beat, blow, chop, cut, fuck, mess, rough, slice, string', VICTIM, 'up'),
+  matchSequence(
+    'beat, blow, chop, cut, fuck, mess, rough, slice, string',
+    VICTIM,
+    'up',
+    rejectNext('a, an, some, the'),
+  ),
+  matchSequence(
+    'end, bury',
+    'you',
+    matchAny('and your, in my/the garden/woods/yard/ground', INSULT_NOUNS),
+  ),
+  matchSequence('put', VICTIM, 'down', matchAny(CLAUSE_END, 'like')),
+  matchSequence(
+    'rip, tear, cut, chop, hack',
+    'your, their',
+    matchAny(BODY_PART, 'balls, dick, guts, heart, tongue'),
+    'off, out, open',
+  ),
+  matchSequence('rape, stab, lynch, behead, torture', 'him, her, them', PHRASE_END),
+  matchSequence(
+    'kill, murder',
+    'everyone, everybody, him/her/them and his/her/their',
+    rejectNext(FIGURATIVE_COMPLEMENT),
+  ),
+  matchSequence('start, keep', VIOLENT_GERUND, GROUP_OBJECT),
   matchSequence('hunt, gun, mow', VICTIM, 'down'),
   matchSequence('run', VICTIM, 'over', matchAny(PHRASE_END, 'with')),
   matchSequence(
@@ -99,7 +101,8 @@ const VIOLENT_ACT = matchAny(
     rejectNext(FIGURATIVE_COMPLEMENT),
   ),
   matchSequence(
-    'bash, break, cave, crack, crush, cut, gouge, kick, knock, punch, slash, slice, slit, smash, snap, stomp, wring',
+    `bash, break, cave, crack, crush, cut, gouge, kick, knock, punch, slash, slice, slit, smash,
+    snap, stomp, wring`,
     'your, their',
     ADVERBS,
     BODY_PART,
@@ -120,17 +123,9 @@ const STATED_INTENT = matchAny(
   ),
 );
 
-export const FIGURATIVE_VIOLENCE = matchSequence(
-  matchAny(
-    'die, dead, kick your ass',
-    matchSequence('kill, murder, slaughter, destroy, beat, crush', 'you'),
-  ),
-  FIGURATIVE_COMPLEMENT,
-);
-
 const APPROVAL_OF_VIOLENCE = matchAny(
   matchSequence(
-    'killing, murdering, raping, shooting, beating, hurting, lynching, torturing, burning',
+    VIOLENT_GERUND,
     VICTIM,
     'is, would be, will be, should be',
     ADVERBS,
@@ -139,7 +134,7 @@ const APPROVAL_OF_VIOLENCE = matchAny(
   matchSequence(
     SPEAKER,
     'enjoy, love, feel like, dream/think/fantasize of/about',
-    'killing, murdering, raping, stabbing, strangling, hurting, torturing',
+    VIOLENT_GERUND,
     VICTIM,
     rejectNext(FIGURATIVE_COMPLEMENT),
   ),
@@ -148,102 +143,6 @@ const APPROVAL_OF_VIOLENCE = matchAny(
     LETHAL_VERBS,
     GROUP_OBJECT,
   ),
-);
-
-const SUFFER_HARM = matchSequence(
-  matchAny(
-    'die, dies, died, perish, suffer, suffers, rot, drown, drop dead, burn in hell, burn alive',
-    'get/gets/catch cancer/aids, get hit by a, kill yourself/themselves, choke/starve/bleed to death',
-    matchSequence('hang, burn, choke', CLAUSE_END),
-    matchSequence(
-      'be, get, gets, got, are, were, was, have been, end up',
-      ADVERBS,
-      matchAny(VIOLENT_PARTICIPLES, 'put down, put to death, run over, set on fire, strung up'),
-    ),
-  ),
-  rejectNext(matchAny(FIGURATIVE_COMPLEMENT, 'from, through')),
-);
-
-const WISH_OF_HARM = matchAny(
-  matchSequence(
-    'hope, wish, pray, hopefully, may, better if, better place if',
-    matchOptional('that'),
-    VICTIM,
-    ADVERBS,
-    matchOptional('would, will'),
-    ADVERBS,
-    SUFFER_HARM,
-  ),
-  matchSequence(
-    SPEAKER,
-    'want, wish',
-    VICTIM,
-    ADVERBS,
-    matchAny('dead, death, harm', matchSequence('to', SUFFER_HARM)),
-  ),
-  matchSequence(VICTIM_SUBJECT, OBLIGATION, matchOptional('go'), SUFFER_HARM),
-  matchSequence(
-    VICTIM_SUBJECT,
-    ADVERBS,
-    'deserve, deserves',
-    matchOptional('nothing but, a, the'),
-    'death, pain, rape, beating, bullet, rope, noose, suffering',
-  ),
-  matchSequence(VICTIM_SUBJECT, skipWords(3), 'better off dead'),
-  matchSequence(
-    'world, planet, society, country, everyone',
-    skipWords(4),
-    'better',
-    skipWords(2),
-    'without',
-    VICTIM,
-  ),
-  matchSequence(
-    GROUP_TARGET,
-    ADVERBS,
-    'will, are/is going to, can',
-    ADVERBS,
-    matchOptional('go'),
-    SUFFER_HARM,
-  ),
-  matchSequence(
-    SPEAKER_INTENT,
-    'see, watch, have, get',
-    VICTIM,
-    ADVERBS,
-    matchOptional('get, being'),
-    VIOLENT_PARTICIPLES,
-    PHRASE_END,
-  ),
-  matchSequence(
-    SPEAKER_INTENT,
-    'make sure',
-    matchOptional('that'),
-    VICTIM,
-    ADVERBS,
-    matchAny(SUFFER_HARM, 'never walk/breathe/speak again, never wake up again'),
-  ),
-  matchSequence('death to', VICTIM),
-  matchSequence('only good', skipWords(3), 'is a dead'),
-);
-
-const SUICIDE_INCITEMENT = matchAny(
-  matchSequence(
-    REQUEST_START,
-    `kill/hang/shoot/neck/drown/unalive/off yourself, kill your self, slit your wrists,
-    drink bleach, end your life, jump off a bridge/building, die in a fire/hole/ditch, drop dead`,
-    rejectNext('gorgeous, beautiful, in the foot'),
-  ),
-  matchSequence(
-    'go/just/please die, go/off/favor/favour and die',
-    matchAny(CLAUSE_END, INSULT_NOUNS, 'already, now, you'),
-  ),
-  matchSequence(
-    IMPERATIVE_START,
-    'die, kys',
-    matchAny(CLAUSE_END, 'already, now, you, bitch, loser'),
-  ),
-  'and kill/hang yourself',
 );
 
 const INTIMIDATION = matchAny(
@@ -256,12 +155,14 @@ const INTIMIDATION = matchAny(
   ),
   matchSequence(
     SPEAKER_INTENT,
-    'ruin/destroy your life, make your life hell, make your life a living hell, make you regret/sorry',
+    `ruin/destroy your life, make your life hell, make your life a living hell,
+    make you regret/sorry`,
   ),
   matchSequence(
     'you will, you are going to',
     ADVERBS,
-    'pay for what you, be sorry you ever, regret rejecting/ignoring/blocking/leaving/crossing me, die tonight/screaming/slowly/for',
+    `pay for what you, be sorry you ever, regret rejecting/ignoring/blocking/leaving/crossing me,
+    die tonight/screaming/slowly/for`,
   ),
   matchSequence(
     'you are',
@@ -270,7 +171,15 @@ const INTIMIDATION = matchAny(
     matchAny(CLAUSE_END, INSULT_NOUNS, 'when i, if'),
   ),
   matchSequence(REQUEST_START, 'watch your back, sleep with one eye open', PHRASE_END),
-  'your days are numbered, never/ever find your body, if something happened to your',
+  matchSequence(
+    'you will, you are going to',
+    'be, get, end up',
+    'killed, murdered, raped, stabbed',
+  ),
+  matchSequence('gun, knife', skipTokens(8), 'use it on you, with your name on'),
+  matchSequence(VICTIM_SUBJECT, 'will, are going to', 'get what is coming to'),
+  `your life will end, your days are numbered, never/ever find your body,
+  if something happened to your`,
 );
 
 export const THREAT = matchAny(

@@ -1,0 +1,34 @@
+import {
+  CLAUSE_START,
+  containsMatch,
+  MASK_TOKEN,
+  maskMatches,
+  matchAny,
+  matchOptional,
+  matchSequence,
+  skipWords,
+} from './pattern.ts';
+
+test('a sequence tries every alternative of an earlier element', () => {
+  expect(containsMatch(['a', 'b', 'c'], matchSequence('a b, a', 'b c'))).toBe(true);
+});
+
+test('a sequence matches without its optional first element', () => {
+  expect(containsMatch(['b'], matchSequence(matchOptional('a'), 'b'))).toBe(true);
+});
+
+test('skipWords does not skip a negation', () => {
+  expect(containsMatch(['a', 'not', 'b'], matchSequence('a', skipWords(3), 'b'))).toBe(false);
+});
+
+test('CLAUSE_START matches after punctuation', () => {
+  expect(containsMatch(['a', ',', 'b'], matchSequence(CLAUSE_START, 'b'))).toBe(true);
+});
+
+test('CLAUSE_START does not match after a word', () => {
+  expect(containsMatch(['a', 'b'], matchSequence(CLAUSE_START, 'b'))).toBe(false);
+});
+
+test('maskMatches replaces the longest match', () => {
+  expect(maskMatches(['a', 'b', 'c'], matchAny('a, a b'))).toEqual([MASK_TOKEN, 'c']);
+});
