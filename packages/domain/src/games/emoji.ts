@@ -7,9 +7,13 @@ const { source, flags } = createEmojiRegex();
 const ELEMENT_SOURCE = `(?:${source})\\uFE0F?`;
 const EMOJI_PATTERN = new RegExp(`${ELEMENT_SOURCE}(?:\\u200D${ELEMENT_SOURCE})*`, flags);
 
-/** Counts a flag, keycap, skin tone or family sequence as one. Plain digits, # and * are not emoji. */
+/** A flag, keycap, skin tone or family sequence is one emoji. Plain digits, # and * are none. */
+export function listEmoji(text: string): string[] {
+  return text.match(EMOJI_PATTERN) ?? [];
+}
+
 export function countEmoji(text: string): number {
-  return text.match(EMOJI_PATTERN)?.length ?? 0;
+  return listEmoji(text).length;
 }
 
 export function hasOnlyEmojiAndSpaces(text: string): boolean {

@@ -33,7 +33,7 @@ const statementIndexSchema = z
   .min(0)
   .max(TWO_TRUTHS_STATEMENT_COUNT - 1);
 
-const emojiTurnSchema = createTextSchema({
+export const emojiTurnSchema = createTextSchema({
   maxLength: MAX_EMOJI_TURN_LENGTH,
   requiredMessage: 'Add at least one emoji.',
 })
@@ -48,14 +48,13 @@ const choiceMoveSchema = z.object({
   optionIndex: z.int('Pick one of the two.').min(0).max(1),
 });
 
-const rouletteMoveSchema = z.object({
-  kind: z.literal('roulette'),
-  answer: createTextSchema({
-    maxLength: MAX_ROULETTE_ANSWER_LENGTH,
-    requiredMessage: 'Write your answer.',
-    isMultiline: true,
-  }),
+export const rouletteAnswerSchema = createTextSchema({
+  maxLength: MAX_ROULETTE_ANSWER_LENGTH,
+  requiredMessage: 'Write your answer.',
+  isMultiline: true,
 });
+
+const rouletteMoveSchema = z.object({ kind: z.literal('roulette'), answer: rouletteAnswerSchema });
 
 const promptIdSchema = z.string().min(1).max(64);
 

@@ -9,6 +9,7 @@ export type GameKind = (typeof GAME_KINDS)[number];
 
 /** The games in which each member selects one of two options. */
 export const CHOICE_GAME_KINDS = ['this_or_that', 'would_you_rather'] as const;
+export type ChoiceGameKind = (typeof CHOICE_GAME_KINDS)[number];
 
 export const GAME_LABELS: Record<GameKind, string> = {
   two_truths: 'Two Truths & a Lie',

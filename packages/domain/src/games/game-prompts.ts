@@ -15,7 +15,7 @@ export type BankGameKind = keyof PromptByKind;
 /** The count of a match's sessions by prompt id. An unused prompt has no entry. */
 export type PromptUseCounts = Record<string, number>;
 
-/** Stored sessions and installed apps refer to prompts by id: never rename or reuse one. */
+/** Sessions, drafts and installed apps refer to prompts by id: never remove, rename or reuse one. */
 export const GAME_PROMPT_BANKS: { [Kind in BankGameKind]: readonly PromptByKind[Kind][] } = {
   this_or_that: THIS_OR_THAT_PROMPTS,
   would_you_rather: WOULD_YOU_RATHER_PROMPTS,

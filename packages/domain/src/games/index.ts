@@ -1,8 +1,19 @@
-export { countEmoji } from './emoji.ts';
+export { countEmoji, listEmoji } from './emoji.ts';
 export type { GameErrorCode } from './game-error.ts';
 export * from './game-input.ts';
-export { GAME_DESCRIPTIONS, GAME_KINDS, GAME_LABELS, type GameKind } from './game-kinds.ts';
-export { drawGamePrompt, type BankGameKind, type PromptUseCounts } from './game-prompts.ts';
+export {
+  GAME_DESCRIPTIONS,
+  GAME_KINDS,
+  GAME_LABELS,
+  type ChoiceGameKind,
+  type GameKind,
+} from './game-kinds.ts';
+export {
+  drawGamePrompt,
+  getGamePrompt,
+  type BankGameKind,
+  type PromptUseCounts,
+} from './game-prompts.ts';
 export {
   gameSessionSchema,
   type ChoicePrompt,

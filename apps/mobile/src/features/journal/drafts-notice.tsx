@@ -22,7 +22,9 @@ export function DraftsNotice({ drafts }: { drafts: NoteDraft[] }): ReactElement 
     <Notice
       icon={PencilLine}
       color="primary"
-      message={hasOneDraft ? 'You have an unsaved draft.' : `You have ${items.length} unsaved drafts.`}
+      message={
+        hasOneDraft ? 'You have an unsaved draft.' : `You have ${items.length} unsaved drafts.`
+      }
       action={{
         label: 'Continue',
         onPress: hasOneDraft ? firstItem.onPress : () => showMenu({ title: 'Drafts', items }),

@@ -28,7 +28,11 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
     <View style={styles.header}>
       <Notice
         icon={Lock}
-        message={partnerName ? `Only you can see your notes about ${partnerName}.` : 'Only you can see your notes.'}
+        message={
+          partnerName
+            ? `Only you can see your notes about ${partnerName}.`
+            : 'Only you can see your notes.'
+        }
       />
     </View>
   );
@@ -43,7 +47,10 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
       icon={NotebookPen}
       title="No notes yet"
       message="Open a chat and tap the notebook to write about a match."
-      action={{ label: 'Go to matches', onPress: () => navigation.popTo('Tabs', { screen: 'Matches' }) }}
+      action={{
+        label: 'Go to matches',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Matches' }),
+      }}
     />
   );
   const footer = (matchId !== undefined || drafts.length > 0) && (
@@ -53,7 +60,9 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
         <Button
           label="New note"
           icon={Plus}
-          onPress={() => navigation.navigate('NoteEditor', { noteId: random.createUuid(), matchId })}
+          onPress={() =>
+            navigation.navigate('NoteEditor', { noteId: random.createUuid(), matchId })
+          }
         />
       )}
     </>
@@ -64,7 +73,9 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
       <PaginatedList
         query={notesQuery}
         getItemKey={(note) => note.id}
-        renderItem={(note) => <NoteCard note={note} currentTime={currentTime} hasMatchLink={!matchId} />}
+        renderItem={(note) => (
+          <NoteCard note={note} currentTime={currentTime} hasMatchLink={!matchId} />
+        )}
         header={header}
         emptyState={emptyState}
       />

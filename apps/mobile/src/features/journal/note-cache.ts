@@ -2,7 +2,10 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 import type { ApiSchemas } from '../../api/api-client.ts';
 
 export type JournalNote = ApiSchemas['JournalNote'];
-export type NotePages = InfiniteData<{ items: JournalNote[]; nextCursor: string | null }, string | undefined>;
+export type NotePages = InfiniteData<
+  { items: JournalNote[]; nextCursor: string | null },
+  string | undefined
+>;
 
 export const JOURNAL_QUERIES = { queryKey: ['journal-notes'] };
 
@@ -18,7 +21,9 @@ export function listCachedNotes(queryClient: QueryClient): JournalNote[] {
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items);
   const notesById = new Map(notes.map((note) => [note.id, note]));
-  return [...notesById.values()].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  return [...notesById.values()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
 }
 
 function mapPageItems(

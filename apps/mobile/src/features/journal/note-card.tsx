@@ -31,13 +31,25 @@ export function NoteCard({ note, currentTime, hasMatchLink }: NoteCardProps): Re
         onPress={() => navigation.navigate('NoteEditor', { noteId, matchId })}
         style={styles.content}
       >
-        <Text variant="small" color="textMuted">{dayText}</Text>
-        {title ? <Text variant="subheading" numberOfLines={2}>{title}</Text> : null}
+        <Text variant="small" color="textMuted">
+          {dayText}
+        </Text>
+        {title ? (
+          <Text variant="subheading" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
         {body ? <Text numberOfLines={3}>{body}</Text> : null}
       </Touchable>
       {hasMatchLink && matchId !== null && (
-        <Touchable label={linkLabel} onPress={() => navigation.push('Journal', { matchId })} style={styles.matchLink}>
-          <Text variant="smallStrong" color="primary" style={layoutStyles.fill}>{linkLabel}</Text>
+        <Touchable
+          label={linkLabel}
+          onPress={() => navigation.push('Journal', { matchId })}
+          style={styles.matchLink}
+        >
+          <Text variant="smallStrong" color="primary" style={layoutStyles.fill}>
+            {linkLabel}
+          </Text>
           <Icon icon={ChevronRight} size={18} color="primary" />
         </Touchable>
       )}

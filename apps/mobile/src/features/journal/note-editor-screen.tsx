@@ -1,4 +1,8 @@
-import { journalNoteInputSchema, MAX_JOURNAL_BODY_LENGTH, MAX_JOURNAL_TITLE_LENGTH } from '@overlap/domain';
+import {
+  journalNoteInputSchema,
+  MAX_JOURNAL_BODY_LENGTH,
+  MAX_JOURNAL_TITLE_LENGTH,
+} from '@overlap/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { Formik } from 'formik';
 import Lock from 'lucide-react-native/icons/lock';
@@ -65,7 +69,9 @@ function DeleteNoteButton({ noteId }: { noteId: string }): ReactElement {
       label="Delete note"
       icon={Trash}
       isLoading={isPending}
-      onPress={() => mutate(undefined, { onSuccess: (isDeleted) => isDeleted && navigation.goBack() })}
+      onPress={() =>
+        mutate(undefined, { onSuccess: (isDeleted) => isDeleted && navigation.goBack() })
+      }
     />
   );
 }
@@ -79,8 +85,10 @@ function NoteEditor({ noteId, matchId }: JournalRoutes['NoteEditor']): ReactElem
   const [savedNote] = useState(() => listCachedNotes(queryClient).find(({ id }) => id === noteId));
   const { title = '', body = '' } = savedNote ?? {};
 
-  const hasChanges = (values: NoteDraft): boolean => values.title.trim() !== title || values.body.trim() !== body;
-  const updateDraft = (values: NoteDraft): void => (hasChanges(values) ? draft.saveDraft(values) : draft.discardDraft());
+  const hasChanges = (values: NoteDraft): boolean =>
+    values.title.trim() !== title || values.body.trim() !== body;
+  const updateDraft = (values: NoteDraft): void =>
+    hasChanges(values) ? draft.saveDraft(values) : draft.discardDraft();
   const discardChanges = async (): Promise<void> => {
     if (await dialogs.requestConfirmation(DISCARD_CONFIRMATION)) {
       draft.discardDraft();
@@ -95,12 +103,26 @@ function NoteEditor({ noteId, matchId }: JournalRoutes['NoteEditor']): ReactElem
       onSubmit={(values) => saveNote(values, { onSuccess: () => navigation.goBack() })}
     >
       {({ values, handleSubmit }) => (
-        <Screen footer={hasChanges(values) && <Button label="Save" isLoading={isSaving} onPress={handleSubmit} />}>
+        <Screen
+          footer={
+            hasChanges(values) && (
+              <Button label="Save" isLoading={isSaving} onPress={handleSubmit} />
+            )
+          }
+        >
           <FormDraftSaver saveDraft={updateDraft} />
-          <Notice icon={Lock} message="Only you can see this. Your match and our moderators can't." />
+          <Notice
+            icon={Lock}
+            message="Only you can see this. Your match and our moderators can't."
+          />
           <NoteFields isNew={!savedNote && !draft.initialValue} isEditable={!isSaving} />
           {hasChanges(values) ? (
-            <Button variant="text" label="Discard draft" isDisabled={isSaving} onPress={() => void discardChanges()} />
+            <Button
+              variant="text"
+              label="Discard draft"
+              isDisabled={isSaving}
+              onPress={() => void discardChanges()}
+            />
           ) : (
             savedNote && <DeleteNoteButton noteId={noteId} />
           )}

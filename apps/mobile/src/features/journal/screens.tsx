@@ -7,7 +7,11 @@ export function renderJournalScreens(): ReactElement {
   return (
     <>
       <RootStack.Screen name="Journal" component={JournalScreen} />
-      <RootStack.Screen name="NoteEditor" component={NoteEditorScreen} options={{ title: 'Private note' }} />
+      <RootStack.Screen
+        name="NoteEditor"
+        component={NoteEditorScreen}
+        options={{ title: 'Private note' }}
+      />
     </>
   );
 }

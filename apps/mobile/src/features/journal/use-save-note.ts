@@ -9,7 +9,9 @@ import { useNoteDraft, type NoteDraft } from './note-drafts.ts';
 async function sendNote(api: ApiClient, draft: NoteDraft): Promise<JournalNote> {
   const { noteId, ...body } = draft;
   try {
-    return await readBody(api.PUT('/v1/journal-notes/{noteId}', { params: { path: { noteId } }, body }));
+    return await readBody(
+      api.PUT('/v1/journal-notes/{noteId}', { params: { path: { noteId } }, body }),
+    );
   } catch (error) {
     const isMatchPurged = draft.matchId !== null && hasErrorCode(error, 'not_found');
     if (!isMatchPurged) {

@@ -1,0 +1,14 @@
+import { MAX_ROULETTE_ANSWER_LENGTH } from '@overlap/domain';
+import type { ReactElement } from 'react';
+import { FormTextField } from '../../ui/text-field.tsx';
+
+export function RouletteAnswerField({ name }: { name: string }): ReactElement {
+  return (
+    <FormTextField
+      name={name}
+      label="Your answer"
+      maxCodePointCount={MAX_ROULETTE_ANSWER_LENGTH}
+      multiline
+    />
+  );
+}
