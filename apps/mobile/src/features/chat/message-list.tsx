@@ -1,0 +1,128 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+import { useIsOffline } from '../../api/api-context.ts';
+import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { layoutStyles } from '../../ui/layout.tsx';
+import { createStylesHook, RADII, SCREEN_PADDING } from '../../ui/theme.ts';
+import { useChatClient } from './chat-context.ts';
+import { buildChatItems, type ChatItem } from './chat-items.ts';
+import type { Conversation } from './delivery/conversation.ts';
+import type { OutboxEntry } from './delivery/outbox.ts';
+import { MessageRow } from './message-row.tsx';
+import { UnsentMessageRow } from './unsent-message-row.tsx';
+
+/** Within this distance of the newest message, the list scrolls to an incoming one. */
+const AUTOSCROLL_DISTANCE = 160;
+const MAINTAINED_POSITION = { autoscrollToTopThreshold: AUTOSCROLL_DISTANCE };
+
+interface MessageListProps {
+  conversation: Conversation;
+  outboxEntries: OutboxEntry[];
+  /** Displayed above the first message of the chat. */
+  introduction: ReactElement | null;
+}
+
+export function MessageList(props: MessageListProps): ReactElement {
+  const { conversation, outboxEntries, introduction } = props;
+  const { match, hasOlderMessages } = conversation;
+  const { id: partnerId, name: partnerName } = match.partner;
+  const styles = useStyles();
+  const chatClient = useChatClient();
+  const isOffline = useIsOffline();
+  const list = useRef<FlashListRef<ChatItem>>(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const items = useMemo(
+    () => buildChatItems(conversation, outboxEntries),
+    [conversation, outboxEntries],
+  );
+  const olderPage = useMutation({ mutationFn: () => chatClient.loadOlderMessages(match.id) });
+
+  const scrollToNewest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const handleNewItem = useEffectEvent(() => {
+    const [item] = items;
+    if (!isScrolledBack || item?.type === 'unsent' || item?.layout.isOwn) {
+      scrollToNewest();
+    }
+  });
+  const newestKey = items[0]?.key;
+  useEffect(() => handleNewItem(), [newestKey]);
+
+  const renderItem = useCallback<ListRenderItem<ChatItem>>(
+    ({ item }) =>
+      item.type === 'unsent' ? (
+        <UnsentMessageRow entry={item.entry} />
+      ) : (
+        <MessageRow {...item.layout} partnerId={partnerId} partnerName={partnerName} />
+      ),
+    [partnerId, partnerName],
+  );
+  const olderPageButton = (
+    <Button
+      variant="text"
+      label="Load earlier messages"
+      isLoading={olderPage.isPending}
+      onPress={olderPage.mutate}
+    />
+  );
+
+  return (
+    <View style={layoutStyles.fill}>
+      <FlashList
+        ref={list}
+        // An upright list would lose its newest messages behind the keyboard when it opens.
+        inverted
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        ListFooterComponent={hasOlderMessages ? olderPageButton : introduction}
+        onEndReached={() => {
+          if (hasOlderMessages && !olderPage.isPending && !isOffline) {
+            olderPage.mutate();
+          }
+        }}
+        onScroll={(event) =>
+          setIsScrolledBack(event.nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
+        }
+        maintainVisibleContentPosition={MAINTAINED_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledBack && (
+        <IconButton
+          label="Jump to latest"
+          icon={ChevronDown}
+          onPress={scrollToNewest}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: { paddingHorizontal: SCREEN_PADDING },
+  jumpButton: {
+    position: 'absolute',
+    right: SCREEN_PADDING,
+    bottom: 8,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
+}));
