@@ -44,8 +44,12 @@ export const caseDecisionSchema = z.discriminatedUnion('action', [
 ]);
 export type CaseDecision = z.infer<typeof caseDecisionSchema>;
 
+export function isAdverseAction(action: ModerationAction): action is AdverseAction {
+  return ADVERSE_ACTIONS.some((adverseAction) => adverseAction === action);
+}
+
 export function isAdverseDecision(
   decision: CaseDecision,
 ): decision is z.infer<typeof adverseDecisionSchema> {
-  return 'reason' in decision;
+  return isAdverseAction(decision.action);
 }

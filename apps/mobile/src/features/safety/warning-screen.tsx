@@ -1,5 +1,43 @@
-import type { ReactNode } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState, LoadingState } from '../../ui/empty-state.tsx';
+import { formatDate } from '../../ui/format-time.ts';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
+import { QuoteCard } from './quote-card.tsx';
+import { useAcknowledgeWarning, useActiveSanctions } from './use-sanctions.ts';
 
-export function WarningScreen(): ReactNode {
-  return null;
+export function WarningScreen(): ReactElement {
+  const sanctionsQuery = useActiveSanctions();
+  const acknowledgeWarning = useAcknowledgeWarning();
+  const openLegalPage = useOpenLegalPage();
+  const warning = sanctionsQuery.data?.warning;
+  if (!warning) {
+    return (
+      <Screen header={null}>
+        <QueryContent query={sanctionsQuery}>{() => <LoadingState />}</QueryContent>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <Button
+      label="I understand"
+      isLoading={acknowledgeWarning.isPending}
+      onPress={() => acknowledgeWarning.mutate(warning.id)}
+    />
+  );
+  return (
+    <Screen header={null} footer={footer}>
+      <EmptyState
+        icon={TriangleAlert}
+        title="You've received a warning"
+        message="A moderator found something that breaks our rules. If it happens again, your account could be banned."
+      />
+      <QuoteCard label={`Reason · ${formatDate(warning.createdAt)}`} text={warning.reason} />
+      <Button label="Read the rules" variant="text" onPress={() => openLegalPage('terms')} />
+    </Screen>
+  );
 }

@@ -1,4 +1,7 @@
+import type { VerificationPose } from '@overlap/domain';
+
 export type TrustRoutes = {
   Trust: undefined;
   Verification: undefined;
+  Selfie: { verificationId: string; pose: VerificationPose };
 };

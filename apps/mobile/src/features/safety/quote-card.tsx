@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../ui/card.tsx';
+import { Text } from '../../ui/text.tsx';
+
+export function QuoteCard({ label, text }: { label: string; text: string }): ReactElement {
+  return (
+    <Card accessible>
+      <Text variant="smallStrong" color="textMuted">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,133 @@
+import { TRUST_RULES } from '@overlap/domain';
+import { useMutation } from '@tanstack/react-query';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import type { ApiSchemas } from '../../api/api-client.ts';
+import type { ScreenProps } from '../../navigation/root-stack.ts';
+import { useServices } from '../../platform/services.ts';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useStartVerification, useVerificationStatus } from './use-verification.ts';
+
+const STEPS = [
+  { icon: Camera, text: 'Take a live selfie in a pose we choose. We need your camera for this.' },
+  { icon: ScanFace, text: 'A moderator compares it with your profile photos.' },
+  { icon: LockKeyhole, text: "We delete it once it's checked. It never appears on your profile." },
+];
+
+const SUBMITTED_STATES = {
+  pending: {
+    icon: Hourglass,
+    title: 'Your selfie is in review',
+    message: "We'll let you know as soon as a moderator has checked it.",
+  },
+  approved: {
+    icon: BadgeCheck,
+    title: "You're verified",
+    message: 'Your tick stays as long as you keep one of the photos we checked.',
+  },
+};
+
+function Introduction({ state, rejectionReason }: ApiSchemas['VerificationStatus']): ReactElement {
+  return (
+    <>
+      {rejectionReason !== null && (
+        <Notice
+          color="primary"
+          message={`We couldn't verify your last selfie. ${rejectionReason}`}
+        />
+      )}
+      {state === 'lapsed' && (
+        <Notice
+          color="primary"
+          message="The photos we checked are no longer on your profile, so we need a new selfie."
+        />
+      )}
+      <Text variant="title">Show that it's you</Text>
+      <Text color="textMuted">
+        Get a tick beside your name and {TRUST_RULES.verified.points} trust points.
+      </Text>
+      <Card>
+        <Column gap={16}>
+          {STEPS.map(({ icon, text }) => (
+            <Row key={text} gap={16}>
+              <Icon icon={icon} color="accent" />
+              <Text style={layoutStyles.fill}>{text}</Text>
+            </Row>
+          ))}
+        </Column>
+      </Card>
+    </>
+  );
+}
+
+function CameraDeniedState(): ReactElement {
+  const { device } = useServices();
+  const openSettings = useMutation({ mutationFn: () => device.openSystemSettings() });
+  return (
+    <EmptyState
+      icon={CameraOff}
+      title="Verification needs your camera"
+      message="The selfie has to be live, so a saved photo won't work. Allow the camera in Settings, then come back. Everything else works without it."
+      action={{ label: 'Open Settings', variant: 'outlined', onPress: openSettings.mutate }}
+    />
+  );
+}
+
+export function VerificationScreen({ navigation }: ScreenProps<'Verification'>): ReactElement {
+  const statusQuery = useVerificationStatus();
+  const startVerification = useStartVerification();
+  const state = statusQuery.data?.state;
+
+  const openCamera = (): void =>
+    startVerification.mutate(undefined, {
+      onSuccess(result) {
+        if (result !== 'camera_denied') {
+          navigation.navigate('Selfie', { verificationId: result.id, pose: result.pose });
+        }
+      },
+    });
+
+  if (state === 'pending' || state === 'approved') {
+    return (
+      <Screen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+        <EmptyState {...SUBMITTED_STATES[state]} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      footer={
+        state && (
+          <Button
+            label="Open camera"
+            isLoading={startVerification.isPending}
+            onPress={openCamera}
+          />
+        )
+      }
+    >
+      <QueryContent query={statusQuery}>
+        {(status) =>
+          startVerification.data === 'camera_denied' ? (
+            <CameraDeniedState />
+          ) : (
+            <Introduction {...status} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
