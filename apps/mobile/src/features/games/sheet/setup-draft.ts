@@ -1,6 +1,7 @@
 import type { GameKind } from '@overlap/domain';
 import { z } from 'zod';
 import { useDraft, type Draft } from '../../../storage/use-draft.ts';
+import { getGameDraftPrefix } from '../game-drafts.ts';
 
 /** The inputs of every game. `gameSetupSchema` selects those of one kind. */
 const setupValuesSchema = z.object({
@@ -27,5 +28,5 @@ export function hasTypedText({ statements, answer, emoji }: SetupValues): boolea
 }
 
 export function useSetupDraft(matchId: string, kind: GameKind): Draft<SetupValues> {
-  return useDraft(`game-setup/${matchId}/${kind}`, setupValuesSchema);
+  return useDraft(`${getGameDraftPrefix(matchId)}setup/${kind}`, setupValuesSchema);
 }
