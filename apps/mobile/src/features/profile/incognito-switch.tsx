@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { SwitchRow } from '../../ui/list-row.tsx';
+import { useVisibilitySetting } from './use-visibility-setting.ts';
 
-export function IncognitoSwitch(): ReactNode {
-  return null;
+export function IncognitoSwitch(): ReactElement {
+  return (
+    <SwitchRow
+      label="Incognito"
+      description="Only people you've liked can see you."
+      {...useVisibilitySetting('isIncognito')}
+    />
+  );
 }

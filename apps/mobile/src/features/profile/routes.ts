@@ -1,3 +1,6 @@
+import type { ProfileChapter } from '@overlap/domain';
+
 export type ProfileRoutes = {
   EditProfile: undefined;
+  EditChapter: { chapter: ProfileChapter };
 };

@@ -31,6 +31,18 @@ test('rejection deletes the row and the file', async () => {
   expect((await server.anonymous.get(photo.url)).statusCode).toBe(404);
 });
 
+test('rejection notifies the owner of the reason', async () => {
+  const member = await createMember(server);
+  const photo = (await uploadPhoto(member)).json();
+
+  await runAsModerator((context) => rejectPhoto(context, photo.id, 'No face is visible.'));
+  await server.runDueJobs();
+
+  expect((await member.get('/v1/notifications')).json().items).toMatchObject([
+    { type: 'photo_rejected', reason: 'No face is visible.' },
+  ]);
+});
+
 test('approving a missing photo throws not_found', async () => {
   const approval = runAsModerator((context) => approvePhoto(context, randomUUID()));
 

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { Button } from '../../../ui/button.tsx';
+import { Column, layoutStyles, Row } from '../../../ui/layout.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { TextField } from '../../../ui/text-field.tsx';
+import { SCREEN_PADDING } from '../../../ui/theme.ts';
+
+interface SearchModalProps {
+  label: string;
+  placeholder: string;
+  query: string;
+  onQueryChange: (query: string) => void;
+  closeLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A full-screen search, while mounted. Inside a form, the keyboard would cover the results. */
+export function SearchModal(props: SearchModalProps): ReactElement {
+  const header = (
+    <Row align="flex-end" style={styles.header}>
+      <Column style={layoutStyles.fill}>
+        <TextField
+          label={props.label}
+          placeholder={props.placeholder}
+          value={props.query}
+          onChangeText={props.onQueryChange}
+          autoCorrect={false}
+          autoFocus
+          returnKeyType="search"
+        />
+      </Column>
+      <Button label={props.closeLabel} variant="text" onPress={props.onClose} />
+    </Row>
+  );
+  return (
+    <Modal animationType="fade" onRequestClose={props.onClose}>
+      <Screen header={header}>{props.children}</Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ header: { padding: SCREEN_PADDING, paddingBottom: 8 } });
