@@ -1,4 +1,5 @@
-import { Client, type QueryResultRow } from 'pg';
+import { escapeIdentifier, type QueryResultRow } from 'pg';
+import { connectClient } from '../src/database/connect-client.ts';
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -16,22 +17,25 @@ export async function queryDatabaseServer<Row extends QueryResultRow>(
   statement: string,
   parameters: unknown[] = [],
 ): Promise<Row[]> {
-  const client = new Client({
-    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
-    connectionTimeoutMillis: 10_000,
-  });
-  try {
-    await client.connect();
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). ` +
-        'Start the database server, or set DATABASE_URL.',
-    );
-  }
+  const client = await connectClient(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
     return (await client.query<Row>(statement, parameters)).rows;
   } finally {
     await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const databases = await queryDatabaseServer(
+    databaseUrl,
+    'select from pg_database where datname = $1',
+    [name],
+  );
+  if (databases.length === 0) {
+    await queryDatabaseServer(
+      databaseUrl,
+      `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    );
   }
 }

@@ -1,5 +1,7 @@
 import type { Settings } from '../src/dependencies.ts';
 
+export const DEVELOPMENT_PORT = Number(process.env.PORT || 3000);
+
 export const DEVELOPMENT_SETTINGS: Settings = {
   trustedProxies: [],
   secretKey: 'development-secret-key',

@@ -13,6 +13,8 @@ import { createSignalBus, type SignalBus } from './realtime/signal-bus.ts';
 export interface Settings {
   /** The origin of links in responses. If undefined, each request's own origin. */
   publicUrl?: string;
+  /** If undefined, a proxy terminates TLS. */
+  tls?: { cert: Buffer; key: Buffer };
   /** The addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
   trustedProxies: string[];
   /** Signs URLs and keys the hashes of sign-in codes. */
@@ -32,7 +34,7 @@ export interface Settings {
 export interface Providers {
   codeSenders: { email: CodeSender; phone?: CodeSender };
   fileStorage: FileStorage;
-  pushSenders: Partial<Record<DevicePlatform, PushSender>>;
+  pushSenders: Partial<Record<DevicePlatform, PushSender | undefined>>;
   stores: Partial<Record<DevicePlatform, SubscriptionStore>>;
 }
 
@@ -65,7 +67,7 @@ export function createDependencies({ poolConfig, ...options }: DependencyOptions
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
   const { providers, signalBus, pool } = dependencies;
-  await Promise.all(Object.values(providers.pushSenders).map((sender) => sender.close()));
+  await Promise.all(Object.values(providers.pushSenders).map(async (sender) => sender?.close()));
   await signalBus.close();
   await pool.end();
 }

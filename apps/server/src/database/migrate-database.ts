@@ -5,7 +5,8 @@ import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Logger } from 'pino';
 import { createWorkerLogger } from '../jobs/worker-logger.ts';
-import { createDatabase, createPool } from './database.ts';
+import { assertDatabaseReachable } from './connect-client.ts';
+import { createDatabase, createPool, type Database } from './database.ts';
 
 const MIGRATION_DIRECTORY = new URL('migrations/', import.meta.url);
 
@@ -24,6 +25,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<string[]> {
+  await assertDatabaseReachable(databaseUrl);
   const pool = createPool({ connectionString: databaseUrl, statement_timeout: 0 }, logger);
   try {
     await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
@@ -35,5 +37,16 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
     return results.map((result) => result.migrationName);
   } finally {
     await pool.end();
+  }
+}
+
+export async function assertDatabaseMigrated(database: Database): Promise<void> {
+  const migrations = await new Migrator({
+    db: database,
+    provider: { getMigrations },
+  }).getMigrations();
+  const pendingCount = migrations.filter((migration) => !migration.executedAt).length;
+  if (pendingCount > 0) {
+    throw new Error(`The database has ${pendingCount} pending migrations. Run: npm run migrate`);
   }
 }

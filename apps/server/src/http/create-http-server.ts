@@ -17,6 +17,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export async function createHttpServer(dependencies: Dependencies): Promise<App> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = fastify({
+    https: dependencies.settings.tls ?? null,
     loggerInstance,
     // The default request log holds URLs and IP addresses.
     logController: new LogController({ disableRequestLogging: true }),

@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+
+/** Reads settings in groups, and collects every problem so that one start reports them all. */
+export interface EnvironmentReader {
+  /** Returns undefined if a setting of the group is missing or invalid. */
+  readGroup: <Schema extends z.ZodObject>(schema: Schema) => z.infer<Schema> | undefined;
+  /** Like `readGroup`, but a group with none of its settings is not a problem. */
+  readOptionalGroup: <Schema extends z.ZodObject>(schema: Schema) => z.infer<Schema> | undefined;
+  /** One line for each setting, without its value. */
+  problems: string[];
+}
+
+export class ConfigError extends Error {
+  constructor(problems: string[]) {
+    super(['Invalid configuration (see docs/configuration.md):', ...problems].join('\n  '));
+  }
+}
+
+/** A path, parsed to the file's content. */
+export const fileContentSchema = z.string().transform((path, context) => {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    context.addIssue(`names a file that cannot be read (${(error as NodeJS.ErrnoException).code})`);
+    return z.NEVER;
+  }
+});
+
+export const listSchema = z.string().transform((text) =>
+  text
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean),
+);
+
+export function createEnvironmentReader(environment: NodeJS.ProcessEnv): EnvironmentReader {
+  const values = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const reader: EnvironmentReader = {
+    problems: [],
+    readGroup(schema) {
+      const { data, error } = schema.safeParse(values);
+      for (const { path, message } of error?.issues ?? []) {
+        const name = String(path[0]);
+        reader.problems.push(`${name}: ${values[name] === undefined ? 'is missing' : message}`);
+      }
+      return data;
+    },
+    readOptionalGroup: (schema) =>
+      Object.keys(schema.shape).some((name) => values[name]) ? reader.readGroup(schema) : undefined,
+  };
+  return reader;
+}
