@@ -1,9 +1,16 @@
-import type { DatePlanView } from '@overlap/domain';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { Card } from '../../ui/card.tsx';
+import { useCurrentTime } from '../../ui/use-current-time.ts';
+import { DatePlanDetails } from './date-plan-details.tsx';
+import type { DatePlanProps } from './date-plan-props.ts';
+import { useCurrentDatePlan } from './use-current-date-plan.ts';
 
-export function DatePlanCard(_props: {
-  datePlan: DatePlanView;
-  partner: { id: string; name: string };
-}): ReactNode {
-  return null;
+export function DatePlanCard({ datePlan, partner }: DatePlanProps): ReactElement {
+  const currentTime = useCurrentTime();
+  const currentPlan = useCurrentDatePlan(datePlan, currentTime);
+  return (
+    <Card>
+      <DatePlanDetails datePlan={currentPlan} partner={partner} currentTime={currentTime} />
+    </Card>
+  );
 }

@@ -1,0 +1,66 @@
+import { MAX_DATE_TITLE_LENGTH, suggestDateIdeas } from '@overlap/domain';
+import { useField } from 'formik';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { SelectableChip } from '../../ui/chip.tsx';
+import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
+import { FormTextField } from '../../ui/text-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useMemberProfile } from '../discovery/use-member-profile.ts';
+
+/** Edits the Formik fields `title` and `place`. The ideas are optional, so they load silently. */
+export function IdeaFields({ partnerId }: { partnerId: string }): ReactElement {
+  const { data: partnerDetail } = useMemberProfile(partnerId);
+  const [{ value: title }, , { setValue: setTitle }] = useField<string>('title');
+  const placeInputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const ideas = partnerDetail
+    ? suggestDateIdeas({ viewer: partnerDetail.viewer, other: partnerDetail.profile })
+    : [];
+  const selectedIdea = ideas.find((idea) => idea.title === title);
+  // An idea replaces the title, so none is offered beside a title that the member typed.
+  const hasTypedTitle = title !== '' && !selectedIdea;
+
+  return (
+    <>
+      <FormTextField
+        name="title"
+        label="What"
+        placeholder="Your idea"
+        maxCodePointCount={MAX_DATE_TITLE_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => placeInputRef.current?.focus()}
+      />
+      {ideas.length > 0 && !hasTypedTitle && (
+        <Column gap={8}>
+          <Text variant="smallStrong" color="textMuted">
+            Ideas for you two
+          </Text>
+          <Row style={layoutStyles.wrap}>
+            {ideas.map((idea) => (
+              <SelectableChip
+                key={idea.title}
+                role="radio"
+                label={idea.title}
+                isSelected={idea === selectedIdea}
+                onPress={() => void setTitle(idea.title)}
+              />
+            ))}
+          </Row>
+        </Column>
+      )}
+      <FormTextField
+        ref={placeInputRef}
+        name="place"
+        label="Where"
+        placeholder="Name or address"
+        hint={
+          selectedIdea
+            ? `${selectedIdea.place} would suit. Which one?`
+            : 'Somewhere public is safest for a first date.'
+        }
+        returnKeyType="done"
+      />
+    </>
+  );
+}

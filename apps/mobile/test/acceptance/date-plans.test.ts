@@ -1,0 +1,119 @@
+import { DAY_MS, formatDateSlot } from '@overlap/domain';
+import { setUpServer } from '../harness/acceptance-server.ts';
+import { createFakeServices } from '../harness/fake-services.ts';
+import { launchApp } from '../harness/phone.tsx';
+import {
+  addSlot,
+  buildSlot,
+  createConfirmedDate,
+  DATE_PLACE,
+  DATE_TITLE,
+  launchDatesTab,
+  openPlanner,
+  proposeDate,
+} from '../support/dates.ts';
+
+const server = setUpServer();
+
+test("a counter reaches the proposer's Dates tab and its badge", async () => {
+  const pair = await server.createMatchedPair();
+  await proposeDate(server, pair);
+  const newSlot = buildSlot(5);
+  const phone = await launchDatesTab(server, pair.member);
+  const partnerPhone = await launchDatesTab(server, pair.partner);
+
+  await partnerPhone.press('New times');
+  await addSlot(partnerPhone, newSlot);
+  await partnerPhone.press('Suggest these times');
+
+  expect(await phone.findByRole('radio', { name: formatDateSlot(newSlot) })).toBeOnTheScreen();
+  expect(await phone.findByLabelText('Dates, 1 new')).toBeOnTheScreen();
+});
+
+test('the recipient declines a proposal', async () => {
+  const pair = await server.createMatchedPair();
+  await proposeDate(server, pair);
+  const phone = await launchDatesTab(server, pair.partner);
+
+  await phone.press('Decline');
+  await phone.pressDialogButton('Decline');
+
+  expect(await phone.findByText('You declined this date')).toBeOnTheScreen();
+});
+
+test('a proposal whose slots have passed cannot be accepted', async () => {
+  const pair = await server.createMatchedPair();
+  await proposeDate(server, pair);
+  await server.advanceTime(3 * DAY_MS);
+
+  const phone = await launchDatesTab(server, pair.partner);
+
+  await phone.findByText('This time has passed');
+  expect(phone.queryByText('Accept')).toBeNull();
+});
+
+test('cancelling a date tells the partner which time is off', async () => {
+  const { member, partner, slot } = await createConfirmedDate(server);
+  const partnerPhone = await launchDatesTab(server, partner);
+  await partnerPhone.findByText('Date confirmed');
+  const phone = await launchDatesTab(server, member);
+
+  await phone.press('Cancel date');
+  await phone.pressDialogButton('Cancel date');
+
+  const expectedText = `Your plan for ${formatDateSlot(slot)} is off.`;
+  expect(await partnerPhone.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an idea from a shared interest fills in the title', async () => {
+  const { member } = await server.createMatchedPair();
+  const phone = await launchApp(server, member);
+  await openPlanner(phone);
+
+  await phone.press('A morning hike with a view');
+
+  expect(await phone.findByLabelText('What')).toHaveDisplayValue('A morning hike with a view');
+});
+
+test('a draft with a pin survives a restart and is sent whole', async () => {
+  const { member } = await server.createMatchedPair();
+  const slot = buildSlot(2);
+  const phone = await launchApp(server, member);
+  await openPlanner(phone);
+  await phone.typeText('What', DATE_TITLE);
+  await phone.typeText('Where', DATE_PLACE);
+  await phone.press('Add a map pin');
+  await phone.press('Map');
+  await phone.press('Done');
+  await addSlot(phone, slot);
+
+  await phone.restartApp();
+  await openPlanner(phone);
+  await phone.press('Suggest this date');
+
+  await phone.findByLabelText('Open in Maps');
+  expect(await server.query('select title, place, slots from date_plans')).toEqual([
+    { title: DATE_TITLE, place: DATE_PLACE, slots: [new Date(slot)] },
+  ]);
+});
+
+test('a proposal without a time is explained beside the field', async () => {
+  const { member } = await server.createMatchedPair();
+  const phone = await launchApp(server, member);
+  await openPlanner(phone);
+
+  await phone.press('Suggest this date');
+
+  expect(await phone.findByText('Suggest at least one time.')).toBeOnTheScreen();
+});
+
+test('a build without maps offers no pin', async () => {
+  const { member } = await server.createMatchedPair();
+  const services = { ...createFakeServices(server), PinMap: undefined };
+  const phone = await launchApp(server, member, services);
+
+  await openPlanner(phone);
+
+  await phone.findByLabelText('Where');
+  expect(phone.queryByText('Add a map pin')).toBeNull();
+});

@@ -1,0 +1,110 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { setUpServer } from '../harness/acceptance-server.ts';
+import { createFakeServices } from '../harness/fake-services.ts';
+import { launchApp, type Phone } from '../harness/phone.tsx';
+import { DATE_TITLE, proposeDate } from '../support/dates.ts';
+
+const server = setUpServer();
+
+function expectRegisteredToken(token: string) {
+  return waitFor(async () =>
+    expect(await server.query('select token from push_tokens')).toEqual([{ token }]),
+  );
+}
+
+async function launchWithPush(member: { id: string; token: string }) {
+  const services = createFakeServices(server);
+  services.push.setPermission('granted');
+  const phone = await launchApp(server, member, services);
+  await expectRegisteredToken(services.push.deviceToken);
+  return phone;
+}
+
+async function openNotificationSettings(phone: Phone) {
+  await phone.press('You');
+  await phone.press('Settings');
+  await phone.press('Notifications');
+}
+
+test('permission is requested only after the explanation, and registers the token', async () => {
+  const phone = await launchApp(server, await server.createMember());
+  await phone.press('You');
+  await phone.press('Notifications');
+  await phone.findByText('Know when a match writes');
+  expect(phone.services.push.requestPermission).not.toHaveBeenCalled();
+
+  await phone.press('Notify me');
+
+  await expectRegisteredToken(phone.services.push.deviceToken);
+});
+
+test('a permission granted in the system settings registers the token', async () => {
+  const services = createFakeServices(server);
+  services.push.setPermission('denied');
+  const phone = await launchApp(server, await server.createMember(), services);
+  await openNotificationSettings(phone);
+  await phone.press('Open settings');
+
+  services.push.setPermission('granted');
+  await phone.setAppState('active');
+
+  await expectRegisteredToken(services.push.deviceToken);
+});
+
+test('a changed token replaces the registered one', async () => {
+  const phone = await launchWithPush(await server.createMember());
+
+  await act(() => phone.services.push.changeToken('changed-token'));
+
+  await expectRegisteredToken('changed-token');
+});
+
+test("tapping a proposal's push opens the proposal", async () => {
+  const pair = await server.createMatchedPair();
+  const phone = await launchWithPush(pair.partner);
+  await proposeDate(server, pair);
+  await server.runDueJobs();
+  const [push] = await server.listPushes();
+
+  await act(() => phone.services.push.tapPush(push?.data));
+
+  expect(await phone.findByText(DATE_TITLE)).toBeOnTheScreen();
+});
+
+test("a message's push opens its chat from a cold start", async () => {
+  const { member, matchId } = await server.createMatchedPair();
+  const services = createFakeServices(server);
+  services.push.tapPush({ type: 'new_message', matchId });
+
+  const phone = await launchApp(server, member, services);
+
+  expect(await phone.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('without push, the bell counts a notification until the list is opened', async () => {
+  const pair = await server.createMatchedPair();
+  await proposeDate(server, pair);
+  const phone = await launchApp(server, pair.partner);
+  await phone.press('You');
+
+  await phone.press('Notifications, 1 new');
+  await phone.findByText('Ana suggested a time for a date.');
+  await phone.navigateBack();
+
+  expect(await phone.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
+test('turning on previews adds the name to a push', async () => {
+  const pair = await server.createMatchedPair();
+  const phone = await launchWithPush(pair.partner);
+  await openNotificationSettings(phone);
+
+  await phone.setValue('Show previews', true);
+  await waitFor(async () =>
+    expect(await server.query('select from notification_preferences')).toHaveLength(1),
+  );
+  await proposeDate(server, pair);
+  await server.runDueJobs();
+
+  expect(await server.listPushes()).toMatchObject([{ body: 'Ana suggested a time for a date.' }]);
+});
