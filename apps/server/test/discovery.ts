@@ -9,6 +9,7 @@ import {
 import type { MemberProfile } from '../src/features/discovery/schemas.ts';
 import { createMember, type MemberOverrides, type TestMember } from './factories.ts';
 import type { TestServer } from './test-server.ts';
+import { waitUntil } from './wait-until.ts';
 
 export function createMembers(server: TestServer, count: number, overrides?: MemberOverrides) {
   return Promise.all(Array.from({ length: count }, () => createMember(server, overrides)));
@@ -86,4 +87,13 @@ export async function readDiscoveryResponses(viewer: TestMember, other: { id: st
     detail: await readBody(`/v1/members/${other.id}`),
     likes: await readBody('/v1/likes/received'),
   };
+}
+
+export function waitForBlockedQuery(server: TestServer) {
+  return waitUntil(async () => {
+    const { rowCount } = await server.dependencies.pool.query(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+    return rowCount === 1;
+  });
 }

@@ -10,7 +10,7 @@ import {
 } from './member-repository.ts';
 import {
   createEligibilityPredicate,
-  createVisibilityPredicate,
+  listVisibleLikerKeys,
   type Viewer,
 } from './ranking/eligibility.ts';
 import type { MemberAttributes } from './ranking/member-attributes.ts';
@@ -47,11 +47,14 @@ async function canViewUnmatchedMember(
   viewer: Viewer,
   { userKey, attributes }: MemberRecord,
 ): Promise<boolean> {
-  const isEligible = createEligibilityPredicate(context.store.columns, viewer);
-  const isVisible = createVisibilityPredicate(context.store.columns, viewer);
+  const isEligible = createEligibilityPredicate(viewer);
+  const distanceKm = computePairDistanceKm(viewer.attributes, attributes);
+  const location = context.store.findMember(userKey);
+  if (location && isEligible(location.partition, location.row, distanceKm)) {
+    return true;
+  }
   return (
-    isEligible(userKey, computePairDistanceKm(viewer.attributes, attributes)) ||
-    ((await hasPremium(context)) && viewer.likerKeys.has(userKey) && isVisible(userKey))
+    (await hasPremium(context)) && listVisibleLikerKeys(context.store, viewer).includes(userKey)
   );
 }
 

@@ -3,7 +3,7 @@ import { hasPremium } from '../billing/index.ts';
 import { getViewer, type DiscoveryContext } from './member-access.ts';
 import { buildMemberProfile } from './member-profile.ts';
 import { loadMemberRecords } from './member-repository.ts';
-import { createVisibilityPredicate } from './ranking/eligibility.ts';
+import { listVisibleLikerKeys } from './ranking/eligibility.ts';
 import type { ReceivedLikes } from './schemas.ts';
 import { listReceivedLikes } from './swipe-repository.ts';
 
@@ -13,8 +13,7 @@ export async function getReceivedLikes(
   pageQuery: PageQuery,
 ): Promise<ReceivedLikes> {
   const viewer = await getViewer(context);
-  const isVisible = createVisibilityPredicate(context.store.columns, viewer);
-  const likerKeys = [...viewer.likerKeys].filter(isVisible);
+  const likerKeys = listVisibleLikerKeys(context.store, viewer);
   const likeCount = likerKeys.length;
   if (!(await hasPremium(context))) {
     return { likeCount, isLocked: true, items: [], nextCursor: null };

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { createMembers, createPair, listCardIds, sendSwipe } from '../../../test/discovery.ts';
+import {
+  createMembers,
+  createPair,
+  listCardIds,
+  sendSwipe,
+  waitForBlockedQuery,
+} from '../../../test/discovery.ts';
 import { createMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
-import { waitUntil } from '../../../test/wait-until.ts';
 
 const server = await setUpTestServer();
 
@@ -109,12 +114,7 @@ test('a like that overlaps the ban of its target creates no match', async () => 
   await ban.updateTable('users').set({ status: 'banned' }).where('id', '=', other.id).execute();
 
   const response = Promise.resolve(sendSwipe(viewer, other, 'like'));
-  await waitUntil(async () => {
-    const { rowCount } = await server.dependencies.pool.query(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
-    return rowCount === 1;
-  });
+  await waitForBlockedQuery(server);
   await ban.commit().execute();
 
   expect([(await response).statusCode, await listMatches()]).toEqual([404, []]);

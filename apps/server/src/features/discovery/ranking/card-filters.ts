@@ -9,23 +9,22 @@ import {
   hasDiscoverableSocialProtection,
   type MemberAttributes,
 } from './member-attributes.ts';
-import type { MemberColumns } from './member-columns.ts';
+import { COLUMNS, type Partition } from './partition.ts';
 
 /** These narrow only the viewer's own cards. Age and distance are mutual, so they are eligibility. */
 export type CardFilters = Pick<DiscoveryFilters, 'goals' | 'advanced'>;
 
 export function createFilterPredicate(
-  columns: MemberColumns,
   viewer: MemberAttributes,
   filters: CardFilters,
-): (userKey: number) => boolean {
+): (partition: Partition, row: number) => boolean {
   const { lifestyleRanges, isVerifiedOnly, minTrustScore } = filters.advanced;
   const goals = encodeGoals(filterGoals(filters.goals, hasDiscoverableSocialProtection(viewer)));
   const values = encodeTopValues(filters.advanced.values);
-  return (userKey) =>
-    (goals === 0 || (goals & (columns.goals[userKey] ?? 0)) !== 0) &&
-    (values === 0 || (values & (columns.topValues[userKey] ?? 0)) !== 0) &&
-    (!isVerifiedOnly || columns.isVerified[userKey] === 1) &&
-    (columns.trustScore[userKey] ?? 0) >= minTrustScore &&
-    isLifestyleInRanges(columns.lifestyle[userKey] ?? 0, lifestyleRanges);
+  return (partition, row) =>
+    (goals === 0 || (goals & partition.readValue(COLUMNS.goals, row)) !== 0) &&
+    (values === 0 || (values & partition.readValue(COLUMNS.topValues, row)) !== 0) &&
+    (!isVerifiedOnly || partition.readValue(COLUMNS.isVerified, row) === 1) &&
+    partition.readValue(COLUMNS.trustScore, row) >= minTrustScore &&
+    isLifestyleInRanges(partition.readValue(COLUMNS.lifestyle, row), lifestyleRanges);
 }

@@ -5,6 +5,7 @@ import {
   MIN_AGE,
   MIN_PHOTO_COUNT,
   MIN_VISIBLE_TRUST_SCORE,
+  MINUTE_MS,
 } from '@overlap/domain';
 import {
   computeMemberAge,
@@ -12,7 +13,8 @@ import {
   listScoredGoals,
   type MemberAttributes,
 } from './member-attributes.ts';
-import { encodeDate, ENCODED_YEAR, encodeGenders, type MemberColumns } from './member-columns.ts';
+import type { MemberStore } from './member-store.ts';
+import { COLUMNS, encodeDate, ENCODED_YEAR, encodeGenders, type Partition } from './partition.ts';
 
 const INACTIVITY_TIMEOUT_MS = 90 * DAY_MS;
 const SOCIAL_PROTECTION_MASK = encodeGoals(['social_protection']);
@@ -56,29 +58,38 @@ function satisfiesSocialProtection(goalsA: number, goalsB: number): boolean {
 }
 
 /** Tests whether the viewer may know that a member exists. No preference affects it. */
-export function createVisibilityPredicate(
-  columns: MemberColumns,
-  { attributes, currentTime, excludedKeys, likerKeys }: Viewer,
-): (userKey: number) => boolean {
-  const inactiveTimeMs = currentTime.getTime() - INACTIVITY_TIMEOUT_MS;
+function createVisibilityPredicate(viewer: Viewer): (partition: Partition, row: number) => boolean {
+  const { attributes, currentTime, excludedKeys, likerKeys } = viewer;
+  const inactiveMinute = (currentTime.getTime() - INACTIVITY_TIMEOUT_MS) / MINUTE_MS;
   const goals = encodeGoals(listScoredGoals(attributes));
-  return (userKey) =>
-    columns.isListed[userKey] === 1 &&
-    userKey !== attributes.userKey &&
-    (columns.lastActiveTimeMs[userKey] ?? 0) > inactiveTimeMs &&
-    satisfiesSocialProtection(goals, columns.goals[userKey] ?? 0) &&
-    (columns.isIncognito[userKey] === 0 || likerKeys.has(userKey)) &&
-    !excludedKeys.has(userKey);
+  return (partition, row) => {
+    const userKey = partition.readValue(COLUMNS.userKey, row);
+    return (
+      userKey !== attributes.userKey &&
+      partition.readValue(COLUMNS.lastActiveMinute, row) > inactiveMinute &&
+      satisfiesSocialProtection(goals, partition.readValue(COLUMNS.goals, row)) &&
+      (partition.readValue(COLUMNS.isIncognito, row) === 0 || likerKeys.has(userKey)) &&
+      !excludedKeys.has(userKey)
+    );
+  };
+}
+
+/** Returns the members of the viewer's liked-you list. */
+export function listVisibleLikerKeys(store: MemberStore, viewer: Viewer): number[] {
+  const isVisible = createVisibilityPredicate(viewer);
+  return [...viewer.likerKeys].filter((userKey) => {
+    const location = store.findMember(userKey);
+    return location && isVisible(location.partition, location.row);
+  });
 }
 
 /** Tests whether a member is visible, and both fit each other's gender, age and distance. */
 export function createEligibilityPredicate(
-  columns: MemberColumns,
   viewer: Viewer,
-): (userKey: number, distanceKm: number) => boolean {
+): (partition: Partition, row: number, distanceKm: number) => boolean {
   const { attributes, currentTime } = viewer;
   const { minAge, maxAge, maxDistanceKm } = attributes;
-  const isVisible = createVisibilityPredicate(columns, viewer);
+  const isVisible = createVisibilityPredicate(viewer);
   const gender = encodeGenders([attributes.gender]);
   const seeking = encodeGenders(attributes.seeking);
   const age = Math.min(computeMemberAge(attributes, currentTime), MAX_AGE_PREFERENCE);
@@ -87,13 +98,13 @@ export function createEligibilityPredicate(
   const minBirthdate =
     maxAge < MAX_AGE_PREFERENCE ? currentDate - (maxAge + 1) * ENCODED_YEAR + 1 : 0;
 
-  return (userKey, distanceKm) =>
-    (columns.birthdate[userKey] ?? 0) >= minBirthdate &&
-    (columns.birthdate[userKey] ?? 0) <= maxBirthdate &&
-    age >= (columns.minAge[userKey] ?? 0) &&
-    age <= (columns.maxAge[userKey] ?? 0) &&
-    (gender & (columns.seeking[userKey] ?? 0)) !== 0 &&
-    (seeking & (columns.gender[userKey] ?? 0)) !== 0 &&
-    distanceKm <= Math.min(maxDistanceKm, columns.maxDistanceKm[userKey] ?? 0) &&
-    isVisible(userKey);
+  return (partition, row, distanceKm) =>
+    partition.readValue(COLUMNS.birthdate, row) >= minBirthdate &&
+    partition.readValue(COLUMNS.birthdate, row) <= maxBirthdate &&
+    age >= partition.readValue(COLUMNS.minAge, row) &&
+    age <= partition.readValue(COLUMNS.maxAge, row) &&
+    (gender & partition.readValue(COLUMNS.seeking, row)) !== 0 &&
+    (seeking & partition.encodedGender) !== 0 &&
+    distanceKm <= Math.min(maxDistanceKm, partition.readValue(COLUMNS.maxDistanceKm, row)) &&
+    isVisible(partition, row);
 }

@@ -15,24 +15,29 @@ import {
   MAX_INTEREST_COUNT,
 } from '@overlap/domain';
 import { listScoredGoals, type MemberAttributes } from './member-attributes.ts';
-import type { MemberColumns } from './member-columns.ts';
+import { COLUMNS, type Partition } from './partition.ts';
 
 /** Returns the total score or, as soon as one is below `minScore`, an upper bound of it. */
-type MemberScorer = (userKey: number, distanceKm: number, minScore: number) => number;
+type MemberScorer = (
+  partition: Partition,
+  row: number,
+  distanceKm: number,
+  minScore: number,
+) => number;
 
-export function createMemberScorer(columns: MemberColumns, viewer: MemberAttributes): MemberScorer {
+export function createMemberScorer(viewer: MemberAttributes): MemberScorer {
   const viewerGoals = encodeGoals(listScoredGoals(viewer));
   const viewerRanking = encodeValueRanking(viewer.valueRanking);
   const viewerTopValues = encodeTopValues(viewer.topValues);
   const viewerLifestyle = encodeLifestyle(viewer.lifestyle);
   const interestFlags = createInterestFlags(viewer.interests);
 
-  return (userKey, distanceKm, minScore) => {
-    const goals = computeGoalsScore(viewerGoals, columns.goals[userKey] ?? 0);
+  return (partition, row, distanceKm, minScore) => {
+    const goals = computeGoalsScore(viewerGoals, partition.readValue(COLUMNS.goals, row));
     const proximity = computeProximityScore(
       distanceKm,
       viewer.maxDistanceKm,
-      columns.maxDistanceKm[userKey] ?? 0,
+      partition.readValue(COLUMNS.maxDistanceKm, row),
     );
     let bound = computeTotalScore(MAX_AXIS_SCORE, MAX_AXIS_SCORE, goals, proximity, MAX_AXIS_SCORE);
     if (bound < minScore) {
@@ -41,18 +46,21 @@ export function createMemberScorer(columns: MemberColumns, viewer: MemberAttribu
 
     const values = computeValuesScore(
       viewerRanking,
-      columns.valueRanking[userKey] ?? 0,
+      partition.readValue(COLUMNS.valueRanking, row),
       viewerTopValues,
-      columns.topValues[userKey] ?? 0,
+      partition.readValue(COLUMNS.topValues, row),
     );
-    const lifestyle = computeLifestyleScore(viewerLifestyle, columns.lifestyle[userKey] ?? 0);
+    const lifestyle = computeLifestyleScore(
+      viewerLifestyle,
+      partition.readValue(COLUMNS.lifestyle, row),
+    );
     bound = computeTotalScore(lifestyle, values, goals, proximity, MAX_AXIS_SCORE);
     if (bound < minScore) {
       return bound;
     }
 
     const interests = computeInterestsScore(
-      countSharedInterests(interestFlags, columns.interests, userKey * MAX_INTEREST_COUNT),
+      countSharedInterests(interestFlags, partition.interests, row * MAX_INTEREST_COUNT),
     );
     return computeTotalScore(lifestyle, values, goals, proximity, interests);
   };

@@ -1,49 +1,40 @@
 import { GENDERS, type Gender } from '@overlap/domain';
 import type { MemberAttributes } from './member-attributes.ts';
-import { encodeGenders, MemberColumns } from './member-columns.ts';
+import { COLUMNS, GROWTH_FACTOR, Partition } from './partition.ts';
 
-const GROWTH_FACTOR = 1.25;
+// No city has id 0.
+const NO_PARTITION_ID = 0;
 
-function getPartitionId(cityId: number, encodedGender: number): number {
-  return cityId * 2 ** GENDERS.length + encodedGender;
+export interface MemberLocation {
+  partition: Partition;
+  row: number;
 }
 
-/** The listed members, partitioned by city and gender. */
+function getPartitionId(cityId: number, gender: Gender): number {
+  return cityId * GENDERS.length + GENDERS.indexOf(gender);
+}
+
+function resizeArray(array: Int32Array, length: number): Int32Array<ArrayBuffer> {
+  const resizedArray = new Int32Array(length);
+  resizedArray.set(array);
+  return resizedArray;
+}
+
+/** The listed members, partitioned by city and gender so that a scan reads contiguous memory. */
 export class MemberStore {
-  readonly columns = new MemberColumns();
-  readonly #userKeysByPartition = new Map<number, number[]>();
+  readonly #partitions = new Map<number, Partition>();
   readonly #boostExpiryTimesMs = new Map<number, number>();
+  #partitionIdsByUserKey = new Int32Array();
+  #rowsByUserKey = new Int32Array();
 
-  upsertMember(member: MemberAttributes): void {
-    const { userKey, boostExpiresAt } = member;
-    if (userKey >= this.columns.capacity) {
-      this.columns.grow(Math.ceil((userKey + 1) * GROWTH_FACTOR));
-    }
-    const partitionId = getPartitionId(member.cityId, encodeGenders([member.gender]));
-    if (partitionId !== this.#findPartitionId(userKey)) {
-      this.removeMember(userKey);
-      this.#getOrCreatePartition(partitionId).push(userKey);
-    }
-    this.columns.writeMember(member);
-    if (boostExpiresAt) {
-      this.#boostExpiryTimesMs.set(userKey, Date.parse(boostExpiresAt));
-    } else {
-      this.#boostExpiryTimesMs.delete(userKey);
-    }
+  findPartition(cityId: number, gender: Gender): Partition | undefined {
+    return this.#partitions.get(getPartitionId(cityId, gender));
   }
 
-  removeMember(userKey: number): void {
-    const partitionId = this.#findPartitionId(userKey);
-    if (partitionId !== undefined) {
-      const userKeys = this.#getOrCreatePartition(partitionId);
-      userKeys.splice(userKeys.indexOf(userKey), 1);
-      this.columns.isListed[userKey] = 0;
-      this.#boostExpiryTimesMs.delete(userKey);
-    }
-  }
-
-  listPartitionKeys(cityId: number, gender: Gender): readonly number[] {
-    return this.#userKeysByPartition.get(getPartitionId(cityId, encodeGenders([gender]))) ?? [];
+  /** The result is valid until the next write. */
+  findMember(userKey: number): MemberLocation | undefined {
+    const partition = this.#partitions.get(this.#partitionIdsByUserKey[userKey] ?? NO_PARTITION_ID);
+    return partition && { partition, row: this.#rowsByUserKey[userKey] ?? 0 };
   }
 
   /** Also evicts the expired boosts, so that the next call does not iterate over them. */
@@ -56,16 +47,36 @@ export class MemberStore {
     return [...this.#boostExpiryTimesMs.keys()];
   }
 
-  #findPartitionId(userKey: number): number | undefined {
-    const { isListed, cityId, gender } = this.columns;
-    return isListed[userKey]
-      ? getPartitionId(cityId[userKey] ?? 0, gender[userKey] ?? 0)
-      : undefined;
+  /** `member` must not be in the store. */
+  addMember(member: MemberAttributes): void {
+    const { userKey, cityId, gender, boostExpiresAt } = member;
+    if (userKey >= this.#rowsByUserKey.length) {
+      const length = Math.ceil((userKey + 1) * GROWTH_FACTOR);
+      this.#partitionIdsByUserKey = resizeArray(this.#partitionIdsByUserKey, length);
+      this.#rowsByUserKey = resizeArray(this.#rowsByUserKey, length);
+    }
+    const partitionId = getPartitionId(cityId, gender);
+    const partition = this.#partitions.get(partitionId) ?? new Partition(cityId, gender);
+    const row = partition.appendRow();
+    this.#partitions.set(partitionId, partition);
+    this.#partitionIdsByUserKey[userKey] = partitionId;
+    this.#rowsByUserKey[userKey] = row;
+    partition.writeRow(row, member);
+    if (boostExpiresAt) {
+      this.#boostExpiryTimesMs.set(userKey, Date.parse(boostExpiresAt));
+    }
   }
 
-  #getOrCreatePartition(partitionId: number): number[] {
-    const userKeys = this.#userKeysByPartition.get(partitionId) ?? [];
-    this.#userKeysByPartition.set(partitionId, userKeys);
-    return userKeys;
+  removeMember(userKey: number): void {
+    const location = this.findMember(userKey);
+    if (!location) {
+      return;
+    }
+    const { partition, row } = location;
+    const movedKey = partition.readValue(COLUMNS.userKey, partition.rowCount - 1);
+    partition.removeRow(row);
+    this.#rowsByUserKey[movedKey] = row;
+    this.#partitionIdsByUserKey[userKey] = NO_PARTITION_ID;
+    this.#boostExpiryTimesMs.delete(userKey);
   }
 }

@@ -2,7 +2,8 @@ import { findCitiesWithinDistance } from '@overlap/cities';
 import { createFilterPredicate, type CardFilters } from './card-filters.ts';
 import { createEligibilityPredicate, type Viewer } from './eligibility.ts';
 import { createMemberScorer } from './member-scorer.ts';
-import type { MemberStore } from './member-store.ts';
+import type { MemberLocation, MemberStore } from './member-store.ts';
+import { COLUMNS, type Partition } from './partition.ts';
 import { TopCandidates } from './top-candidates.ts';
 
 const CARD_COUNT = 20;
@@ -16,44 +17,61 @@ export function rankMembers(
   filters: CardFilters,
   swipedKeys: Set<number>,
 ): number[] {
-  const { columns } = store;
   const { attributes, superLikerKeys } = viewer;
-  const isEligible = createEligibilityPredicate(columns, viewer);
-  const passesFilters = createFilterPredicate(columns, attributes, filters);
-  const scoreMember = createMemberScorer(columns, attributes);
+  const isEligible = createEligibilityPredicate(viewer);
+  const passesFilters = createFilterPredicate(attributes, filters);
+  const scoreMember = createMemberScorer(attributes);
   const cities = findCitiesWithinDistance(attributes.cityId, attributes.maxDistanceKm);
+  const distancesKm = new Map(cities.map(({ cityId, distanceKm }) => [cityId, distanceKm]));
   const topCandidates = new TopCandidates(CARD_COUNT);
-
-  // Priority members are ranked first, so that the scan can prune by score alone.
   const boostedKeys = new Set(store.listBoostedKeys(viewer.currentTime));
   const priorityKeys = boostedKeys.union(superLikerKeys);
-  const distancesKm = new Map(cities.map(({ cityId, distanceKm }) => [cityId, distanceKm]));
-  for (const userKey of priorityKeys) {
-    const distanceKm = distancesKm.get(columns.cityId[userKey] ?? 0) ?? Infinity;
-    if (isEligible(userKey, distanceKm) && passesFilters(userKey) && !swipedKeys.has(userKey)) {
+
+  function rankPriorityMember(userKey: number, { partition, row }: MemberLocation): void {
+    const distanceKm = distancesKm.get(partition.cityId) ?? Infinity;
+    if (
+      isEligible(partition, row, distanceKm) &&
+      passesFilters(partition, row) &&
+      !swipedKeys.has(userKey)
+    ) {
       const priority =
         (boostedKeys.has(userKey) ? BOOST_PRIORITY : 0) +
         (superLikerKeys.has(userKey) ? SUPER_LIKE_PRIORITY : 0);
-      const totalScore = scoreMember(userKey, distanceKm, 0);
+      const totalScore = scoreMember(partition, row, distanceKm, 0);
       topCandidates.addCandidate({ userKey, priority, totalScore });
     }
   }
 
-  for (const { cityId, distanceKm } of cities) {
+  function scanPartition(partition: Partition, distanceKm: number): void {
+    for (let row = 0; row < partition.rowCount; row++) {
+      if (!isEligible(partition, row, distanceKm)) {
+        continue;
+      }
+      const userKey = partition.readValue(COLUMNS.userKey, row);
+      const totalScore = scoreMember(partition, row, distanceKm, topCandidates.minScore);
+      if (
+        totalScore >= topCandidates.minScore &&
+        passesFilters(partition, row) &&
+        !swipedKeys.has(userKey) &&
+        !priorityKeys.has(userKey)
+      ) {
+        topCandidates.addCandidate({ userKey, priority: 0, totalScore });
+      }
+    }
+  }
+
+  // Priority members are ranked first, so that the scan can prune by score alone.
+  for (const userKey of priorityKeys) {
+    const location = store.findMember(userKey);
+    if (location) {
+      rankPriorityMember(userKey, location);
+    }
+  }
+  for (const [cityId, distanceKm] of distancesKm) {
     for (const gender of attributes.seeking) {
-      for (const userKey of store.listPartitionKeys(cityId, gender)) {
-        if (!isEligible(userKey, distanceKm)) {
-          continue;
-        }
-        const totalScore = scoreMember(userKey, distanceKm, topCandidates.minScore);
-        if (
-          totalScore >= topCandidates.minScore &&
-          passesFilters(userKey) &&
-          !swipedKeys.has(userKey) &&
-          !priorityKeys.has(userKey)
-        ) {
-          topCandidates.addCandidate({ userKey, priority: 0, totalScore });
-        }
+      const partition = store.findPartition(cityId, gender);
+      if (partition) {
+        scanPartition(partition, distanceKm);
       }
     }
   }

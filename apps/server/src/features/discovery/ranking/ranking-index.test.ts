@@ -1,6 +1,11 @@
 import { sql, type KyselyPlugin } from 'kysely';
-import { createMembers, createPair, listCardIds } from '../../../../test/discovery.ts';
-import { createMember, type TestMember } from '../../../../test/factories.ts';
+import {
+  createMembers,
+  createPair,
+  listCardIds,
+  waitForBlockedQuery,
+} from '../../../../test/discovery.ts';
+import { createMember, getCityId, type TestMember } from '../../../../test/factories.ts';
 import { createHttpClient } from '../../../../test/http-client.ts';
 import { setUpTestServer, startTestServer, type TestServer } from '../../../../test/test-server.ts';
 import { waitUntil } from '../../../../test/wait-until.ts';
@@ -65,6 +70,30 @@ test('concurrent requests each see the write that preceded them', async () => {
   expect(staleCardIds.flat()).toEqual([]);
 });
 
+test("overlapping transactions on two of a member's tables both take effect", async () => {
+  const { viewer, other } = await createPair(server);
+  const firstTransaction = await server.database.startTransaction().execute();
+  await turnDiscoveryOff(firstTransaction, other);
+  // Runs the deferred trigger, which holds the change row's lock until commit.
+  await sql`set constraints all immediate`.execute(firstTransaction);
+  const secondWrite = server.database.updateTable('users').set({ isVerified: true }).execute();
+  await waitForBlockedQuery(server);
+
+  await firstTransaction.commit().execute();
+  await secondWrite;
+
+  expect(await listCardIds(viewer)).toEqual([]);
+});
+
+test('deleting a user erases the copy of their attributes', async () => {
+  await createMember(server);
+
+  await server.database.deleteFrom('users').execute();
+
+  const copies = server.database.selectFrom('memberChanges').where('attributes', 'is not', null);
+  expect(await copies.selectAll().execute()).toEqual([]);
+});
+
 test('a caller does not share a refresh that read its changes earlier', async () => {
   const queryCompletion = Promise.withResolvers<void>();
   const resultRelease = Promise.withResolvers<void>();
@@ -79,17 +108,18 @@ test('a caller does not share a refresh that read its changes earlier', async ()
   const database = server.database.withPlugin(delayingPlugin);
   const rankingIndex = startRankingIndex({ ...server.dependencies, database });
   await queryCompletion.promise;
-  await createMember(server);
+  const cityId = getCityId('Lisbon');
+  await createMember(server, { cityId, gender: 'man' });
 
   const store = rankingIndex.synchronizeStore();
   resultRelease.resolve();
 
-  expect((await store).columns.isListed).toContain(1);
+  expect((await store).findPartition(cityId, 'man')?.rowCount).toBe(1);
 });
 
 test('is not ready while the initial load fails, and retries until it succeeds', async () => {
   await createMember(server);
-  await sql`alter view member_records rename to renamed_records`.execute(server.database);
+  await sql`alter table member_changes rename to renamed_changes`.execute(server.database);
   const logLines: string[] = [];
   const logger = createLogger('warn', { write: (line) => logLines.push(line) });
 
@@ -97,7 +127,7 @@ test('is not ready while the initial load fails, and retries until it succeeds',
     await waitUntil(() => logLines.length > 0);
     const initialResponse = await anonymous.get('/readyz');
 
-    await sql`alter view renamed_records rename to member_records`.execute(server.database);
+    await sql`alter table renamed_changes rename to member_changes`.execute(server.database);
 
     expect(initialResponse.statusCode).toBe(503);
     await waitUntil(async () => (await anonymous.get('/readyz')).statusCode === 200);

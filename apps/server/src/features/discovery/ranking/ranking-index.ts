@@ -5,7 +5,7 @@ import { MemberStore } from './member-store.ts';
 import { listAllKeys, listChangedKeys, listMemberAttributes } from './repository.ts';
 
 const BATCH_SIZE = 1000;
-const CONCURRENT_BATCH_COUNT = 4;
+const CONCURRENT_BATCH_COUNT = 3;
 const RETRY_DELAY_MS = 500;
 
 /** An in-process cache of the listed members. PostgreSQL remains the source of truth. */
@@ -31,14 +31,15 @@ export function startRankingIndex({
   let queuedRefresh: Promise<void> | undefined;
 
   async function reloadMembers(userKeys: number[]): Promise<void> {
-    const unlistedKeys = new Set(userKeys);
-    for (const member of await listMemberAttributes(database, userKeys)) {
+    const members = await listMemberAttributes(database, userKeys);
+    for (const userKey of userKeys) {
+      store.removeMember(userKey);
+    }
+    for (const member of members) {
       if (!findHiddenReason(member)) {
-        store.upsertMember(member);
-        unlistedKeys.delete(member.userKey);
+        store.addMember(member);
       }
     }
-    unlistedKeys.forEach((userKey) => store.removeMember(userKey));
   }
 
   async function refreshStore(): Promise<void> {

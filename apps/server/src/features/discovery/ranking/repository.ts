@@ -11,7 +11,7 @@ export interface MemberKeys {
 const CURRENT_SNAPSHOT = sql<string>`pg_current_snapshot()`.as('snapshot');
 
 export function listAllKeys(database: Database): Promise<MemberKeys> {
-  const userKeys = sql<number[]>`to_json(array(select user_key from users order by user_key))`;
+  const userKeys = sql<number[]>`to_json(array(select user_key from member_changes))`;
   return database
     .selectNoFrom([CURRENT_SNAPSHOT, userKeys.as('userKeys')])
     .executeTakeFirstOrThrow();
@@ -41,8 +41,11 @@ export async function listMemberAttributes(
   database: Database,
   userKeys: number[],
 ): Promise<MemberAttributes[]> {
-  const { rows } = await sql<{ attributes: MemberAttributes }>`
-    select attributes from member_records where user_key = any (${userKeys})
-  `.execute(database);
-  return rows.map((row) => row.attributes);
+  // One JSON value for the batch parses about twice as fast as one for each row.
+  const members = sql<MemberAttributes[]>`to_json(array(
+    select attributes from member_changes
+    where user_key = any (${userKeys}) and attributes is not null
+  ))`;
+  const row = await database.selectNoFrom(members.as('members')).executeTakeFirstOrThrow();
+  return row.members;
 }
