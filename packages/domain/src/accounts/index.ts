@@ -1,1 +1,1 @@
-export {};
+export * from './purge-timing.ts';

@@ -1,2 +1,3 @@
-export { registerAccountRoutes } from './routes.ts';
+export { requestDeletion } from './deletion-service.ts';
 export { accountJobHandlers } from './jobs.ts';
+export { registerAccountRoutes } from './routes.ts';

@@ -1,11 +1,20 @@
 import { createTextSchema, identifierInputSchema, signInCodeSchema } from '@overlap/domain';
 import { z } from 'zod';
+import { createPageSchema, pageQuerySchema } from '../../database/pagination.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
-import { runRequestTransaction } from '../../http/request-context.ts';
-import { NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
+import { getRequestSession, runRequestTransaction } from '../../http/request-context.ts';
+import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
 import { issueCode, redeemCode } from './code-service.ts';
+import { saveIdentifier } from './identifier-service.ts';
 import { requireIdentifier } from './identifiers.ts';
-import { createSession, findOrCreateUser, revokeSession } from './session-service.ts';
+import { deviceSessionSchema, identifierSchema } from './schemas.ts';
+import {
+  createSession,
+  findOrCreateUser,
+  listDeviceSessions,
+  revokeSession,
+} from './session-service.ts';
+import { listIdentifiers } from './user-repository.ts';
 
 // A mobile carrier puts many members behind one IP address.
 export const CODE_REQUEST_RATE_LIMIT: RateLimit = {
@@ -17,6 +26,11 @@ export const CODE_ATTEMPT_RATE_LIMIT: RateLimit = {
   name: 'code_attempt',
   maxRequestCount: 300,
   windowSeconds: 900,
+};
+const IDENTIFIER_CHANGE_RATE_LIMIT: RateLimit = {
+  name: 'identifier_change',
+  maxRequestCount: 30,
+  windowSeconds: 3600,
 };
 
 export function registerAuthRoutes(app: App): void {
@@ -55,5 +69,51 @@ export function registerAuthRoutes(app: App): void {
     { config: { access: 'account' }, schema: { response: NO_CONTENT_RESPONSE } },
     (request) =>
       runRequestTransaction(request, (context) => revokeSession(context, context.sessionId)),
+  );
+
+  app.get(
+    '/v1/auth/sessions',
+    {
+      schema: {
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(deviceSessionSchema) },
+      },
+    },
+    (request) =>
+      runRequestTransaction(request, (context) => listDeviceSessions(context, request.query)),
+  );
+
+  app.delete(
+    '/v1/auth/sessions/:sessionId',
+    { schema: { params: z.object({ sessionId: idSchema }), response: NO_CONTENT_RESPONSE } },
+    (request) =>
+      runRequestTransaction(request, (context) => revokeSession(context, request.params.sessionId)),
+  );
+
+  app.get(
+    '/v1/me/identifiers',
+    { schema: { response: { 200: z.object({ identifiers: z.array(identifierSchema) }) } } },
+    (request) =>
+      runRequestTransaction(request, async ({ transaction, userId }) => ({
+        identifiers: await listIdentifiers(transaction, userId),
+      })),
+  );
+
+  app.post(
+    '/v1/me/identifiers',
+    {
+      config: { rateLimit: IDENTIFIER_CHANGE_RATE_LIMIT },
+      schema: {
+        body: identifierInputSchema.extend({ code: signInCodeSchema }),
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    (request) =>
+      saveIdentifier(
+        app.dependencies,
+        getRequestSession(request).userId,
+        requireIdentifier(request.body),
+        request.body.code,
+      ),
   );
 }

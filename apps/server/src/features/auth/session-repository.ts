@@ -1,5 +1,6 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
+import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { Sessions } from '../../database/schema.generated.ts';
 import type { Session } from '../../http/route-types.ts';
 
@@ -20,6 +21,23 @@ export function findSessionByTokenHash(
     .select(['sessions.id', 'userId', 'lastUsedAt', 'authId', 'role', 'status'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
+}
+
+export function listSessionsUsedAfter(
+  transaction: Transaction,
+  userId: string,
+  time: Date,
+  pageQuery: PageQuery,
+): Promise<Page<Omit<Selectable<Sessions>, 'userId' | 'tokenHash'>>> {
+  return selectPage(
+    transaction
+      .selectFrom('sessions')
+      .select(['id', 'deviceName', 'createdAt', 'lastUsedAt'])
+      .where('userId', '=', userId)
+      .where('lastUsedAt', '>', time),
+    { timeColumn: 'createdAt', idColumn: 'id', direction: 'desc' },
+    pageQuery,
+  );
 }
 
 export async function updateActivityTime(
@@ -49,6 +67,10 @@ export async function deleteSession(
     .where('userId', '=', userId)
     .where('id', '=', sessionId)
     .execute();
+}
+
+export async function deleteUserSessions(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
 export async function deleteSessionsUnusedSince(

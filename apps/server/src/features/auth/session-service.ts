@@ -1,15 +1,19 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, HOUR_MS, type Identifier } from '@overlap/domain';
+import { addDuration, DAY_MS, HOUR_MS, type Identifier } from '@overlap/domain';
+import type { Page, PageQuery } from '../../database/pagination.ts';
 import { runSystemTransaction, type TransactionContext } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import type { Session } from '../../http/route-types.ts';
 import { hashIdentifier } from './identifiers.ts';
+import type { DeviceSession } from './schemas.ts';
 import {
   deleteSession,
+  deleteUserSessions,
   findSessionByTokenHash,
   insertSession,
+  listSessionsUsedAfter,
   updateActivityTime,
 } from './session-repository.ts';
 import { findUserByIdentifier, insertUser, isIdentifierBanned } from './user-repository.ts';
@@ -80,7 +84,28 @@ export async function findSessionByToken(
   return session;
 }
 
+export async function listDeviceSessions(
+  { transaction, userId, sessionId, currentTime }: RequestContext,
+  pageQuery: PageQuery,
+): Promise<Page<DeviceSession>> {
+  const idleCutoffTime = addDuration(currentTime, -SESSION_IDLE_TIMEOUT_MS);
+  const page = await listSessionsUsedAfter(transaction, userId, idleCutoffTime, pageQuery);
+  return {
+    ...page,
+    items: page.items.map((session) => ({ ...session, isCurrent: session.id === sessionId })),
+  };
+}
+
+/** Succeeds if the member has no such session, so that a retry does too. */
 export async function revokeSession(context: RequestContext, sessionId: string): Promise<void> {
   await deleteSession(context.transaction, context.userId, sessionId);
   context.queueSignal(context.userId, { type: 'close_sockets', sessionId });
+}
+
+export async function revokeAllSessions(
+  context: TransactionContext,
+  userId: string,
+): Promise<void> {
+  await deleteUserSessions(context.transaction, userId);
+  context.queueSignal(userId, { type: 'close_sockets' });
 }

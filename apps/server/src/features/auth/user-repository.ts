@@ -2,6 +2,8 @@ import type { Identifier } from '@overlap/domain';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { UserRole, UserStatus } from '../../database/schema.generated.ts';
 
+type StoredIdentifier = Identifier & { identifierHash: Buffer };
+
 export function findUserByIdentifier(
   database: Database,
   identifier: Identifier,
@@ -12,6 +14,30 @@ export function findUserByIdentifier(
     .select(['users.id', 'users.status'])
     .where('identifiers.value', '=', identifier.value)
     .executeTakeFirst();
+}
+
+export function listIdentifiers(
+  transaction: Transaction,
+  userId: string,
+): Promise<StoredIdentifier[]> {
+  return transaction
+    .selectFrom('identifiers')
+    .select(['kind', 'value', 'identifierHash'])
+    .where('userId', '=', userId)
+    .orderBy('kind')
+    .execute();
+}
+
+export async function upsertIdentifier(
+  transaction: Transaction,
+  userId: string,
+  identifier: StoredIdentifier,
+): Promise<void> {
+  await transaction
+    .insertInto('identifiers')
+    .values({ ...identifier, userId })
+    .onConflict((conflict) => conflict.columns(['userId', 'kind']).doUpdateSet(identifier))
+    .execute();
 }
 
 export async function isIdentifierBanned(
@@ -29,7 +55,7 @@ export async function isIdentifierBanned(
 /** Returns the new user's id. Signing up is the acceptance of the terms. */
 export async function insertUser(
   transaction: Transaction,
-  identifier: Identifier & { identifierHash: Buffer },
+  identifier: StoredIdentifier,
   currentTime: Date,
 ): Promise<string> {
   const { id: userId } = await transaction
