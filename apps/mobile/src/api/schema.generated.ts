@@ -178,6 +178,164 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CurrentUser"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/export-link": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            url: string;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/exports/{sessionId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query: {
+                    expires: string;
+                    signature: string;
+                };
+                header?: never;
+                path: {
+                    sessionId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/ads/next": {
         parameters: {
             query?: never;
@@ -432,7 +590,41 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["DeviceSession"][];
+                            nextCursor: string | null;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
         put?: never;
         post: {
             parameters: {
@@ -521,6 +713,138 @@ export interface paths {
                 };
             };
         };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/auth/sessions/{sessionId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    sessionId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me/identifiers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            identifiers: {
+                                /** @enum {string} */
+                                kind: "email" | "phone";
+                                value: string;
+                            }[];
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        identifier: string;
+                        regionCode?: string;
+                        code: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": unknown;
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -2792,6 +3116,181 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/support": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/terms": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/privacy": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/child-safety": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fonts/heading.woff2": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/former-matches": {
         parameters: {
             query?: never;
@@ -3986,50 +4485,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/v1/me": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: {
-            parameters: {
-                query?: never;
-                header?: never;
-                path?: never;
-                cookie?: never;
-            };
-            requestBody?: never;
-            responses: {
-                /** @description Default Response */
-                200: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["CurrentUser"];
-                    };
-                };
-                /** @description Default Response */
-                default: {
-                    headers: {
-                        [name: string]: unknown;
-                    };
-                    content: {
-                        "application/json": components["schemas"]["ErrorResponse"];
-                    };
-                };
-            };
-        };
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/v1/me/profile": {
         parameters: {
             query?: never;
@@ -4704,6 +5159,112 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/delete-account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/x-www-form-urlencoded": {
+                        identifier: string;
+                        regionCode?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/delete-account/confirmation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/x-www-form-urlencoded": {
+                        identifier: string;
+                        regionCode?: string;
+                        code: string;
+                        /** @enum {string} */
+                        confirmation: "on";
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/verifications/{verificationId}/selfie": {
         parameters: {
             query?: never;
@@ -4824,21 +5385,46 @@ export interface components {
                 emoji: string;
             }[];
         };
-        AdInput: {
-            /** Format: uuid */
-            id: string;
-            title: string;
-            body: string;
-            linkUrl: string;
-            linkHost: string;
-            imageUrl: string | null;
-        };
         ErrorResponseInput: {
             code: string;
             message: string;
             details?: {
                 [key: string]: string | number | boolean;
             };
+        };
+        DeviceSessionInput: {
+            /** Format: uuid */
+            id: string;
+            deviceName: string;
+            isCurrent: boolean;
+            createdAt: unknown;
+            lastUsedAt: unknown;
+        };
+        NotificationInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            type: "new_match" | "new_message" | "date_proposed" | "date_confirmed" | "date_updated" | "date_cancelled" | "did_you_meet" | "photo_rejected" | "verification_approved" | "verification_rejected" | "report_reviewed" | "account_updated";
+            matchId: string | null;
+            partnerName: string | null;
+            slot: unknown | null;
+            reason: string | null;
+            isRead: boolean;
+            createdAt: unknown;
+        };
+        BlockInput: {
+            /** Format: uuid */
+            userId: string;
+            name: string;
+            createdAt: unknown;
+        };
+        FormerMatchInput: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            partnerId: string;
+            partnerName: string;
+            createdAt: unknown;
         };
         BillingStatusInput: {
             isPremium: boolean;
@@ -4855,84 +5441,6 @@ export interface components {
                 remainingMs: number;
                 nextAvailableAt: unknown | null;
             };
-        };
-        PhotoInput: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-        };
-        OwnPhotoInput: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-            /** @enum {string} */
-            state: "pending" | "approved";
-        };
-        NotificationInput: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            type: "new_match" | "new_message" | "date_proposed" | "date_confirmed" | "date_updated" | "date_cancelled" | "did_you_meet" | "photo_rejected" | "verification_approved" | "verification_rejected" | "report_reviewed" | "account_updated";
-            matchId: string | null;
-            partnerName: string | null;
-            slot: unknown | null;
-            reason: string | null;
-            isRead: boolean;
-            createdAt: unknown;
-        };
-        AppConfigInput: {
-            signInMethods: ("email" | "phone")[];
-            pushPlatforms: ("ios" | "android")[];
-            storePlatforms: ("ios" | "android")[];
-            productIds: {
-                monthly: string;
-                quarterly: string;
-            };
-            adFrequency: number;
-            supportEmail: string;
-        };
-        BlockInput: {
-            /** Format: uuid */
-            userId: string;
-            name: string;
-            createdAt: unknown;
-        };
-        FormerMatchInput: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            partnerId: string;
-            partnerName: string;
-            createdAt: unknown;
-        };
-        TextMessageInput: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            matchId: string;
-            /** Format: uuid */
-            senderId: string;
-            /** Format: uuid */
-            clientId: string;
-            sequence: number;
-            createdAt: unknown;
-            /** @constant */
-            kind: "text";
-            body: string;
-            quotedText: string | null;
-        };
-        TrustSummaryInput: {
-            trustScore: number;
-            isVerified: boolean;
-            rewardedDateCount: number;
-        };
-        TrustAdjustmentInput: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            reason: "verified" | "verification_lapsed" | "date_met" | "report_actioned" | "report_reversed" | "message_flagged" | "message_cleared";
-            points: number;
-            createdAt: unknown;
         };
         CurrentUserInput: {
             /** Format: uuid */
@@ -4990,12 +5498,206 @@ export interface components {
                 cityId: number;
             } | null;
         };
+        PhotoInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+        };
+        OwnPhotoInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            /** @enum {string} */
+            state: "pending" | "approved";
+        };
+        TrustSummaryInput: {
+            trustScore: number;
+            isVerified: boolean;
+            rewardedDateCount: number;
+        };
+        TrustAdjustmentInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            reason: "verified" | "verification_lapsed" | "date_met" | "report_actioned" | "report_reversed" | "message_flagged" | "message_cleared";
+            points: number;
+            createdAt: unknown;
+        };
         MemberSummaryInput: {
             /** Format: uuid */
             id: string;
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["PhotoInput"] | null;
+        };
+        PoseChallengeInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            expiresAt: unknown;
+        };
+        VerificationStatusInput: {
+            /** @enum {string} */
+            state: "unverified" | "pending" | "approved" | "rejected" | "lapsed";
+            rejectionReason: string | null;
+        };
+        EvidenceMessageInput: {
+            sequence: number;
+            isFromTarget: boolean;
+            isReported: boolean;
+            /** @enum {string} */
+            kind: "text" | "game" | "date";
+            text: string;
+            createdAt: unknown;
+        };
+        CaseEvidenceInput: {
+            /** @constant */
+            kind: "photo";
+            photo: components["schemas"]["PhotoInput"];
+        } | {
+            /** @constant */
+            kind: "report";
+            /** @enum {string} */
+            reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
+            note: string;
+            isFinalStrike: boolean;
+            messages: components["schemas"]["EvidenceMessageInput"][];
+        } | {
+            /** @constant */
+            kind: "flagged_text";
+            /** @enum {string} */
+            source: "message" | "game" | "date_plan" | "like_comment" | "profile";
+            text: string;
+            messages: components["schemas"]["EvidenceMessageInput"][];
+        } | {
+            /** @constant */
+            kind: "verification";
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            selfie: components["schemas"]["PhotoInput"];
+            comparedPhotos: components["schemas"]["PhotoInput"][];
+        } | {
+            /** @constant */
+            kind: "ban";
+            reason: string;
+            createdAt: unknown;
+            appealText: string | null;
+        };
+        QueueCountInput: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            caseCount: number;
+            urgentCount: number;
+        };
+        CaseSummaryInput: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            createdAt: unknown;
+            target: components["schemas"]["MemberSummaryInput"] | null;
+        };
+        AuditEntryInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** @enum {string} */
+            action: "approve" | "dismiss" | "reverse_ban" | "reject" | "warn" | "ban";
+            reason: string;
+            sanctionKind: ("warning" | "ban") | null;
+            moderatorName: string | null;
+            targetName: string | null;
+            createdAt: unknown;
+        };
+        CaseTargetInput: {
+            /** Format: uuid */
+            id: string;
+            name: string | null;
+            age: number | null;
+            /** @enum {string} */
+            status: "active" | "warned" | "banned" | "deleting";
+            isVerified: boolean;
+            trustScore: number;
+            strikeCount: number;
+            createdAt: unknown;
+            bio: string;
+            promptAnswers: string[];
+            photos: components["schemas"]["PhotoInput"][];
+        };
+        CaseDetailInput: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            createdAt: unknown;
+            evidence: components["schemas"]["CaseEvidenceInput"];
+            target: components["schemas"]["CaseTargetInput"];
+            history: components["schemas"]["AuditEntryInput"][];
+        };
+        DecisionResultInput: {
+            sanctionKind: ("warning" | "ban") | null;
+            nextCaseId: string | null;
+        };
+        BanInput: {
+            /** Format: uuid */
+            id: string;
+            reason: string;
+            createdAt: unknown;
+            appeal: {
+                text: string;
+                rejectionReason: string | null;
+            } | null;
+        };
+        ActiveSanctionsInput: {
+            warning: {
+                /** Format: uuid */
+                id: string;
+                reason: string;
+                createdAt: unknown;
+            } | null;
+            ban: components["schemas"]["BanInput"] | null;
+        };
+        AdInput: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            body: string;
+            linkUrl: string;
+            linkHost: string;
+            imageUrl: string | null;
+        };
+        AppConfigInput: {
+            signInMethods: ("email" | "phone")[];
+            pushPlatforms: ("ios" | "android")[];
+            storePlatforms: ("ios" | "android")[];
+            productIds: {
+                monthly: string;
+                quarterly: string;
+            };
+            adFrequency: number;
+            supportEmail: string;
+        };
+        TextMessageInput: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** Format: uuid */
+            senderId: string;
+            /** Format: uuid */
+            clientId: string;
+            sequence: number;
+            createdAt: unknown;
+            /** @constant */
+            kind: "text";
+            body: string;
+            quotedText: string | null;
         };
         DatePlanListItemInput: {
             datePlan: {
@@ -5205,139 +5907,6 @@ export interface components {
             createdAt: unknown;
             updatedAt: unknown;
         };
-        PoseChallengeInput: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
-            expiresAt: unknown;
-        };
-        VerificationStatusInput: {
-            /** @enum {string} */
-            state: "unverified" | "pending" | "approved" | "rejected" | "lapsed";
-            rejectionReason: string | null;
-        };
-        EvidenceMessageInput: {
-            sequence: number;
-            isFromTarget: boolean;
-            isReported: boolean;
-            /** @enum {string} */
-            kind: "text" | "game" | "date";
-            text: string;
-            createdAt: unknown;
-        };
-        CaseEvidenceInput: {
-            /** @constant */
-            kind: "photo";
-            photo: components["schemas"]["PhotoInput"];
-        } | {
-            /** @constant */
-            kind: "report";
-            /** @enum {string} */
-            reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
-            note: string;
-            isFinalStrike: boolean;
-            messages: components["schemas"]["EvidenceMessageInput"][];
-        } | {
-            /** @constant */
-            kind: "flagged_text";
-            /** @enum {string} */
-            source: "message" | "game" | "date_plan" | "like_comment" | "profile";
-            text: string;
-            messages: components["schemas"]["EvidenceMessageInput"][];
-        } | {
-            /** @constant */
-            kind: "verification";
-            /** @enum {string} */
-            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
-            selfie: components["schemas"]["PhotoInput"];
-            comparedPhotos: components["schemas"]["PhotoInput"][];
-        } | {
-            /** @constant */
-            kind: "ban";
-            reason: string;
-            createdAt: unknown;
-            appealText: string | null;
-        };
-        QueueCountInput: {
-            /** @enum {string} */
-            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            caseCount: number;
-            urgentCount: number;
-        };
-        CaseSummaryInput: {
-            /** @enum {string} */
-            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            /** Format: uuid */
-            id: string;
-            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
-            isUrgent: boolean;
-            createdAt: unknown;
-            target: components["schemas"]["MemberSummaryInput"] | null;
-        };
-        AuditEntryInput: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            /** @enum {string} */
-            action: "approve" | "dismiss" | "reverse_ban" | "reject" | "warn" | "ban";
-            reason: string;
-            sanctionKind: ("warning" | "ban") | null;
-            moderatorName: string | null;
-            targetName: string | null;
-            createdAt: unknown;
-        };
-        CaseTargetInput: {
-            /** Format: uuid */
-            id: string;
-            name: string | null;
-            age: number | null;
-            /** @enum {string} */
-            status: "active" | "warned" | "banned" | "deleting";
-            isVerified: boolean;
-            trustScore: number;
-            strikeCount: number;
-            createdAt: unknown;
-            bio: string;
-            promptAnswers: string[];
-            photos: components["schemas"]["PhotoInput"][];
-        };
-        CaseDetailInput: {
-            /** @enum {string} */
-            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            /** Format: uuid */
-            id: string;
-            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
-            isUrgent: boolean;
-            createdAt: unknown;
-            evidence: components["schemas"]["CaseEvidenceInput"];
-            target: components["schemas"]["CaseTargetInput"];
-            history: components["schemas"]["AuditEntryInput"][];
-        };
-        DecisionResultInput: {
-            sanctionKind: ("warning" | "ban") | null;
-            nextCaseId: string | null;
-        };
-        BanInput: {
-            /** Format: uuid */
-            id: string;
-            reason: string;
-            createdAt: unknown;
-            appeal: {
-                text: string;
-                rejectionReason: string | null;
-            } | null;
-        };
-        ActiveSanctionsInput: {
-            warning: {
-                /** Format: uuid */
-                id: string;
-                reason: string;
-                createdAt: unknown;
-            } | null;
-            ban: components["schemas"]["BanInput"] | null;
-        };
         GameView: {
             /** Format: uuid */
             id: string;
@@ -5403,15 +5972,6 @@ export interface components {
                 emoji: string;
             }[];
         };
-        Ad: {
-            /** Format: uuid */
-            id: string;
-            title: string;
-            body: string;
-            linkUrl: string;
-            linkHost: string;
-            imageUrl: string | null;
-        };
         ErrorResponse: {
             code: string;
             message: string;
@@ -5419,33 +5979,15 @@ export interface components {
                 [key: string]: string | number | boolean;
             };
         };
-        BillingStatus: {
-            isPremium: boolean;
-            subscription: {
-                /** @enum {string} */
-                plan: "monthly" | "quarterly";
-                storePlatform: ("ios" | "android") | null;
-                /** @enum {string} */
-                state: "pending" | "active" | "grace_period" | "billing_retry" | "paused" | "expired";
-                expiresAt: string | null;
-                willRenew: boolean;
-            } | null;
-            boost: {
-                remainingMs: number;
-                nextAvailableAt: string | null;
-            };
-        };
-        Photo: {
+        DeviceSession: {
             /** Format: uuid */
             id: string;
-            url: string;
-        };
-        OwnPhoto: {
-            /** Format: uuid */
-            id: string;
-            url: string;
-            /** @enum {string} */
-            state: "pending" | "approved";
+            deviceName: string;
+            isCurrent: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            lastUsedAt: string;
         };
         Notification: {
             /** Format: uuid */
@@ -5459,17 +6001,6 @@ export interface components {
             isRead: boolean;
             /** Format: date-time */
             createdAt: string;
-        };
-        AppConfig: {
-            signInMethods: ("email" | "phone")[];
-            pushPlatforms: ("ios" | "android")[];
-            storePlatforms: ("ios" | "android")[];
-            productIds: {
-                monthly: string;
-                quarterly: string;
-            };
-            adFrequency: number;
-            supportEmail: string;
         };
         Block: {
             /** Format: uuid */
@@ -5487,36 +6018,21 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
-        TextMessage: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            matchId: string;
-            /** Format: uuid */
-            senderId: string;
-            /** Format: uuid */
-            clientId: string;
-            sequence: number;
-            /** Format: date-time */
-            createdAt: string;
-            /** @constant */
-            kind: "text";
-            body: string;
-            quotedText: string | null;
-        };
-        TrustSummary: {
-            trustScore: number;
-            isVerified: boolean;
-            rewardedDateCount: number;
-        };
-        TrustAdjustment: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            reason: "verified" | "verification_lapsed" | "date_met" | "report_actioned" | "report_reversed" | "message_flagged" | "message_cleared";
-            points: number;
-            /** Format: date-time */
-            createdAt: string;
+        BillingStatus: {
+            isPremium: boolean;
+            subscription: {
+                /** @enum {string} */
+                plan: "monthly" | "quarterly";
+                storePlatform: ("ios" | "android") | null;
+                /** @enum {string} */
+                state: "pending" | "active" | "grace_period" | "billing_retry" | "paused" | "expired";
+                expiresAt: string | null;
+                willRenew: boolean;
+            } | null;
+            boost: {
+                remainingMs: number;
+                nextAvailableAt: string | null;
+            };
         };
         CurrentUser: {
             /** Format: uuid */
@@ -5574,12 +6090,217 @@ export interface components {
                 cityId: number;
             } | null;
         };
+        Photo: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+        };
+        OwnPhoto: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            /** @enum {string} */
+            state: "pending" | "approved";
+        };
+        TrustSummary: {
+            trustScore: number;
+            isVerified: boolean;
+            rewardedDateCount: number;
+        };
+        TrustAdjustment: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            reason: "verified" | "verification_lapsed" | "date_met" | "report_actioned" | "report_reversed" | "message_flagged" | "message_cleared";
+            points: number;
+            /** Format: date-time */
+            createdAt: string;
+        };
         MemberSummary: {
             /** Format: uuid */
             id: string;
             name: string;
             isVerified: boolean;
             photo: components["schemas"]["Photo"] | null;
+        };
+        PoseChallenge: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        VerificationStatus: {
+            /** @enum {string} */
+            state: "unverified" | "pending" | "approved" | "rejected" | "lapsed";
+            rejectionReason: string | null;
+        };
+        EvidenceMessage: {
+            sequence: number;
+            isFromTarget: boolean;
+            isReported: boolean;
+            /** @enum {string} */
+            kind: "text" | "game" | "date";
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CaseEvidence: {
+            /** @constant */
+            kind: "photo";
+            photo: components["schemas"]["Photo"];
+        } | {
+            /** @constant */
+            kind: "report";
+            /** @enum {string} */
+            reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
+            note: string;
+            isFinalStrike: boolean;
+            messages: components["schemas"]["EvidenceMessage"][];
+        } | {
+            /** @constant */
+            kind: "flagged_text";
+            /** @enum {string} */
+            source: "message" | "game" | "date_plan" | "like_comment" | "profile";
+            text: string;
+            messages: components["schemas"]["EvidenceMessage"][];
+        } | {
+            /** @constant */
+            kind: "verification";
+            /** @enum {string} */
+            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
+            selfie: components["schemas"]["Photo"];
+            comparedPhotos: components["schemas"]["Photo"][];
+        } | {
+            /** @constant */
+            kind: "ban";
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+            appealText: string | null;
+        };
+        QueueCount: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            caseCount: number;
+            urgentCount: number;
+        };
+        CaseSummary: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            target: components["schemas"]["MemberSummary"] | null;
+        };
+        AuditEntry: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** @enum {string} */
+            action: "approve" | "dismiss" | "reverse_ban" | "reject" | "warn" | "ban";
+            reason: string;
+            sanctionKind: ("warning" | "ban") | null;
+            moderatorName: string | null;
+            targetName: string | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CaseTarget: {
+            /** Format: uuid */
+            id: string;
+            name: string | null;
+            age: number | null;
+            /** @enum {string} */
+            status: "active" | "warned" | "banned" | "deleting";
+            isVerified: boolean;
+            trustScore: number;
+            strikeCount: number;
+            /** Format: date-time */
+            createdAt: string;
+            bio: string;
+            promptAnswers: string[];
+            photos: components["schemas"]["Photo"][];
+        };
+        CaseDetail: {
+            /** @enum {string} */
+            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
+            /** Format: uuid */
+            id: string;
+            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
+            isUrgent: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            evidence: components["schemas"]["CaseEvidence"];
+            target: components["schemas"]["CaseTarget"];
+            history: components["schemas"]["AuditEntry"][];
+        };
+        DecisionResult: {
+            sanctionKind: ("warning" | "ban") | null;
+            nextCaseId: string | null;
+        };
+        Ban: {
+            /** Format: uuid */
+            id: string;
+            reason: string;
+            /** Format: date-time */
+            createdAt: string;
+            appeal: {
+                text: string;
+                rejectionReason: string | null;
+            } | null;
+        };
+        ActiveSanctions: {
+            warning: {
+                /** Format: uuid */
+                id: string;
+                reason: string;
+                /** Format: date-time */
+                createdAt: string;
+            } | null;
+            ban: components["schemas"]["Ban"] | null;
+        };
+        Ad: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            body: string;
+            linkUrl: string;
+            linkHost: string;
+            imageUrl: string | null;
+        };
+        AppConfig: {
+            signInMethods: ("email" | "phone")[];
+            pushPlatforms: ("ios" | "android")[];
+            storePlatforms: ("ios" | "android")[];
+            productIds: {
+                monthly: string;
+                quarterly: string;
+            };
+            adFrequency: number;
+            supportEmail: string;
+        };
+        TextMessage: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            matchId: string;
+            /** Format: uuid */
+            senderId: string;
+            /** Format: uuid */
+            clientId: string;
+            sequence: number;
+            /** Format: date-time */
+            createdAt: string;
+            /** @constant */
+            kind: "text";
+            body: string;
+            quotedText: string | null;
         };
         DatePlanListItem: {
             datePlan: {
@@ -5797,148 +6518,6 @@ export interface components {
             createdAt: string;
             /** Format: date-time */
             updatedAt: string;
-        };
-        PoseChallenge: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
-            /** Format: date-time */
-            expiresAt: string;
-        };
-        VerificationStatus: {
-            /** @enum {string} */
-            state: "unverified" | "pending" | "approved" | "rejected" | "lapsed";
-            rejectionReason: string | null;
-        };
-        EvidenceMessage: {
-            sequence: number;
-            isFromTarget: boolean;
-            isReported: boolean;
-            /** @enum {string} */
-            kind: "text" | "game" | "date";
-            text: string;
-            /** Format: date-time */
-            createdAt: string;
-        };
-        CaseEvidence: {
-            /** @constant */
-            kind: "photo";
-            photo: components["schemas"]["Photo"];
-        } | {
-            /** @constant */
-            kind: "report";
-            /** @enum {string} */
-            reason: "harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other";
-            note: string;
-            isFinalStrike: boolean;
-            messages: components["schemas"]["EvidenceMessage"][];
-        } | {
-            /** @constant */
-            kind: "flagged_text";
-            /** @enum {string} */
-            source: "message" | "game" | "date_plan" | "like_comment" | "profile";
-            text: string;
-            messages: components["schemas"]["EvidenceMessage"][];
-        } | {
-            /** @constant */
-            kind: "verification";
-            /** @enum {string} */
-            pose: "thumbs_up" | "peace_sign" | "open_palm" | "three_fingers" | "point_up" | "touch_nose" | "touch_ear" | "cover_eye" | "hand_on_head" | "hand_on_cheek" | "fist_under_chin" | "hand_on_shoulder";
-            selfie: components["schemas"]["Photo"];
-            comparedPhotos: components["schemas"]["Photo"][];
-        } | {
-            /** @constant */
-            kind: "ban";
-            reason: string;
-            /** Format: date-time */
-            createdAt: string;
-            appealText: string | null;
-        };
-        QueueCount: {
-            /** @enum {string} */
-            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            caseCount: number;
-            urgentCount: number;
-        };
-        CaseSummary: {
-            /** @enum {string} */
-            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            /** Format: uuid */
-            id: string;
-            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
-            isUrgent: boolean;
-            /** Format: date-time */
-            createdAt: string;
-            target: components["schemas"]["MemberSummary"] | null;
-        };
-        AuditEntry: {
-            /** Format: uuid */
-            id: string;
-            /** @enum {string} */
-            caseKind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            /** @enum {string} */
-            action: "approve" | "dismiss" | "reverse_ban" | "reject" | "warn" | "ban";
-            reason: string;
-            sanctionKind: ("warning" | "ban") | null;
-            moderatorName: string | null;
-            targetName: string | null;
-            /** Format: date-time */
-            createdAt: string;
-        };
-        CaseTarget: {
-            /** Format: uuid */
-            id: string;
-            name: string | null;
-            age: number | null;
-            /** @enum {string} */
-            status: "active" | "warned" | "banned" | "deleting";
-            isVerified: boolean;
-            trustScore: number;
-            strikeCount: number;
-            /** Format: date-time */
-            createdAt: string;
-            bio: string;
-            promptAnswers: string[];
-            photos: components["schemas"]["Photo"][];
-        };
-        CaseDetail: {
-            /** @enum {string} */
-            kind: "report" | "flagged_text" | "photo" | "verification" | "appeal" | "ban";
-            /** Format: uuid */
-            id: string;
-            categories: ("harassment" | "threat" | "outing_or_blackmail" | "sexual_content" | "scam" | "fake_profile" | "underage" | "other" | "abusive_language" | "sexual_pressure" | "money_request" | "statistical")[];
-            isUrgent: boolean;
-            /** Format: date-time */
-            createdAt: string;
-            evidence: components["schemas"]["CaseEvidence"];
-            target: components["schemas"]["CaseTarget"];
-            history: components["schemas"]["AuditEntry"][];
-        };
-        DecisionResult: {
-            sanctionKind: ("warning" | "ban") | null;
-            nextCaseId: string | null;
-        };
-        Ban: {
-            /** Format: uuid */
-            id: string;
-            reason: string;
-            /** Format: date-time */
-            createdAt: string;
-            appeal: {
-                text: string;
-                rejectionReason: string | null;
-            } | null;
-        };
-        ActiveSanctions: {
-            warning: {
-                /** Format: uuid */
-                id: string;
-                reason: string;
-                /** Format: date-time */
-                createdAt: string;
-            } | null;
-            ban: components["schemas"]["Ban"] | null;
         };
     };
     responses: never;
