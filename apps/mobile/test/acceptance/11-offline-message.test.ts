@@ -1,7 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
 import { listStoredBodies, openChat, postMessage, submitMessage } from '../support/chat.ts';
-import { waitFor } from '@testing-library/react-native';
 
 const server = setUpServer();
 

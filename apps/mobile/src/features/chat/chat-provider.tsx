@@ -4,6 +4,7 @@ import { useApi } from '../../api/api-context.ts';
 import { useServices } from '../../platform/services.ts';
 import { useRealtimeListener } from '../../realtime/realtime-provider.tsx';
 import { useSession } from '../../session/session-context.ts';
+import { discardGameDrafts } from '../games/game-drafts.ts';
 import { removeListedMatch } from '../matches/use-matches.ts';
 import { setUnreadCount } from '../matches/use-unread-count.ts';
 import { ChatContext } from './chat-context.ts';
@@ -22,7 +23,10 @@ export function ChatProvider({ children }: { children: ReactNode }): ReactNode {
       api,
       storage,
       appVersion,
-      onMatchEnded: (matchId) => removeListedMatch(queryClient, matchId),
+      onMatchEnded(matchId) {
+        removeListedMatch(queryClient, matchId);
+        discardGameDrafts(storage, matchId);
+      },
       onUnreadCount: (unreadCount) => setUnreadCount(queryClient, unreadCount),
     }),
   );

@@ -68,10 +68,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactEle
           />
         ) : (
           <QueryContent query={query}>
-            {/* A push can change `matchId`, and the typed text must not follow it. */}
-            {(conversation) => (
-              <ActiveChat key={conversation.match.id} conversation={conversation} />
-            )}
+            {(conversation) => <ActiveChat conversation={conversation} />}
           </QueryContent>
         )}
       </Screen>

@@ -1,6 +1,7 @@
 import { GAME_LABELS, suggestGame, suggestOpeners } from '@overlap/domain';
 import Dices from 'lucide-react-native/icons/dices';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
 import { Card } from '../../ui/card.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -9,7 +10,6 @@ import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useMemberProfile, type MemberDetail } from '../discovery/use-member-profile.ts';
 import type { MatchSummary } from './delivery/conversation.ts';
-import { StyleSheet } from 'react-native';
 
 interface ChatSuggestionsProps {
   match: MatchSummary;

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Dices from 'lucide-react-native/icons/dices';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { memo, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { z } from 'zod';
 import { useIsOffline } from '../../api/api-context.ts';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
@@ -73,19 +73,13 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactEleme
           label="Play a game"
           icon={Dices}
           color="primary"
-          onPress={() => {
-            Keyboard.dismiss();
-            navigation.navigate('GameSheet', { matchId });
-          }}
+          onPress={() => navigation.navigate('GameSheet', { matchId })}
         />
         <IconButton
           label="Plan a date"
           icon={CalendarPlus}
           color="primary"
-          onPress={() => {
-            Keyboard.dismiss();
-            navigation.navigate('DatePlanner', { matchId, partnerId });
-          }}
+          onPress={() => navigation.navigate('DatePlanner', { matchId, partnerId })}
         />
         <TextInput
           aria-label="Message"

@@ -18,7 +18,7 @@ import { layoutStyles } from '../../ui/layout.tsx';
 import { createStylesHook, RADII, SCREEN_PADDING } from '../../ui/theme.ts';
 import { useChatClient } from './chat-context.ts';
 import { buildChatItems, type ChatItem } from './chat-items.ts';
-import type { Conversation } from './delivery/conversation.ts';
+import type { Conversation, Message } from './delivery/conversation.ts';
 import type { OutboxEntry } from './delivery/outbox.ts';
 import { MessageRow } from './message-row.tsx';
 import { UnsentMessageRow } from './unsent-message-row.tsx';
@@ -32,6 +32,10 @@ interface MessageListProps {
   outboxEntries: OutboxEntry[];
   /** Displayed above the first message of the chat. */
   introduction: ReactElement | null;
+}
+
+function hasTextField(message: Message): boolean {
+  return message.kind === 'game' && ['roulette', 'emoji_story'].includes(message.game.kind);
 }
 
 export function MessageList(props: MessageListProps): ReactElement {
@@ -60,12 +64,18 @@ export function MessageList(props: MessageListProps): ReactElement {
   useEffect(() => handleNewItem(), [newestKey]);
 
   const renderItem = useCallback<ListRenderItem<ChatItem>>(
-    ({ item }) =>
-      item.type === 'unsent' ? (
-        <UnsentMessageRow entry={item.entry} />
-      ) : (
-        <MessageRow {...item.layout} partnerId={partnerId} partnerName={partnerName} />
-      ),
+    ({ item, index }) => {
+      if (item.type === 'unsent') {
+        return <UnsentMessageRow entry={item.entry} />;
+      }
+      // The keyboard shortens the list from the top, which could hide the focused field.
+      const scrollToRow = (): void => void list.current?.scrollToIndex({ index });
+      return (
+        <View onFocus={hasTextField(item.layout.message) ? scrollToRow : undefined}>
+          <MessageRow {...item.layout} partnerId={partnerId} partnerName={partnerName} />
+        </View>
+      );
+    },
     [partnerId, partnerName],
   );
   const olderPageButton = (

@@ -4,5 +4,12 @@ import { HEADERLESS_OPTIONS } from '../../navigation/stack-options.tsx';
 import { ChatScreen } from './chat-screen.tsx';
 
 export function renderChatScreens(): ReactElement {
-  return <RootStack.Screen name="Chat" component={ChatScreen} options={HEADERLESS_OPTIONS} />;
+  return (
+    <RootStack.Screen
+      name="Chat"
+      component={ChatScreen}
+      getId={({ params }) => params.matchId}
+      options={HEADERLESS_OPTIONS}
+    />
+  );
 }

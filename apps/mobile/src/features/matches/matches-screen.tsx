@@ -1,22 +1,34 @@
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { PaginatedList } from '../../ui/paginated-list.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
 import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { LikedYouRow } from '../discovery/liked-you-row.tsx';
 import { NotificationsButton } from '../notifications/notifications-button.tsx';
+import { PushPrompt } from '../notifications/push-prompt.tsx';
 import { MatchRow } from './match-row.tsx';
 import { useMatches } from './use-matches.ts';
 
-function MatchList({ header }: { header: ReactElement }): ReactElement {
+const ListHeader = memo(function ListHeader({ hasMatches }: { hasMatches: boolean }): ReactElement {
+  return (
+    <Column gap={12}>
+      <LikedYouRow />
+      {hasMatches && <PushPrompt />}
+    </Column>
+  );
+});
+
+function MatchList(): ReactElement {
+  const query = useMatches();
   const navigation = useRootNavigation();
   const currentTime = useCurrentTime();
   return (
     <PaginatedList
-      query={useMatches()}
-      header={header}
+      query={query}
+      header={<ListHeader hasMatches={Boolean(query.data?.pages[0]?.items.length)} />}
       itemGap={4}
       getItemKey={(match) => match.id}
       renderItem={(match) => <MatchRow match={match} currentTime={currentTime} />}
@@ -38,7 +50,7 @@ function MatchList({ header }: { header: ReactElement }): ReactElement {
 export function MatchesScreen(): ReactElement {
   return (
     <TabScreen title="Matches" actions={<NotificationsButton />} isScrollable={false}>
-      <MatchList header={<LikedYouRow />} />
+      <MatchList />
     </TabScreen>
   );
 }
