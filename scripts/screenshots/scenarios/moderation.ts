@@ -45,10 +45,10 @@ export async function captureScreens({
   await app.press('Report dismissed');
   await app.press('Review the next case');
   await app.capture('moderation-flagged-text', 'In a message');
-  await app.page.getByText(/^Joined/).scrollIntoViewIfNeeded();
-  await app.capture('moderation-history', 'History');
-  await app.press('Approve');
-  await app.press('Flagged text approved');
+  await app.press('Reject');
+  await app.press(/^You threatened/);
+  await app.press('Reject flagged text');
+  await app.press('Flagged text rejected');
   await app.press('Review the next case');
   await app.capture('moderation-photo', 'Approve');
   await app.press('Approve');
@@ -56,6 +56,7 @@ export async function captureScreens({
   await app.press('Review the next case');
   await app.capture('moderation-verification', 'The pose we asked for');
   await app.press('Approve');
+  await app.press('Verification approved');
   await app.press('Audit log');
   await app.capture('moderation-audit-log', 'Report dismissed');
 }

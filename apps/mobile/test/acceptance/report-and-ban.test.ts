@@ -62,8 +62,8 @@ test('a third actioned report bans the member on their open phone', async () => 
     await decideFirstCase(server, 'report', { action: 'warn', reason: PRESET_REASON });
   }
 
-  expect(await phone.findByText('Your account is banned')).toBeOnTheScreen();
   expect(await phone.findByText(/Reports from 3 different members/)).toBeOnTheScreen();
+  expect(phone.getByText('Your account is banned')).toBeOnTheScreen();
 });
 
 test('a banned member appeals, and a moderator lifts the ban', async () => {

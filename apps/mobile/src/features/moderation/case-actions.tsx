@@ -10,11 +10,27 @@ import { layoutStyles, Row } from '../../ui/layout.tsx';
 import { ACTION_LABELS, UNNAMED_MEMBER_LABEL } from './labels.ts';
 import { useDecideCase } from './use-decide-case.ts';
 
-const REVERSAL_CONFIRMATION: Confirmation = {
-  title: 'Lift this ban?',
-  message: 'Their account and matches come back, and every upheld report is overturned.',
-  confirmLabel: 'Lift ban',
-};
+/** Only a favorable decision that could leave someone in danger asks first. */
+function findConfirmation({
+  evidence,
+  isUrgent,
+}: ApiSchemas['CaseDetail']): Confirmation | undefined {
+  if (evidence.kind === 'ban') {
+    return {
+      title: 'Lift this ban?',
+      message: 'Their account and matches come back, and every upheld report is overturned.',
+      confirmLabel: 'Lift ban',
+    };
+  }
+  if (isUrgent) {
+    return {
+      title: 'Close this urgent case?',
+      message: "No action will be taken, and this can't be undone.",
+      confirmLabel: 'Close case',
+    };
+  }
+  return undefined;
+}
 
 /** Omits `warn` for a final strike, where it would ban. */
 function listActions({ kind, evidence }: ApiSchemas['CaseDetail']): ModerationAction[] {
@@ -32,14 +48,16 @@ export function CaseActions({ detail }: { detail: ApiSchemas['CaseDetail'] }): R
     if (isAdverseAction(action)) {
       const targetName = detail.target.name ?? UNNAMED_MEMBER_LABEL;
       navigation.navigate('ModerationDecision', { ...caseKey, action, targetName });
-    } else if (
-      action !== 'reverse_ban' ||
-      (await dialogs.requestConfirmation(REVERSAL_CONFIRMATION))
-    ) {
+      return;
+    }
+    const confirmation = findConfirmation(detail);
+    if (!confirmation || (await dialogs.requestConfirmation(confirmation))) {
       decideCase.mutate({ action });
     }
   }
 
+  // A filled button suggests the usual outcome, which a report or a flagged text does not have.
+  const isUsuallyApproved = detail.kind === 'photo' || detail.kind === 'verification';
   const actions = listActions(detail);
   const favorableAction = actions.find((action) => !isAdverseAction(action));
   return (
@@ -59,7 +77,10 @@ export function CaseActions({ detail }: { detail: ApiSchemas['CaseDetail'] }): R
       </Row>
       {favorableAction && (
         <Button
-          label={ACTION_LABELS[favorableAction]}
+          label={
+            detail.kind === 'flagged_text' ? 'Approve as harmless' : ACTION_LABELS[favorableAction]
+          }
+          variant={isUsuallyApproved ? 'filled' : 'outlined'}
           isLoading={decideCase.isPending}
           onPress={() => void selectAction(favorableAction)}
         />

@@ -59,7 +59,12 @@ function NextCaseButton({ caseKind }: { caseKind: CaseKind }): ReactElement {
         : navigation.navigate('ModerationQueue', { caseKind }),
   });
   return (
-    <Button label="Review the next case" isLoading={openCase.isPending} onPress={openCase.mutate} />
+    <Button
+      label="Review the next case"
+      variant="tonal"
+      isLoading={openCase.isPending}
+      onPress={openCase.mutate}
+    />
   );
 }
 

@@ -25,7 +25,7 @@ export function ReportConfirmation({
   // The screen below this sheet is the blocked member's profile or chat.
   const closeIfBlocked = (isBlocked: boolean): void => {
     if (isBlocked) {
-      navigation.popTo('Tabs');
+      navigation.popToTop();
     }
   };
   const footer = (

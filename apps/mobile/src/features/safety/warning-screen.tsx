@@ -1,10 +1,10 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button.tsx';
-import { EmptyState, LoadingState } from '../../ui/empty-state.tsx';
+import { LoadingState } from '../../ui/empty-state.tsx';
 import { formatDate } from '../../ui/format-time.ts';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
 import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
 import { QuoteCard } from './quote-card.tsx';
 import { useAcknowledgeWarning, useActiveSanctions } from './use-sanctions.ts';
@@ -31,11 +31,11 @@ export function WarningScreen(): ReactElement {
   );
   return (
     <Screen header={null} footer={footer}>
-      <EmptyState
-        icon={TriangleAlert}
-        title="You've received a warning"
-        message="A moderator found something that breaks our rules. If it happens again, your account could be banned."
-      />
+      <Text variant="title">You've received a warning</Text>
+      <Text color="textMuted">
+        A moderator found something that breaks our rules. If it happens again, your account could
+        be banned.
+      </Text>
       <QuoteCard label={`Reason · ${formatDate(warning.createdAt)}`} text={warning.reason} />
       <Button label="Read the rules" variant="text" onPress={() => openLegalPage('terms')} />
     </Screen>

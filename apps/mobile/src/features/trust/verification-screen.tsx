@@ -20,6 +20,7 @@ import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useStartVerification, useVerificationStatus } from './use-verification.ts';
+import { VerificationArtwork } from './verification-artwork.tsx';
 
 const STEPS = [
   { icon: Camera, text: 'Take a live selfie in a pose we choose. We need your camera for this.' },
@@ -69,6 +70,7 @@ function Introduction({ state, rejectionReason }: ApiSchemas['VerificationStatus
           ))}
         </Column>
       </Card>
+      <VerificationArtwork />
     </>
   );
 }

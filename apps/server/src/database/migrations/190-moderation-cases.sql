@@ -3,6 +3,21 @@ create type moderation_action as enum (
   'approve', 'reject', 'dismiss', 'warn', 'ban', 'reverse_ban'
 );
 
+-- Whether the current moderator filed the report or took part in the flagged conversation.
+create function is_case_participant(kind case_kind, case_id uuid) returns boolean
+language sql stable security definer set search_path = public, pg_temp
+return case kind
+  when 'report' then exists (
+    select from reports where id = case_id and reporter_id = (select current_user_id())
+  )
+  when 'flagged_text' then exists (
+    select from flagged_texts join match_members using (match_id)
+    where id = case_id and user_id = (select current_user_id())
+  )
+  else false
+end;
+grant execute on function is_case_participant to overlap_moderator;
+
 -- The audit log. Moderators can append to it and cannot change it.
 create table moderation_decisions (
   id uuid primary key default gen_random_uuid(),
@@ -24,7 +39,7 @@ create index on moderation_decisions (moderator_id);
 call enable_row_security('moderation_decisions');
 grant select, insert on moderation_decisions to overlap_moderator;
 create policy moderator_access on moderation_decisions to overlap_moderator
-  using (target_id <> (select current_user_id()))
+  using (target_id <> (select current_user_id()) and not is_case_participant(case_kind, case_id))
   with check (target_id <> moderator_id and moderator_id = (select current_user_id()));
 
 -- A page cursor holds one timestamp, so an urgent case is backdated by 10 years to sort first.

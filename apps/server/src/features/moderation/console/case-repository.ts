@@ -21,6 +21,14 @@ export interface OpenCase {
   queueTime: Date;
 }
 
+// A moderator whose own report counted against the member does not review the ban.
+const REVIEWABLE_BANS = sql`
+  select id, user_id, created_at from sanctions
+  where kind = 'ban' and ended_at is null and not exists (
+    select from report_strikes
+    where target_id = user_id and reporter_id = (select current_user_id())
+  )`;
+
 // One view over all kinds would be shorter, but PostgreSQL then sorts a whole queue for each page.
 const CASE_QUERIES: Record<CaseKind, RawBuilder<unknown>> = {
   report: sql`
@@ -36,11 +44,10 @@ const CASE_QUERIES: Record<CaseKind, RawBuilder<unknown>> = {
     where state = 'pending'`,
   appeal: sql`
     select ban_id, user_id, '{}'::text[], false, appeals.created_at
-    from appeals join sanctions on sanctions.id = ban_id
-    where rejection_reason is null and ended_at is null`,
+    from appeals join (${REVIEWABLE_BANS}) as bans on bans.id = ban_id
+    where rejection_reason is null`,
   ban: sql`
-    select id, user_id, '{}'::text[], false, created_at from sanctions
-    where kind = 'ban' and ended_at is null`,
+    select id, user_id, '{}'::text[], false, created_at from (${REVIEWABLE_BANS}) as bans`,
 };
 
 /** With the row-level policies, this omits every case by or about the current moderator. */

@@ -9,6 +9,7 @@ import {
 import {
   actionReport,
   createModerator,
+  decideFirstCase,
   DECISION_REASON,
   getFirstCase,
   getFirstCasePath,
@@ -95,19 +96,45 @@ test('a case about a member without a profile opens', async () => {
 
 type CaseFactory = (moderator: TestMember, member: TestMember) => Promise<unknown>;
 
-test.each<[string, CaseKind, CaseFactory]>([
+const OWN_CASES: [string, CaseKind, CaseFactory][] = [
   ['their photo', 'photo', (moderator) => uploadPhoto(moderator)],
   ['their selfie', 'verification', (moderator) => submitVerification(moderator)],
   ['a report by them', 'report', (moderator, member) => sendReport(moderator, member)],
   ['a report about them', 'report', (moderator, member) => sendReport(member, moderator)],
   ['a message by them', 'flagged_text', (moderator, member) => sendInsult(moderator, member)],
   ['a message to them', 'flagged_text', (moderator, member) => sendInsult(member, moderator)],
-])('a moderator has no access to the case of %s', async (_description, caseKind, createCase) => {
-  const moderator = await createModerator(server);
-  await createCase(moderator, await createMember(server));
-  const casePath = await getFirstCasePath(await createModerator(server), caseKind);
+];
 
-  expect(await listCaseIds(moderator, caseKind)).toEqual([]);
-  expect((await moderator.get(casePath)).statusCode).toBe(404);
-  expect((await sendDecision(moderator, casePath, 'warn')).statusCode).toBe(404);
+test.each(OWN_CASES)(
+  'a moderator has no access to the case of %s',
+  async (_description, caseKind, createCase) => {
+    const moderator = await createModerator(server);
+    await createCase(moderator, await createMember(server));
+    const casePath = await getFirstCasePath(await createModerator(server), caseKind);
+
+    expect(await listCaseIds(moderator, caseKind)).toEqual([]);
+    expect((await moderator.get(casePath)).statusCode).toBe(404);
+    expect((await sendDecision(moderator, casePath, 'warn')).statusCode).toBe(404);
+  },
+);
+
+test.each(OWN_CASES)(
+  "a moderator's audit log omits the decision on %s",
+  async (_description, caseKind, createCase) => {
+    const moderator = await createModerator(server);
+    await createCase(moderator, await createMember(server));
+
+    await decideFirstCase(await createModerator(server), caseKind, 'warn');
+
+    expect((await moderator.get('/v1/moderation/audit-log')).json().items).toEqual([]);
+  },
+);
+
+test('a moderator does not review a ban that their report led to', async () => {
+  const moderator = await createModerator(server);
+  await sendReport(moderator, await createMember(server));
+
+  await decideFirstCase(await createModerator(server), 'report', 'ban');
+
+  expect(await listCaseIds(moderator, 'ban')).toEqual([]);
 });

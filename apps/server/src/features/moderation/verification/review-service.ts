@@ -62,6 +62,7 @@ async function rejectVerification(
 ): Promise<void> {
   await updateVerification(context.transaction, id, { state: 'rejected', rejectionReason: reason });
   await sendNotification(context, { userId, type: 'verification_rejected', sourceId: id, reason });
+  context.queueSignal(userId, { type: 'account_changed' });
 }
 
 export async function decideVerification(
