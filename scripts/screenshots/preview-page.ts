@@ -34,6 +34,8 @@ export interface PreviewPage {
   typeText: (label: string | RegExp, text: string) => Promise<void>;
   /** Presses a control that opens the gallery or the camera, and answers with JPEG files. */
   chooseFiles: (label: string | RegExp, files: Buffer[]) => Promise<void>;
+  /** Reports a connectivity change to the app. Images still load, as from a phone's cache. */
+  setOnline: (isOnline: boolean) => Promise<unknown>;
   /** Waits for `expectedText`, then saves the screen in both colour schemes. */
   capture: (name: string, expectedText: string | RegExp) => Promise<void>;
 }
@@ -89,6 +91,8 @@ export async function openPreviewPage(
         files.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
       );
     },
+    setOnline: (isOnline) =>
+      page.evaluate(`dispatchEvent(new Event('${isOnline ? 'online' : 'offline'}'))`),
     async capture(name, expectedText) {
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
       for (const colorScheme of COLOR_SCHEMES) {

@@ -77,9 +77,9 @@ export async function captureScreens({ createDemoMember, openApp }: Scenario): P
   await app.capture('match-moment', "It's a match");
   await app.page.reload();
   await app.page.getByLabel('Next photo').first().waitFor();
-  await app.page.context().setOffline(true);
+  await app.setOnline(false);
   await app.capture('discover-offline', 'Reconnect to like');
-  await app.page.context().setOffline(false);
+  await app.setOnline(true);
   await app.press('Pass');
   await app.page.waitForTimeout(500);
   await app.press('Pass');

@@ -25,7 +25,7 @@ function createPreviewPermission(name: string): PermissionControl {
   };
 }
 
-function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscribe {
+function subscribeToEvents(eventNames: string[], listener: EventListener): Unsubscribe {
   eventNames.forEach((name) => addEventListener(name, listener));
   return () => eventNames.forEach((name) => removeEventListener(name, listener));
 }
@@ -77,7 +77,7 @@ export function createPreviewServices(dialogs: Dialogs): Services {
       WebSocket,
       subscribeToConnectivity(listener) {
         listener(true);
-        return subscribeToEvents(['online', 'offline'], () => listener(navigator.onLine));
+        return subscribeToEvents(['online', 'offline'], ({ type }) => listener(type === 'online'));
       },
     },
     paymentProvider: createFakePaymentProvider(),

@@ -59,7 +59,11 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarBadgeStyle: { color: colors.onPrimary, fontSize: 11, fontWeight: '600' },
-        tabBarLabelStyle: { fontSize: role === 'moderator' ? 10 : 12, fontWeight: '500' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: role === 'moderator' ? 10 : 12,
+          fontWeight: '500',
+        },
         tabBarStyle: { backgroundColor: colors.surface, height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

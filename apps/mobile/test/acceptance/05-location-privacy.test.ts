@@ -31,7 +31,7 @@ async function onboardAtStreetLocation() {
   await phone.setValue('Distance', 100);
   await phone.press('Use my location');
   await phone.findByText(/^Livermore/);
-  await phone.press('Finish');
+  await phone.press('Next');
   await phone.findByLabelText('Discover');
   return traffic;
 }

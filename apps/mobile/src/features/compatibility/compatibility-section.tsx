@@ -36,7 +36,7 @@ export function CompatibilitySection({
       </Card>
       <AxisDetail axis={selectedAxis} comparison={comparison} />
       {difference && (
-        <Notice icon={MessagesSquare} message={`Worth talking about: ${difference.description}`} />
+        <Notice icon={MessagesSquare} message={`Worth talking about. ${difference.description}`} />
       )}
     </>
   );

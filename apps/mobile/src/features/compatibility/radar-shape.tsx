@@ -21,7 +21,7 @@ export function describeAxisScores(axisScores: AxisScores): string {
 interface RadarShapeProps {
   axisScores: AxisScores;
   radius: number;
-  /** With it, the shape has grid lines and a dot on each axis. */
+  /** With it, the shape has inner rings and a dot on each axis. */
   selectedAxis?: CompatibilityAxis;
 }
 
@@ -30,7 +30,7 @@ export function RadarShape({ axisScores, radius, selectedAxis }: RadarShapeProps
   const colors = useColors();
   const extent = radius + SELECTED_DOT_RADIUS;
   const getDistance = (axis: CompatibilityAxis): number => (radius * axisScores[axis]) / 100;
-  const detailedAxes = selectedAxis ? COMPATIBILITY_AXES : [];
+  const dottedAxes = selectedAxis ? COMPATIBILITY_AXES : [];
   const ringFractions = selectedAxis ? [1, 0.75, 0.5, 0.25] : [1];
 
   return (
@@ -48,7 +48,7 @@ export function RadarShape({ axisScores, radius, selectedAxis }: RadarShapeProps
             stroke={colors.border}
           />
         ))}
-        {detailedAxes.map((axis, axisIndex) => {
+        {COMPATIBILITY_AXES.map((axis, axisIndex) => {
           const { x, y } = getAxisPoint(axisIndex, radius);
           return <Line key={axis} x1={0} y1={0} x2={x} y2={y} stroke={colors.border} />;
         })}
@@ -60,7 +60,7 @@ export function RadarShape({ axisScores, radius, selectedAxis }: RadarShapeProps
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        {detailedAxes.map((axis, axisIndex) => {
+        {dottedAxes.map((axis, axisIndex) => {
           const { x, y } = getAxisPoint(axisIndex, getDistance(axis));
           return (
             <Circle

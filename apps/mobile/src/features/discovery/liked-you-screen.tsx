@@ -29,7 +29,7 @@ function ReceivedLikeRow({ profile, comment }: ApiSchemas['ReceivedLike']): Reac
         <Row gap={12}>
           <Avatar photo={profile.photos[0]} />
           <Column style={layoutStyles.fill}>
-            <MemberHeading profile={profile} maxLineCount={1} />
+            <MemberHeading profile={profile} isCompact />
           </Column>
           <Text variant="subheading" color="primary">
             {totalScore}%

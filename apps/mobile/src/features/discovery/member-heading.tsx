@@ -6,28 +6,31 @@ import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { MemberProfile } from './use-member-profile.ts';
 
-/** The name, age, verified tick, city and rounded distance. */
+// A long name or city is shortened in the middle, which keeps the age and the distance visible.
+const SINGLE_LINE = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
+
 export function MemberHeading({
   profile,
-  maxLineCount,
+  isCompact,
 }: {
   profile: MemberProfile;
-  maxLineCount?: number;
+  isCompact?: boolean;
 }): ReactElement {
   return (
     <Column style={layoutStyles.shrink}>
       <Row gap={6}>
         <Text
-          variant="heading"
-          numberOfLines={maxLineCount}
-          ellipsizeMode="middle"
+          {...SINGLE_LINE}
+          variant={isCompact ? 'bodyStrong' : 'heading'}
           style={layoutStyles.shrink}
         >
           {profile.name}, {profile.age}
         </Text>
-        {profile.isVerified && <Icon icon={BadgeCheck} size={20} color="accent" label="Verified" />}
+        {profile.isVerified && (
+          <Icon icon={BadgeCheck} size={isCompact ? 16 : 20} color="accent" label="Verified" />
+        )}
       </Row>
-      <Text variant="small" color="textMuted" numberOfLines={maxLineCount} ellipsizeMode="middle">
+      <Text {...SINGLE_LINE} variant="small" color="textMuted">
         {profile.cityName} · {formatDistance(profile.distanceKm)}
       </Text>
     </Column>

@@ -38,5 +38,5 @@ const useStyles = createStylesHook((colors) => ({
   edge: { width: '28%' },
   segments: { position: 'absolute', top: 12, left: 16, right: 16, pointerEvents: 'none' },
   segment: { flex: 1, height: 4, backgroundColor: colors.onScrim, borderRadius: RADII.pill },
-  unselected: { opacity: 0.45 },
+  unselected: { backgroundColor: colors.scrim, opacity: 0.35 },
 }));

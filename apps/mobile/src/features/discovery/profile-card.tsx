@@ -59,7 +59,7 @@ export const ProfileCard = memo(function ProfileCard({
         style={styles.summary}
       >
         <Row justify="space-between">
-          <MemberHeading profile={profile} maxLineCount={1} />
+          <MemberHeading profile={profile} />
           <Row gap={2}>
             <RadarShape axisScores={axisScores} radius={24} />
             <Text variant="heading" color="primary" maxFontSizeMultiplier={1.2}>

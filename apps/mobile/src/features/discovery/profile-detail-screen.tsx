@@ -13,7 +13,13 @@ import { Screen } from '../../ui/screen.tsx';
 import { buildComparison } from '../compatibility/build-comparison.ts';
 import { CompatibilitySection } from '../compatibility/compatibility-section.tsx';
 import { ProfileMenuButton } from './profile-menu-button.tsx';
-import { AboutSection, IdentitySection, PhotoSection, PromptSection } from './profile-sections.tsx';
+import {
+  AboutSection,
+  BadgeSection,
+  PhotoSection,
+  ProfileTitle,
+  PromptSection,
+} from './profile-sections.tsx';
 import type { CommentSubject } from './routes.ts';
 import { ProfileSwipeButtons } from './swipe-buttons.tsx';
 import { useMemberProfile, type MemberDetail } from './use-member-profile.ts';
@@ -29,7 +35,7 @@ function ProfileContent(detail: MemberDetail): ReactElement {
 
   return (
     <>
-      <IdentitySection profile={profile} />
+      <BadgeSection profile={profile} />
       <CompatibilitySection
         totalScore={profile.compatibility.totalScore}
         comparison={buildComparison(viewer, profile)}
@@ -92,17 +98,19 @@ export function ProfileDetailScreen({
 }: ScreenProps<'ProfileDetail'>): ReactElement {
   const { userId } = route.params;
   const query = useMemberProfile(userId);
-  const name = query.data?.profile.name;
+  const isUnavailable = hasErrorCode(query.error, 'not_found');
+  const profile = query.data?.profile;
 
   useLayoutEffect(() => {
-    if (name) {
+    if (profile) {
       navigation.setOptions({
-        headerRight: () => <ProfileMenuButton userId={userId} name={name} />,
+        headerTitle: () => !isUnavailable && <ProfileTitle profile={profile} />,
+        headerRight: () => <ProfileMenuButton userId={profile.id} name={profile.name} />,
       });
     }
-  }, [navigation, userId, name]);
+  }, [navigation, profile, isUnavailable]);
 
-  if (hasErrorCode(query.error, 'not_found')) {
+  if (isUnavailable) {
     return (
       <Screen>
         <EmptyState

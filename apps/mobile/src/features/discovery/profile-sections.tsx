@@ -10,7 +10,7 @@ import {
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -22,20 +22,26 @@ import { TrustBadge } from '../trust/trust-badge.tsx';
 import { MemberHeading } from './member-heading.tsx';
 import type { MemberDetail, MemberProfile } from './use-member-profile.ts';
 
-export function IdentitySection({ profile }: { profile: MemberProfile }): ReactElement {
+const HEADER_BUTTONS_WIDTH = 128;
+
+export function ProfileTitle({ profile }: { profile: MemberProfile }): ReactElement {
+  const maxWidth = useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
   return (
-    <Column gap={12}>
-      <Row gap={12}>
-        <Avatar photo={profile.photos[0]} size={64} />
-        <MemberHeading profile={profile} />
-      </Row>
-      <Row gap={6} style={layoutStyles.wrap}>
-        {profile.hasSuperLikedViewer && <Chip label="Super Liked you" icon={Star} color="accent" />}
-        <TrustBadge trustScore={profile.trustScore} />
-        <Chip color="text" label={profile.genderDescription || GENDER_LABELS[profile.gender]} />
-        {profile.orientation ? <Chip color="text" label={profile.orientation} /> : null}
-      </Row>
-    </Column>
+    <Row style={{ maxWidth }}>
+      <Avatar photo={profile.photos[0]} size={40} />
+      <MemberHeading profile={profile} isCompact />
+    </Row>
+  );
+}
+
+export function BadgeSection({ profile }: { profile: MemberProfile }): ReactElement {
+  return (
+    <Row gap={6} style={layoutStyles.wrap}>
+      {profile.hasSuperLikedViewer && <Chip label="Super Liked you" icon={Star} color="accent" />}
+      <TrustBadge trustScore={profile.trustScore} />
+      <Chip color="text" label={profile.genderDescription || GENDER_LABELS[profile.gender]} />
+      {profile.orientation ? <Chip color="text" label={profile.orientation} /> : null}
+    </Row>
   );
 }
 
@@ -74,6 +80,9 @@ function ChipGroup<Item extends string>({
 export function AboutSection({ profile, viewer }: MemberDetail): ReactElement {
   return (
     <Card style={useStyles().about}>
+      <Text variant="subheading" role="heading">
+        About {profile.name}
+      </Text>
       {profile.bio ? <Text>{profile.bio}</Text> : null}
       <ChipGroup
         title="Looking for"
