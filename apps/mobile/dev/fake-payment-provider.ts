@@ -1,5 +1,6 @@
 import type {
   PaymentProvider,
+  PlanRequest,
   PurchaseResult,
   StorePurchase,
 } from '../src/platform/payment-provider.ts';
@@ -13,18 +14,25 @@ interface FakePaymentProvider extends PaymentProvider {
   /** Sets the outcome of each later `startSubscription`. The initial one is `purchased`. */
   setOutcome: (outcome: PurchaseResult['outcome']) => void;
   approvePendingPurchases: () => void;
+  /** Adds a purchase from another phone, which only `restorePurchases` finds. */
+  addRestorablePurchase: (plan: PlanRequest) => void;
   /** Every purchase that the store has charged for. */
   purchases: (StorePurchase & { isFinished: boolean })[];
 }
 
-/** Issues the tokens that the server's fake stores accept. */
+/** The format that the server's fake stores accept. */
+function createPurchaseToken({ productId, userId }: PlanRequest): string {
+  return `fake:${userId}:${productId}:${Date.now()}`;
+}
+
 export function createFakePaymentProvider(): FakePaymentProvider {
   const purchases: FakePaymentProvider['purchases'] = [];
   const pendingTokens: string[] = [];
+  const restorableTokens: string[] = [];
   const listeners = new Set<(purchase: StorePurchase) => void>();
   let outcome: PurchaseResult['outcome'] = 'purchased';
 
-  function completePurchase(purchaseToken: string): StorePurchase {
+  function addPurchase(purchaseToken: string): StorePurchase {
     const purchase = {
       purchaseToken,
       isFinished: false,
@@ -33,6 +41,11 @@ export function createFakePaymentProvider(): FakePaymentProvider {
       },
     };
     purchases.push(purchase);
+    return purchase;
+  }
+
+  function completePurchase(purchaseToken: string): StorePurchase {
+    const purchase = addPurchase(purchaseToken);
     listeners.forEach((listener) => listener(purchase));
     return purchase;
   }
@@ -43,10 +56,11 @@ export function createFakePaymentProvider(): FakePaymentProvider {
       outcome = newOutcome;
     },
     approvePendingPurchases: () => pendingTokens.splice(0).forEach(completePurchase),
+    addRestorablePurchase: (plan) => void restorableTokens.push(createPurchaseToken(plan)),
     listProducts: async (productIds) =>
       PRODUCTS.filter((product) => productIds.includes(product.productId)),
-    async startSubscription({ productId, userId }) {
-      const purchaseToken = `fake:${userId}:${productId}:${Date.now()}`;
+    async startSubscription(plan) {
+      const purchaseToken = createPurchaseToken(plan);
       if (outcome === 'purchased') {
         return { outcome, purchase: completePurchase(purchaseToken) };
       }
@@ -56,7 +70,10 @@ export function createFakePaymentProvider(): FakePaymentProvider {
       return { outcome };
     },
     getStatus: async () => ({ purchases: [...purchases] }),
-    restorePurchases: async () => true,
+    async restorePurchases() {
+      restorableTokens.splice(0).forEach(addPurchase);
+      return true;
+    },
     async cancelSubscription() {},
     subscribeToPurchases(listener) {
       listeners.add(listener);

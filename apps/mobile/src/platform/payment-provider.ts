@@ -6,6 +6,12 @@ export interface StoreProduct {
   displayPrice: string;
 }
 
+export interface PlanRequest {
+  productId: string;
+  /** Binds the purchase to the member. */
+  userId: string;
+}
+
 export interface StorePurchase {
   purchaseToken: string;
   /** Call it only after the server has verified the purchase: the store then stops replaying it. */
@@ -21,11 +27,11 @@ export type PurchaseResult =
 export interface PaymentProvider {
   /** Omits the products that the store does not sell. */
   listProducts: (productIds: string[]) => Promise<StoreProduct[]>;
-  /** Opens the store's payment sheet. `userId` binds the purchase to the member. */
-  startSubscription: (plan: { productId: string; userId: string }) => Promise<PurchaseResult>;
+  /** Opens the store's payment sheet. */
+  startSubscription: (plan: PlanRequest) => Promise<PurchaseResult>;
   /** Reads the store account's active and pending purchases, without a prompt. */
   getStatus: () => Promise<{ purchases: StorePurchase[] }>;
-  /** Refreshes `getStatus`. Resolves to false if the member cancels the store's sign-in prompt. */
+  /** Refreshes `getStatus`. Resolves to false if the store's sign-in fails or is cancelled. */
   restorePurchases: () => Promise<boolean>;
   /** Opens the store's subscription page, since an app cannot cancel by itself. */
   cancelSubscription: (productId?: string) => Promise<void>;

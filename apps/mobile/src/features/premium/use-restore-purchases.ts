@@ -18,6 +18,8 @@ export function useRestorePurchases(): UseMutationResult<void, Error, void> {
     async mutationFn() {
       if (await paymentProvider.restorePurchases()) {
         showToast({ message: RESULT_MESSAGES[await verifyOwnedPurchases()] });
+      } else {
+        showToast({ message: 'Nothing was restored. Sign in to the store and try again.' });
       }
     },
     meta: { errorMessages: PREMIUM_ERROR_MESSAGES },

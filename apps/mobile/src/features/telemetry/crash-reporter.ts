@@ -13,7 +13,7 @@ type Crash = z.infer<typeof crashSchema>;
 
 interface CrashReporter {
   /** Sends the fatal crash of the previous launch, and prepares to store the next one. */
-  startReporting: () => void;
+  startReporting: () => Promise<void>;
   reportError: (error: unknown, isFatal: boolean) => void;
 }
 
@@ -40,7 +40,7 @@ export function createCrashReporter({ device, network, random, storage }: Servic
   }
 
   return {
-    startReporting: () => void sendStoredCrash().catch(() => {}),
+    startReporting: () => sendStoredCrash().catch(() => {}),
 
     reportError(error, isFatal) {
       const { platform, appVersion } = device;

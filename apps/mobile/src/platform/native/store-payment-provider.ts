@@ -131,15 +131,11 @@ export function createStorePaymentProvider(): PaymentProvider {
 
     async restorePurchases() {
       await connectToStore();
-      try {
-        await Iap.restorePurchases();
-        return true;
-      } catch (error) {
-        if (Iap.isUserCancelledError(error)) {
-          return false;
-        }
-        throw error;
-      }
+      // A cancelled App Store sign-in has no error code of its own.
+      return Iap.restorePurchases().then(
+        () => true,
+        () => false,
+      );
     },
 
     cancelSubscription: (productId) =>
