@@ -1,11 +1,12 @@
-import { MIN_PHOTO_COUNT } from '@overlap/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { readBody, type ApiClient } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
 import type { Confirmation } from '../../platform/dialogs.ts';
 import { useServices } from '../../platform/services.ts';
+import { useCurrentUser } from '../../session/use-current-user.ts';
 import { formatDate, formatTime } from '../../ui/format-time.ts';
 import { useShowToast } from '../../ui/toast.tsx';
+import { findVisibilityRestriction } from '../profile/visibility-restriction.ts';
 import { PREMIUM_ERROR_MESSAGES } from './error-messages.ts';
 import { useCacheBillingStatus } from './use-billing-status.ts';
 import { useShowPaywall } from './use-show-paywall.ts';
@@ -16,19 +17,19 @@ const CONFIRMATION: Confirmation = {
   confirmLabel: 'Start boost',
 };
 
-async function isShownInDiscover(api: ApiClient): Promise<boolean> {
+async function isShownInDiscover(api: ApiClient, trustScore: number): Promise<boolean> {
   const [profile, { photos }] = await Promise.all([
     readBody(api.GET('/v1/me/profile')),
     readBody(api.GET('/v1/photos')),
   ]);
-  const approvedPhotos = photos.filter((photo) => photo.state === 'approved');
-  return profile.isDiscoverable && !profile.isIncognito && approvedPhotos.length >= MIN_PHOTO_COUNT;
+  return findVisibilityRestriction({ ...profile, trustScore, photos }) === undefined;
 }
 
 /** Offers premium if needed, and asks before it spends the week's boost. */
 export function useStartBoost(): UseMutationResult<void, Error, void> {
   const api = useApi();
   const { device, dialogs } = useServices();
+  const { trustScore } = useCurrentUser();
   const cacheBillingStatus = useCacheBillingStatus();
   const showPaywall = useShowPaywall();
   const showToast = useShowToast();
@@ -42,7 +43,7 @@ export function useStartBoost(): UseMutationResult<void, Error, void> {
       if (boost.nextAvailableAt) {
         const time = `${formatDate(boost.nextAvailableAt)} at ${formatTime(boost.nextAvailableAt)}`;
         showToast({ message: `Your next boost is ready on ${time}.` });
-      } else if (!(await isShownInDiscover(api))) {
+      } else if (!(await isShownInDiscover(api, trustScore))) {
         showToast({ message: "New people can't see you right now, so keep your boost for later." });
       } else if (await dialogs.requestConfirmation(CONFIRMATION)) {
         await cacheBillingStatus(await readBody(api.POST('/v1/billing/boosts')));

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@overlap/domain';
-import { createMember } from '../../../test/factories.ts';
+import { createConfirmedDate } from '../../../test/date-plans.ts';
+import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
 import { runAdminCommand } from '../../../test/run-admin-command.ts';
 import { sendEvent } from '../../../test/telemetry.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
@@ -28,6 +29,26 @@ test('the funnel counts each member up to their furthest step', async () => {
     { step: 'matched', members: 2, percent: 50 },
     { step: 'met on a date', members: 1, percent: 25 },
   ]);
+});
+
+test('a match counts for both members', async () => {
+  const { member } = await createMatchedPair(server);
+  await sendEvent(member, { name: 'match_created' });
+
+  const { rows } = await runAdminCommand(server, 'show-funnel');
+
+  expect(rows).toContainEqual({ step: 'matched', members: 2, percent: 100 });
+});
+
+test('a met date counts for the partner of that date only', async () => {
+  const { member } = await createConfirmedDate(server);
+  await server.database.updateTable('datePlans').set({ state: 'met' }).execute();
+  await createMatch(server, member, await createMember(server));
+  await sendEvent(member, { name: 'date_met' });
+
+  const { rows } = await runAdminCommand(server, 'show-funnel');
+
+  expect(rows).toContainEqual({ step: 'met on a date', members: 2, percent: 66.7 });
 });
 
 test('the funnel excludes members who signed up before the period', async () => {

@@ -51,12 +51,23 @@ export async function deleteRowsBefore(
   await transaction.deleteFrom(table).where('createdAt', '<', cutoffTime).execute();
 }
 
-/** Counts the members who signed up since `startTime`, by the furthest step that they reported. */
+/**
+ * Counts the members who signed up since `startTime`, by their furthest step. A match and a met date
+ * count for the partner too, because only the phone that completes one reports it.
+ */
 export async function countMembersByFurthestStep(
   database: Database,
   startTime: Date,
 ): Promise<FunnelStepCount[]> {
   const { rows } = await sql<FunnelStepCount>`
+    with member_events as (
+      select user_id, name, chapter_number from analytics_events
+      union all
+      select partner_id, name, chapter_number
+      from analytics_events join match_members using (user_id)
+      where name = 'match_created'
+        or (name = 'date_met' and match_id in (select match_id from date_plans where state = 'met'))
+    )
     select step_index, count(*)::integer as member_count
     from (
       select max(
@@ -67,7 +78,7 @@ export async function countMembersByFurthestStep(
           else 0
         end
       ) as step_index
-      from users left join analytics_events on user_id = users.id
+      from users left join member_events on user_id = users.id
       where users.created_at >= ${startTime}
       group by users.id
     ) as members
