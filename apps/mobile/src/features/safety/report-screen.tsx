@@ -56,7 +56,9 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
             <Text variant="heading">
               {messageId ? "What's wrong with this message?" : 'What happened?'}
             </Text>
-            <Text color="textMuted">We won't tell {name} who reported them.</Text>
+            <Text color="textMuted">
+              We won't tell {name} who reported them, and your journal stays private.
+            </Text>
           </Column>
           <Column gap={8} role="radiogroup">
             {REPORT_REASONS.map((reason) => (
@@ -71,7 +73,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
           <FormTextField
             name="note"
             label="Details (optional)"
-            hint="A moderator will see this and any recent messages between you. Your journal stays private."
+            hint="A moderator will see this and any recent messages between you."
             multiline
             maxCodePointCount={MAX_REPORT_NOTE_LENGTH}
           />
