@@ -64,7 +64,7 @@ export function EmojiField({ name }: { name: string }): ReactElement {
       <FormTextField
         name={name}
         label="Your emoji"
-        hint={`Up to ${MAX_EMOJI_PER_TURN}. Tap above, or use your keyboard.`}
+        hint={`Up to ${MAX_EMOJI_PER_TURN}. Swipe for more, or use your keyboard.`}
         autoCorrect={false}
         returnKeyType="done"
         style={styles.input}

@@ -1,5 +1,6 @@
 import { MAX_ROULETTE_ANSWER_LENGTH } from '@overlap/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../ui/text-field.tsx';
 
 export function RouletteAnswerField({ name }: { name: string }): ReactElement {
@@ -9,6 +10,9 @@ export function RouletteAnswerField({ name }: { name: string }): ReactElement {
       label="Your answer"
       maxCodePointCount={MAX_ROULETTE_ANSWER_LENGTH}
       multiline
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { maxHeight: 160 } });

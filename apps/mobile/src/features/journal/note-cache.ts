@@ -14,12 +14,13 @@ export function getNotesQueryKey(matchId?: string): QueryKey {
   return [...JOURNAL_QUERIES.queryKey, matchId ?? 'all'];
 }
 
-/** Lists the notes of every cached list, once each, newest first. */
+/** Lists the latest cached version of each note, newest note first. */
 export function listCachedNotes(queryClient: QueryClient): JournalNote[] {
   const notes = queryClient
     .getQueriesData<NotePages>(JOURNAL_QUERIES)
     .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items);
+    .flatMap((page) => page.items)
+    .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
   const notesById = new Map(notes.map((note) => [note.id, note]));
   return [...notesById.values()].sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),

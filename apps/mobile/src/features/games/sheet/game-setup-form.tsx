@@ -5,7 +5,9 @@ import {
   type PromptUseCounts,
 } from '@overlap/domain';
 import { Formik } from 'formik';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useServices } from '../../../platform/services.ts';
 import { FormDraftSaver } from '../../../storage/form-draft-saver.ts';
 import { Button } from '../../../ui/button.tsx';
@@ -62,6 +64,7 @@ export function GameSetupForm(props: GameSetupFormProps): ReactElement {
   const { random } = useServices();
   const draft = useSetupDraft(matchId, kind);
   const { mutate: startGame, isPending } = useStartGame(matchId, kind);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const [promptId] = useState(() =>
     kind === 'two_truths' || kind === 'emoji_story'
       ? ''
@@ -74,6 +77,11 @@ export function GameSetupForm(props: GameSetupFormProps): ReactElement {
     startGame(gameSetupSchema.parse({ ...values, kind }), {
       onSuccess: (game) => game && onStarted(),
     });
+  // On a small phone, the last field's error would be behind the keyboard or the footer.
+  const scrollToLastField = (): void => {
+    Keyboard.dismiss();
+    scrollView.current?.scrollToEnd();
+  };
 
   return (
     <Formik<SetupValues>
@@ -82,7 +90,19 @@ export function GameSetupForm(props: GameSetupFormProps): ReactElement {
       onSubmit={submitSetup}
     >
       {({ handleSubmit }) => (
-        <Screen footer={<Button label="Send game" isLoading={isPending} onPress={handleSubmit} />}>
+        <Screen
+          scrollViewRef={scrollView}
+          footer={
+            <Button
+              label="Send game"
+              isLoading={isPending}
+              onPress={() => {
+                scrollToLastField();
+                handleSubmit();
+              }}
+            />
+          }
+        >
           <FormDraftSaver saveDraft={updateDraft} />
           <Text color="textMuted">{INSTRUCTIONS[kind]}</Text>
           <SetupFields kind={kind} promptUseCounts={promptUseCounts} />
