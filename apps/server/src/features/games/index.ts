@@ -1,2 +1,2 @@
 export { registerGameRoutes } from './routes.ts';
-export { createGame, loadGameViews, playGameMove } from './service.ts';
+export { loadGameViews } from './service.ts';
