@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@overlap/domain';
 import { FLAGGED_MESSAGE, sendText } from '../../../apps/server/test/chat.ts';
 import { buildProposal } from '../../../apps/server/test/date-plans.ts';
-import { createMatch, type TestMember } from '../../../apps/server/test/factories.ts';
+import { createMatch, createMember, type TestMember } from '../../../apps/server/test/factories.ts';
 import { createGame, sendGameMove } from '../../../apps/server/test/games.ts';
 import type { Scenario } from '../scenario.ts';
 
@@ -14,16 +14,23 @@ export async function captureScreens({
   async function createPartner(
     name: string,
     gender: 'woman' | 'man',
+    totalScore: number,
   ): Promise<TestMember & { matchId: string }> {
     const isVerified = name === 'Maya';
     const partner = await createDemoMember({ name, gender, isVerified, interests: ['hiking'] });
-    return { ...partner, matchId: await createMatch(server, member, partner) };
+    const matchId = await createMatch(server, member, partner);
+    await server.database
+      .updateTable('matches')
+      .set({ totalScore })
+      .where('id', '=', matchId)
+      .execute();
+    return { ...partner, matchId };
   }
 
   server.clock.advanceTime(-3 * DAY_MS);
-  const robin = await createPartner('Robin', 'woman');
+  const robin = await createPartner('Robin', 'woman', 71);
   server.clock.advanceTime(2 * DAY_MS - HOUR_MS);
-  const imani = await createPartner('Imani', 'woman');
+  const imani = await createPartner('Imani', 'woman', 76);
   await sendText(imani, imani.matchId, 'I have to ask about the sourdough.');
   await sendText(imani, imani.matchId, 'Does it really have a name?');
   await sendText(member, imani.matchId, 'Clint Yeastwood. He is four and very demanding.');
@@ -33,10 +40,10 @@ export async function captureScreens({
   for (const reader of [member, imani]) {
     await reader.put(`/v1/matches/${imani.matchId}/read-marker`, { sequence: 5 });
   }
-  const jonas = await createPartner('Jonas', 'man');
+  const jonas = await createPartner('Jonas', 'man', 79);
   await createGame(jonas, jonas.matchId, { kind: 'emoji_story', emoji: '🚲🌧️☕' });
   server.clock.setTime(new Date());
-  const maya = await createPartner('Maya', 'woman');
+  const maya = await createPartner('Maya', 'woman', 84);
   const game = await createGame(maya, maya.matchId, {
     kind: 'two_truths',
     statements: ['I once lived on a boat', 'I can juggle five oranges', 'I have never had coffee'],
@@ -49,8 +56,14 @@ export async function captureScreens({
   );
   await maya.post(`/v1/matches/${maya.matchId}/date-plans`, buildProposal(server, { slots }));
 
+  for (let likeCount = 0; likeCount < 4; likeCount++) {
+    const liker = await createMember(server);
+    await liker.put(`/v1/swipes/${member.id}`, { kind: 'like' });
+  }
+
   const app = await openApp(member);
   await app.press(/^Matches/);
+  await app.press('Not now');
   await app.capture('matches', 'Your turn in Emoji Story');
   await app.press(/^Chat with Maya/);
   await app.capture('chat', 'Lakeside Park boathouse');

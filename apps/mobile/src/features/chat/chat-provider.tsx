@@ -5,7 +5,7 @@ import { useServices } from '../../platform/services.ts';
 import { useRealtimeListener } from '../../realtime/realtime-provider.tsx';
 import { useSession } from '../../session/session-context.ts';
 import { discardGameDrafts } from '../games/game-drafts.ts';
-import { removeListedMatch } from '../matches/use-matches.ts';
+import { discardLaterMatchPages, removeListedMatch } from '../matches/use-matches.ts';
 import { setUnreadCount } from '../matches/use-unread-count.ts';
 import { ChatContext } from './chat-context.ts';
 import { createChatClient } from './delivery/chat-client.ts';
@@ -31,6 +31,7 @@ export function ChatProvider({ children }: { children: ReactNode }): ReactNode {
     }),
   );
 
+  useEffect(() => discardLaterMatchPages(queryClient), [queryClient]);
   useRealtimeListener(chatClient.handleEvent);
   useEffect(() => {
     const interval = setInterval(chatClient.retryPendingWork, RETRY_INTERVAL_MS);

@@ -13,18 +13,28 @@ import { mergeMatches, type MatchPage } from './merge-matches.ts';
 
 const queryKey = ['matches', 'list'];
 
+type MatchPages = InfiniteData<MatchPage>;
+
+function updatePages(queryClient: QueryClient, update: (data: MatchPages) => MatchPages): void {
+  // Without `updatedAt`, this would mark the rest of the list as fresh.
+  queryClient.setQueryData<MatchPages>(queryKey, (data) => data && update(data), { updatedAt: 0 });
+}
+
 /** The stored list holds the match's last message, so hiding its row is not enough. */
 export function removeListedMatch(queryClient: QueryClient, matchId: string): void {
   const removeMatch = (page: MatchPage): MatchPage => ({
     ...page,
     items: page.items.filter(({ id }) => id !== matchId),
   });
-  queryClient.setQueryData<InfiniteData<MatchPage>>(
-    queryKey,
-    (data) => data && { ...data, pages: data.pages.map(removeMatch) },
-    // By default this would mark the rest of the list as fresh.
-    { updatedAt: 0 },
-  );
+  updatePages(queryClient, (data) => ({ ...data, pages: data.pages.map(removeMatch) }));
+}
+
+/** For start-up. Otherwise, every page that was ever loaded would be stored and refetched forever. */
+export function discardLaterMatchPages(queryClient: QueryClient): void {
+  updatePages(queryClient, ({ pages, pageParams }) => ({
+    pages: pages.slice(0, 1),
+    pageParams: pageParams.slice(0, 1),
+  }));
 }
 
 export function useMatches(): UseInfiniteQueryResult<InfiniteData<Pick<MatchPage, 'items'>>> {
