@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp, type Phone } from '../harness/phone.tsx';
 import { listStoredBodies, openChat, postMessage, submitMessage } from '../support/chat.ts';
@@ -73,4 +73,16 @@ test('an unmatched member is listed as a former match that can be reported', asy
   await openSettingsList(phone, 'Former matches');
 
   expect(await phone.findByLabelText('Report Ben')).toBeOnTheScreen();
+});
+
+test('a long press on a message opens its report', async () => {
+  const { member, partner, matchId } = await server.createMatchedPair();
+  await postMessage(server, partner, matchId, 'Hello');
+  const phone = await launchApp(server, member);
+  await openChat(phone, 'Ben');
+
+  await fireEvent(await phone.findByLabelText('Ben: Hello'), 'longPress');
+  await phone.pressMenuItem('Report message');
+
+  expect(await phone.findByText("What's wrong with this message?")).toBeOnTheScreen();
 });

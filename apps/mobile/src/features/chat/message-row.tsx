@@ -63,7 +63,7 @@ function MessageContent(props: MessageRowProps): ReactElement {
     // The list recycles rows, so without the key a card would inherit another card's state.
     <Pressable key={message.id} accessible={false} onLongPress={showOptions}>
       {message.kind === 'game' ? (
-        <GameCard matchId={message.matchId} game={message.game} partnerName={partnerName} />
+        <GameCard game={message.game} partnerName={partnerName} />
       ) : (
         <DatePlanCard datePlan={message.datePlan} partner={{ id: partnerId, name: partnerName }} />
       )}

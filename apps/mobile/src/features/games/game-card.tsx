@@ -28,7 +28,6 @@ function GameContent({ game, partnerName }: GameContentProps): ReactElement {
 }
 
 interface GameCardProps {
-  matchId: string;
   game: GameView;
   partnerName: string;
 }

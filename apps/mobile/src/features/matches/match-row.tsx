@@ -58,7 +58,7 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps): ReactEleme
             {partner.name}
           </Text>
           <Text variant="small" color="textMuted">
-            · {totalScore}%
+            ·&nbsp;{totalScore}%
           </Text>
           <Text
             variant="caption"
