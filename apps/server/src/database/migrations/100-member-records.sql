@@ -1,9 +1,18 @@
 create index on photos (user_id, position) include (id) where state = 'approved';
 
--- One row for each onboarded member. `attributes` is what ranking reads, and `details` is the rest
--- of the profile. Both are JSON because the driver parses arrays and timestamps far more slowly.
+-- One row for each onboarded member. `attributes` is what ranking reads, in the order of
+-- `AttributeTuple`: with keys it takes twice as long to parse. `details` is the rest of the profile.
 create view member_records with (security_invoker) as
-select users.id, users.user_key, to_json(attributes) as attributes, to_json(details) as details
+select users.id, user_key, to_json(details) as details,
+  json_build_array(
+    user_key, users.status, is_verified, trust_score,
+    (extract(epoch from last_active_at) * 1000)::bigint,
+    birthdate, gender, is_discoverable, is_incognito, interests, lifestyle, value_ranking,
+    top_values, goals, is_social_protection_discoverable, seeking, min_age, max_age,
+    max_distance_km, city_id,
+    (extract(epoch from boost_expires_at) * 1000)::bigint,
+    (select count(*) from photos where photos.user_id = users.id and photos.state = 'approved')
+  ) as attributes
 from users
 join profiles on profiles.user_id = users.id
 join profile_descriptions on profile_descriptions.user_id = users.id
@@ -15,18 +24,6 @@ cross join lateral (
   select drinking, smoking, activity, social_energy as "socialEnergy",
     children_preference as "childrenPreference"
 ) as lifestyle
-cross join lateral (
-  select users.user_key as "userKey", users.status, users.is_verified as "isVerified",
-    users.trust_score as "trustScore", users.last_active_at as "lastActiveAt",
-    birthdate, gender, is_discoverable as "isDiscoverable", is_incognito as "isIncognito",
-    interests, lifestyle, value_ranking as "valueRanking", top_values as "topValues",
-    goals, is_social_protection_discoverable as "isSocialProtectionDiscoverable",
-    seeking, min_age as "minAge", max_age as "maxAge", max_distance_km as "maxDistanceKm",
-    city_id as "cityId", boost_expires_at as "boostExpiresAt",
-    (
-      select count(*) from photos where photos.user_id = users.id and photos.state = 'approved'
-    ) as "approvedPhotoCount"
-) as attributes
 cross join lateral (
   select profiles.name, gender_description as "genderDescription", bio, prompts,
     case when is_orientation_visible then orientation end as orientation,

@@ -2,10 +2,11 @@ import type { PromptAnswer } from '@overlap/domain';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { sortPair } from '../matches/index.ts';
+import { decodeAttributes, type AttributeTuple } from './ranking/attribute-tuple.ts';
 import type { MemberRelations } from './ranking/eligibility.ts';
 import type { MemberAttributes } from './ranking/member-attributes.ts';
 
-/** A row of `member_records`. It holds private fields: send only `buildMemberProfile`'s result. */
+/** Holds private fields: send only `buildMemberProfile`'s result. */
 export interface MemberRecord {
   id: string;
   userKey: number;
@@ -20,24 +21,31 @@ export interface MemberRecord {
   };
 }
 
+/** A row of `member_records`. */
+export type MemberRow = Omit<MemberRecord, 'attributes'> & { attributes: AttributeTuple };
+
+export function decodeMemberRow(row: MemberRow): MemberRecord {
+  return { ...row, attributes: decodeAttributes(row.attributes) };
+}
+
 export async function findMemberRecord(
   transaction: Transaction,
   userId: string,
 ): Promise<MemberRecord | undefined> {
-  const { rows } = await sql<MemberRecord>`
+  const { rows } = await sql<MemberRow>`
     select * from list_member_records(array[find_user_key(${userId})])
   `.execute(transaction);
-  return rows[0];
+  return rows.map(decodeMemberRow)[0];
 }
 
 export async function loadMemberRecords(
   transaction: Transaction,
   userKeys: number[],
 ): Promise<Map<number, MemberRecord>> {
-  const { rows } = await sql<MemberRecord>`
+  const { rows } = await sql<MemberRow>`
     select * from list_member_records(${userKeys})
   `.execute(transaction);
-  return new Map(rows.map((record) => [record.userKey, record]));
+  return new Map(rows.map((row) => [row.userKey, decodeMemberRow(row)]));
 }
 
 /** Returns the current member's relations with `onlyUserId`, or with everyone without it. */

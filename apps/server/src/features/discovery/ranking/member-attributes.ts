@@ -8,13 +8,13 @@ import {
 } from '@overlap/domain';
 import type { UserStatus } from '../../../database/schema.generated.ts';
 
-/** The `attributes` column of `member_records`. Its instants are ISO 8601 strings. */
+/** Everything that eligibility, filters and ranking read of a member. */
 export interface MemberAttributes {
   userKey: number;
   status: UserStatus;
   isVerified: boolean;
   trustScore: number;
-  lastActiveAt: string;
+  lastActiveTimeMs: number;
   birthdate: string;
   gender: Gender;
   isDiscoverable: boolean;
@@ -30,7 +30,7 @@ export interface MemberAttributes {
   maxAge: number;
   maxDistanceKm: number;
   cityId: number;
-  boostExpiresAt: string | null;
+  boostExpiryTimeMs: number | null;
   approvedPhotoCount: number;
 }
 

@@ -49,7 +49,7 @@ export class MemberStore {
 
   /** `member` must not be in the store. */
   addMember(member: MemberAttributes): void {
-    const { userKey, cityId, gender, boostExpiresAt } = member;
+    const { userKey, cityId, gender, boostExpiryTimeMs } = member;
     if (userKey >= this.#rowsByUserKey.length) {
       const length = Math.ceil((userKey + 1) * GROWTH_FACTOR);
       this.#partitionIdsByUserKey = resizeArray(this.#partitionIdsByUserKey, length);
@@ -62,8 +62,8 @@ export class MemberStore {
     this.#partitionIdsByUserKey[userKey] = partitionId;
     this.#rowsByUserKey[userKey] = row;
     partition.writeRow(row, member);
-    if (boostExpiresAt) {
-      this.#boostExpiryTimesMs.set(userKey, Date.parse(boostExpiresAt));
+    if (boostExpiryTimeMs) {
+      this.#boostExpiryTimesMs.set(userKey, boostExpiryTimeMs);
     }
   }
 

@@ -74,7 +74,7 @@ export class Partition {
   }
 
   writeRow(row: number, member: MemberAttributes): void {
-    const lastActiveMinute = Math.floor(Date.parse(member.lastActiveAt) / MINUTE_MS);
+    const lastActiveMinute = Math.floor(member.lastActiveTimeMs / MINUTE_MS);
     this.#writeValue(COLUMNS.userKey, row, member.userKey);
     this.#writeValue(COLUMNS.birthdate, row, encodeDate(member.birthdate));
     this.#writeValue(COLUMNS.minAge, row, member.minAge);
