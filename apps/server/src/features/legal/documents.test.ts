@@ -47,6 +47,12 @@ test('a byte order mark and CRLF line endings change nothing', async () => {
   expect(renderDocument('terms', settings)).toBe('<h1>Règles</h1>\n<p>Be kind.</p>\n');
 });
 
+test('a no-break space after a heading marker still makes a heading', async () => {
+  const settings = await writeOperatorFile('terms.md', '#\u00A0Rules');
+
+  expect(renderDocument('terms', settings)).toBe('<h1>Rules</h1>\n');
+});
+
 test('HTML in a document stays text', async () => {
   const settings = await writeOperatorFile('terms.md', '<b>Rules</b>');
 

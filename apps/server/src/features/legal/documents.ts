@@ -61,7 +61,8 @@ function readDocumentSource(filePath: string): string {
   if (!isUtf8(content) || source.trim() === '') {
     throw new Error(`filePath ${filePath} must hold Markdown text in UTF-8`);
   }
-  return source;
+  // Pasted text has no-break spaces, which Markdown does not accept after `#` or `-`.
+  return source.replace(/\p{Zs}/gu, ' ');
 }
 
 /** Renders the operator's document, or the bundled one, as HTML. Throws for an invalid file. */
