@@ -1,0 +1,75 @@
+import { setUpServer } from '../harness/acceptance-server.ts';
+import { launchApp, signInWithEmail, type Phone } from '../harness/phone.tsx';
+import { launchInSetting } from '../support/privacy.ts';
+
+const server = setUpServer();
+
+async function launchInDeletion() {
+  const member = await server.createMember({ name: 'Ana' });
+  return { member, phone: await launchInSetting(server, member, 'Delete my account and data') };
+}
+
+async function confirmDeletion(phone: Phone) {
+  await phone.press('Delete my account');
+  await phone.pressDialogButton('Delete');
+}
+
+test("a deleted profile vanishes from another member's Discover at once", async () => {
+  const { phone } = await launchInDeletion();
+  const viewerPhone = await launchApp(server, await server.createMember());
+  await viewerPhone.findByLabelText("View Ana's profile");
+  await viewerPhone.press('You');
+
+  await confirmDeletion(phone);
+  await phone.findByText('Continue with email');
+  await viewerPhone.press('Discover');
+
+  expect(await viewerPhone.findByText(/No one new nearby/)).toBeOnTheScreen();
+});
+
+test('nothing is deleted when the member cancels the question', async () => {
+  const { phone } = await launchInDeletion();
+
+  await phone.press('Delete my account');
+  await phone.pressDialogButton('Cancel');
+  await phone.findByRole('button', { name: 'Delete my account', disabled: false });
+
+  expect(await server.query('select status from users')).toEqual([{ status: 'active' }]);
+});
+
+test('the phone is cleared even if the response is lost and the retry is refused', async () => {
+  const { member, phone } = await launchInDeletion();
+  const { network, storage } = phone.services;
+  storage.values.set(`v1/${member.id}/unsent/draft`, '"An unsent draft"');
+  jest.spyOn(network, 'fetch').mockImplementation(async (request, options) => {
+    const response = await fetch(request, options);
+    if (request.method === 'DELETE' && response.ok) {
+      throw new TypeError('fetch failed');
+    }
+    return response;
+  });
+
+  await confirmDeletion(phone);
+  await phone.findByText(/^You're signed out/);
+
+  expect([...storage.values, ...storage.secrets]).toEqual([]);
+});
+
+test('offline, the deletion fails visibly and the member stays signed in', async () => {
+  const { phone } = await launchInDeletion();
+  await phone.setOnline(false);
+
+  await confirmDeletion(phone);
+
+  await phone.findByText("You're offline. Reconnect and try again.");
+  expect(phone.getByText('A subscription continues')).toBeOnTheScreen();
+});
+
+test('a sign-in before the purge explains that the account is being deleted', async () => {
+  const { member, phone } = await launchInDeletion();
+  await confirmDeletion(phone);
+
+  await signInWithEmail(server, phone, member.identifier);
+
+  expect(await phone.findByText(/This account is being deleted/)).toBeOnTheScreen();
+});

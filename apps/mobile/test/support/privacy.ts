@@ -1,0 +1,25 @@
+import { readBody } from '../../src/api/api-client.ts';
+import type { AcceptanceServer } from '../harness/acceptance-server.ts';
+import { launchApp } from '../harness/phone.tsx';
+
+type Member = { id: string; token: string };
+
+/** Launches the app and opens the screen of this row in Settings. */
+export async function launchInSetting(server: AcceptanceServer, member: Member, rowLabel: string) {
+  const phone = await launchApp(server, member);
+  await phone.press('You');
+  await phone.press('Settings');
+  await phone.findByText('Blocked people');
+  await phone.press(rowLabel);
+  return phone;
+}
+
+export function launchInPrivacy(server: AcceptanceServer, member: Member) {
+  return launchInSetting(server, member, 'Privacy and safety');
+}
+
+/** Reads the viewer's Discover cards outside the screens. */
+export async function listCardIds(server: AcceptanceServer, viewer: Member) {
+  const { cards } = await readBody(server.createApiClient(viewer).GET('/v1/discovery/cards'));
+  return cards.map((card) => card.id);
+}
