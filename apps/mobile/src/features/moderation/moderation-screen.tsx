@@ -1,5 +1,4 @@
 import type { CaseKind } from '@overlap/domain';
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -10,9 +9,10 @@ import Images from 'lucide-react-native/icons/images';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ApiSchemas } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus.ts';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
@@ -101,8 +101,7 @@ function QueueOverview({ counts }: { counts: QueueCount[] }): ReactElement {
 
 export function ModerationScreen(): ReactElement {
   const countsQuery = useQueueCounts();
-  const { refetch } = countsQuery;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefetchOnFocus(countsQuery);
   return (
     <TabScreen title="Moderation">
       <QueryContent query={countsQuery}>
