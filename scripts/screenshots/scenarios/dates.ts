@@ -82,12 +82,10 @@ export async function captureScreens(scenario: Scenario): Promise<void> {
   await app.capture('date-card', 'Maya suggests a date');
   await app.press('Plan a date');
   await app.capture('date-planner', 'Ideas for you two');
-  await app.typeText('What', 'Climbing, then noodles');
+  await app.page.getByRole('radio').last().click();
+  await app.press('Suggest this date');
+  await app.capture('date-planner-error', 'Suggest at least one time.');
   await app.press('Add a map pin');
   await app.press('Map');
   await app.capture('date-planner-pin', "Tap where you'll meet");
-  await app.press('Done');
-  await app.typeText('Where', 'Mission Cliffs');
-  await app.press('Suggest this date');
-  await app.capture('date-planner-error', 'Suggest at least one time.');
 }

@@ -1,6 +1,7 @@
 import { addDuration, formatDateSlot, HOUR_MS } from '@overlap/domain';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
+import { openChat } from '../support/chat.ts';
 import { addSlot, buildSlot, DATE_PLACE, DATE_TITLE, openPlanner } from '../support/dates.ts';
 
 const server = setUpServer();
@@ -17,8 +18,7 @@ test('accepting the second of two slots confirms the date and exports that slot'
   await phone.press('Suggest this date');
 
   const partnerPhone = await launchApp(server, partner);
-  await partnerPhone.press(/^Matches/);
-  await partnerPhone.press(/^Chat with Ana/);
+  await openChat(partnerPhone, 'Ana');
   await partnerPhone.press(formatDateSlot(secondSlot));
   await partnerPhone.press('Accept');
   await phone.findByText('Date confirmed');

@@ -1,4 +1,5 @@
 import { DAY_MS, formatDateSlot } from '@overlap/domain';
+import { waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { createFakeServices } from '../harness/fake-services.ts';
 import { launchApp } from '../harness/phone.tsx';
@@ -95,6 +96,21 @@ test('a draft with a pin survives a restart and is sent whole', async () => {
   expect(await server.query('select title, place, slots from date_plans')).toEqual([
     { title: DATE_TITLE, place: DATE_PLACE, slots: [new Date(slot)] },
   ]);
+});
+
+test('the end of the match discards its draft', async () => {
+  const { member, partner, matchId } = await server.createMatchedPair();
+  const phone = await launchApp(server, member);
+  await openPlanner(phone);
+  await phone.typeText('What', DATE_TITLE);
+  const readStorage = () => [...phone.services.storage.values.values()].join();
+  await waitFor(() => expect(readStorage()).toContain(DATE_TITLE));
+
+  await server
+    .createApiClient(partner)
+    .DELETE('/v1/matches/{matchId}', { params: { path: { matchId } } });
+
+  await waitFor(() => expect(readStorage()).not.toContain(DATE_TITLE));
 });
 
 test('a proposal without a time is explained beside the field', async () => {

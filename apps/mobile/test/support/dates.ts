@@ -3,6 +3,7 @@ import { DAY_MS, type DatePlanProposal } from '@overlap/domain';
 import { readBody } from '../../src/api/api-client.ts';
 import type { AcceptanceServer } from '../harness/acceptance-server.ts';
 import { launchApp, type Phone } from '../harness/phone.tsx';
+import { openChat } from './chat.ts';
 
 type MatchedPair = Awaited<ReturnType<AcceptanceServer['createMatchedPair']>>;
 
@@ -53,8 +54,7 @@ export async function launchDatesTab(...parameters: Parameters<typeof launchApp>
 }
 
 export async function openPlanner(phone: Phone) {
-  await phone.press(/^Matches/);
-  await phone.press(/^Chat with/);
+  await openChat(phone, 'Ben');
   await phone.press('Plan a date');
 }
 

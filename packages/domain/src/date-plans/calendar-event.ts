@@ -2,7 +2,7 @@ import { addDuration } from '../time.ts';
 import { DATE_DURATION_MS } from './date-plan-timing.ts';
 import type { DatePlan } from './date-plan.ts';
 
-export interface DateCalendarEvent {
+interface DateCalendarEvent {
   title: string;
   location: string;
   startTime: Date;

@@ -4,7 +4,6 @@ export type { DatePlanErrorCode } from './date-plan-error.ts';
 export * from './date-plan-input.ts';
 export * from './date-plan-status.ts';
 export {
-  DATE_DURATION_MS,
   MEETING_PROMPT_DELAY_MS,
   MEETING_PROMPT_TIMEOUT_MS,
   findSlotViolation,

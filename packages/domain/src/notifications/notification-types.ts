@@ -21,4 +21,3 @@ export const pushDataSchema = z.object({
   type: z.enum(NOTIFICATION_TYPES),
   matchId: z.uuid().optional(),
 });
-export type PushData = z.infer<typeof pushDataSchema>;

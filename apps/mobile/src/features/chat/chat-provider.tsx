@@ -4,6 +4,7 @@ import { useApi } from '../../api/api-context.ts';
 import { useServices } from '../../platform/services.ts';
 import { useRealtimeListener } from '../../realtime/realtime-provider.tsx';
 import { useSession } from '../../session/session-context.ts';
+import { discardDatePlanDraft } from '../dates/date-plan-draft.ts';
 import { discardGameDrafts } from '../games/game-drafts.ts';
 import { discardLaterMatchPages, removeListedMatch } from '../matches/use-matches.ts';
 import { setUnreadCount } from '../matches/use-unread-count.ts';
@@ -26,6 +27,7 @@ export function ChatProvider({ children }: { children: ReactNode }): ReactNode {
       onMatchEnded(matchId) {
         removeListedMatch(queryClient, matchId);
         discardGameDrafts(storage, matchId);
+        discardDatePlanDraft(storage, matchId);
       },
       onUnreadCount: (unreadCount) => setUnreadCount(queryClient, unreadCount),
     }),

@@ -3,14 +3,12 @@ import { Card } from '../../ui/card.tsx';
 import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { DatePlanDetails } from './date-plan-details.tsx';
 import type { DatePlanProps } from './date-plan-props.ts';
-import { useCurrentDatePlan } from './use-current-date-plan.ts';
 
 export function DatePlanCard({ datePlan, partner }: DatePlanProps): ReactElement {
   const currentTime = useCurrentTime();
-  const currentPlan = useCurrentDatePlan(datePlan, currentTime);
   return (
     <Card>
-      <DatePlanDetails datePlan={currentPlan} partner={partner} currentTime={currentTime} />
+      <DatePlanDetails datePlan={datePlan} partner={partner} currentTime={currentTime} />
     </Card>
   );
 }

@@ -1,58 +1,65 @@
-import { datePlanProposalSchema } from '@overlap/domain';
-import { Formik } from 'formik';
-import type { ReactElement } from 'react';
-import { z } from 'zod';
+import { datePlanProposalSchema, type DatePlanProposal } from '@overlap/domain';
+import { FormikProvider, useFormik } from 'formik';
+import { useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
 import { FormDraftSaver } from '../../storage/form-draft-saver.ts';
-import { useDraft } from '../../storage/use-draft.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useDatePlanDraft } from './date-plan-draft.ts';
 import { IdeaFields } from './idea-fields.tsx';
 import { PinField } from './pin-field.tsx';
 import { validateSlotsForm } from './slot-rules.ts';
 import { SlotsField } from './slots-field.tsx';
 import { useProposeDate } from './use-date-plan-mutations.ts';
 
-const draftSchema = z.object({
-  title: z.string(),
-  place: z.string(),
-  pin: datePlanProposalSchema.shape.pin,
-  slots: z.array(z.iso.datetime()),
-});
-const EMPTY_DRAFT: z.infer<typeof draftSchema> = { title: '', place: '', pin: null, slots: [] };
+const EMPTY_PROPOSAL: DatePlanProposal = { title: '', place: '', pin: null, slots: [] };
 
 export function DatePlannerScreen({ route, navigation }: ScreenProps<'DatePlanner'>): ReactElement {
   const { matchId, partnerId } = route.params;
   const { device } = useServices();
-  const draft = useDraft(`date-plan/${matchId}`, draftSchema);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const draft = useDatePlanDraft(matchId);
   const proposeDate = useProposeDate(matchId, draft.discardDraft);
+  const form = useFormik({
+    initialValues: draft.initialValue ?? EMPTY_PROPOSAL,
+    validate: (values) =>
+      validateSlotsForm(datePlanProposalSchema, values, device.getCurrentTime()),
+    onSubmit: (values) =>
+      proposeDate.mutate(values, { onSuccess: (isSent) => isSent && navigation.goBack() }),
+  });
+
+  const submitProposal = async (): Promise<void> => {
+    Keyboard.dismiss();
+    form.handleSubmit();
+    // On a small phone, the invalid field can be outside the viewport.
+    const errors = await form.validateForm();
+    if (errors.title) {
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    } else if (errors.place || errors.slots) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  };
+
   return (
-    <Formik
-      initialValues={draft.initialValue ?? EMPTY_DRAFT}
-      validate={(values) =>
-        validateSlotsForm(datePlanProposalSchema, values, device.getCurrentTime())
-      }
-      onSubmit={(values) =>
-        proposeDate.mutate(values, { onSuccess: (isSent) => isSent && navigation.goBack() })
-      }
-    >
-      {({ handleSubmit }) => (
-        <Screen
-          footer={
-            <Button
-              label="Suggest this date"
-              isLoading={proposeDate.isPending}
-              onPress={handleSubmit}
-            />
-          }
-        >
-          <FormDraftSaver saveDraft={draft.saveDraft} />
-          <IdeaFields partnerId={partnerId} />
-          <PinField />
-          <SlotsField />
-        </Screen>
-      )}
-    </Formik>
+    <FormikProvider value={form}>
+      <Screen
+        scrollViewRef={scrollViewRef}
+        footer={
+          <Button
+            label="Suggest this date"
+            isLoading={proposeDate.isPending}
+            onPress={() => void submitProposal()}
+          />
+        }
+      >
+        <FormDraftSaver saveDraft={draft.saveDraft} />
+        <IdeaFields partnerId={partnerId} />
+        <PinField />
+        <SlotsField />
+      </Screen>
+    </FormikProvider>
   );
 }

@@ -1,13 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useTrackEvent } from '../telemetry/use-track-event.ts';
 import type { DatePlanProps } from './date-plan-props.ts';
 import { useAnswerMeetingPrompt } from './use-date-plan-mutations.ts';
 
@@ -42,17 +41,9 @@ export function MeetingPrompt({ datePlan, partner }: DatePlanProps): ReactElemen
 }
 
 export function FinishedDateActions({ datePlan, partner }: DatePlanProps): ReactElement {
-  const { matchId, state } = datePlan;
+  const { matchId } = datePlan;
   const navigation = useRootNavigation();
   const { random } = useServices();
-  const trackEvent = useTrackEvent();
-  // Tracking in the mutation would miss the member who answered first.
-  useEffect(() => {
-    if (state === 'met') {
-      trackEvent({ name: 'date_met' });
-    }
-  }, [state, trackEvent]);
-
   return (
     <Row justify="space-around" style={layoutStyles.wrap}>
       <Button

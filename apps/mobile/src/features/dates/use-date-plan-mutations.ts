@@ -1,10 +1,12 @@
 import type { DatePlanProposal, DatePlanView } from '@overlap/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { readBody } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
 import { useServices } from '../../platform/services.ts';
 import { useSynchronizeChat } from '../chat/use-synchronize-chat.ts';
 import { useScreenedRequest } from '../screening/use-screened-request.ts';
+import { useTrackEvent } from '../telemetry/use-track-event.ts';
 import { DATE_ERROR_MESSAGES } from './error-messages.ts';
 
 type DatePlanMutation<Variables = void, Result = void> = UseMutationResult<
@@ -135,10 +137,16 @@ export function useCancelDate(datePlan: DatePlanView, partnerName: string): Date
 export function useAnswerMeetingPrompt(datePlan: DatePlanView): DatePlanMutation<boolean> {
   const { id: datePlanId, matchId } = datePlan;
   const api = useApi();
+  const trackEvent = useTrackEvent();
   return useDatePlanMutation(matchId, async (hasMet) => {
-    await api.PUT('/v1/date-plans/{datePlanId}/meeting-answer', {
-      params: { path: { datePlanId } },
-      body: { hasMet },
-    });
+    const { state } = await readBody(
+      api.PUT('/v1/date-plans/{datePlanId}/meeting-answer', {
+        params: { path: { datePlanId } },
+        body: { hasMet },
+      }),
+    );
+    if (state === 'met') {
+      trackEvent({ name: 'date_met' });
+    }
   });
 }

@@ -1,7 +1,5 @@
 import type { NotificationPreferences } from '@overlap/domain';
-import { useMutation } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useAppConfig } from '../../api/use-app-config.ts';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
@@ -11,32 +9,22 @@ import { ListSection, SwitchRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { PermissionNotice } from '../profile/chapters/permission-notice.tsx';
 import {
   useNotificationPreferences,
   useUpdateNotificationPreferences,
 } from './use-notification-preferences.ts';
 import { usePushPermission, useRequestPushPermission } from './use-push-permission.ts';
 
-function PermissionNotice(): ReactElement | null {
-  const { device } = useServices();
+function PushPermissionNotice(): ReactElement | null {
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
-  const openSystemSettings = useMutation({ mutationFn: () => device.openSystemSettings() });
-  if (!permission || permission === 'granted') {
-    return null;
+  const message = 'Allow notifications to know when a match writes.';
+  if (permission === 'undetermined') {
+    const action = { label: 'Allow', onPress: requestPermission.mutate };
+    return <Notice color="primary" message={message} action={action} />;
   }
-  return (
-    <Notice
-      icon={BellOff}
-      color="primary"
-      message="Notifications are off, so you could miss a message or a changed plan."
-      action={
-        permission === 'denied'
-          ? { label: 'Open settings', onPress: openSystemSettings.mutate }
-          : { label: 'Turn on', onPress: requestPermission.mutate }
-      }
-    />
-  );
+  return permission === 'denied' ? <PermissionNotice message={message} /> : null;
 }
 
 interface PreferenceSwitchProps {
@@ -63,7 +51,7 @@ function PushSettings(): ReactElement {
     <QueryContent query={useNotificationPreferences()}>
       {(preferences) => (
         <>
-          <PermissionNotice />
+          <PushPermissionNotice />
           <ListSection title="Notify me about">
             <PreferenceSwitch
               preferences={preferences}

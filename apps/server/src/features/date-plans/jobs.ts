@@ -88,7 +88,7 @@ async function cancelUpcomingDates(context: TransactionContext, matchId: string)
   }
   for (const datePlan of await listUnresolvedDatePlans(context.transaction, matchId)) {
     await updateDatePlan(context.transaction, cancelDatePlanAsSystem(datePlan, match.endedAt));
-    // A push during the date would announce a block to the person across the table.
+    // Once the date has started, a push could disclose a block while the two are together.
     if (datePlan.chosenSlot && datePlan.chosenSlot > match.endedAt) {
       await sendCancellation(context, match.firstUserId, datePlan);
       await sendCancellation(context, match.secondUserId, datePlan);
