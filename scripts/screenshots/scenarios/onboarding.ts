@@ -47,9 +47,10 @@ async function captureAbout(app: PreviewPage): Promise<void> {
     await app.press(question);
     await app.typeText(`Answer ${index + 1}`, answer);
   }
-  await app.capture('onboarding-answers', 'Answer 3');
+  await app.page.getByText('Add interests').scrollIntoViewIfNeeded();
+  await app.capture('onboarding-answers', 'Hiking');
   await app.page.getByText('In your own words', { exact: true }).scrollIntoViewIfNeeded();
-  await app.capture('onboarding-about', 'Hiking');
+  await app.capture('onboarding-about', 'Answer 1');
   await app.press('Next');
 }
 
@@ -59,6 +60,8 @@ async function captureGoals(app: PreviewPage): Promise<void> {
   await app.press('Social protection');
   await app.page.getByText('Privacy and safety').scrollIntoViewIfNeeded();
   await app.capture('onboarding-social-protection', 'This goal stays private');
+  await app.press('Next');
+  await app.capture('onboarding-goals-errors', 'Choose your city.');
   await app.press('Men');
   await app.press('Use my location');
   await app.capture('onboarding-location-denied', 'Location access is off');

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { readBody } from '../../src/api/api-client.ts';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
@@ -47,6 +49,17 @@ test('a new account completes all six chapters and reaches Discover', async () =
       cityId: await server.getCityId('San Francisco, California'),
     },
   });
+});
+
+test("the platform's back button opens the previous chapter of a resumed onboarding", async () => {
+  const phone = await launchAtChapter(4);
+  await phone.findByText('How do you live?');
+
+  await (Platform.OS === 'android'
+    ? act(() => DeviceEventEmitter.emit('hardwareBackPress'))
+    : phone.press('Previous chapter'));
+
+  expect(await phone.findByText('Chapter 3 of 6 · About')).toBeOnTheScreen();
 });
 
 test('one photo does not complete the photos chapter', async () => {

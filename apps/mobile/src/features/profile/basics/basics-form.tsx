@@ -7,6 +7,7 @@ import { FormTextField } from '../../../ui/text-field.tsx';
 import { parseCalendarDate, useCurrentDate } from '../calendar-date.ts';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
+import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { CHAPTER_ERROR_MESSAGES } from '../error-messages.ts';
 import { BirthdateField } from './birthdate-field.tsx';
 import { GenderFields, OrientationFields } from './identity-fields.tsx';
@@ -63,15 +64,19 @@ export function BasicsForm(props: ChapterProps): ReactElement {
         birthdate === basics?.birthdate ? undefined : buildAgeConfirmation(birthdate, currentDate)
       }
     >
-      <FormTextField
-        name="name"
-        label="First name"
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
-      <BirthdateField currentDate={currentDate} />
+      <FieldAnchor name="name">
+        <FormTextField
+          name="name"
+          label="First name"
+          autoCapitalize="words"
+          autoComplete="given-name"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </FieldAnchor>
+      <FieldAnchor name="birthdate">
+        <BirthdateField currentDate={currentDate} />
+      </FieldAnchor>
       <GenderFields />
       <OrientationFields />
     </ChapterForm>

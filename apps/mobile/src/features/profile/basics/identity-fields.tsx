@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SwitchRow } from '../../../ui/list-row.tsx';
 import { FormTextField } from '../../../ui/text-field.tsx';
 import { ChipField } from '../chapters/chip-field.tsx';
+import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { useFormField } from '../chapters/use-form-field.ts';
 
 const UNSTATED_ORIENTATION = '';
@@ -23,22 +24,26 @@ export function GenderFields(): ReactElement {
   const { value: gender, error, setValue } = useFormField<Gender | null>('gender');
   return (
     <>
-      <ChipField
-        label="Gender"
-        error={error}
-        role="radio"
-        options={GENDERS}
-        getLabel={(option) => GENDER_LABELS[option]}
-        isSelected={(option) => option === gender}
-        onPress={setValue}
-      />
-      <FormTextField
-        name="genderDescription"
-        label="Gender in your own words"
-        placeholder="Optional"
-        hint="This appears on your profile."
-        returnKeyType="done"
-      />
+      <FieldAnchor name="gender">
+        <ChipField
+          label="Gender"
+          error={error}
+          role="radio"
+          options={GENDERS}
+          getLabel={(option) => GENDER_LABELS[option]}
+          isSelected={(option) => option === gender}
+          onPress={setValue}
+        />
+      </FieldAnchor>
+      <FieldAnchor name="genderDescription">
+        <FormTextField
+          name="genderDescription"
+          label="Gender in your own words"
+          placeholder="Optional"
+          hint="This appears on your profile."
+          returnKeyType="done"
+        />
+      </FieldAnchor>
     </>
   );
 }

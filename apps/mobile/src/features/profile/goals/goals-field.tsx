@@ -1,7 +1,8 @@
 import { GOAL_LABELS, GOALS, type Goal, type GoalsChapter } from '@overlap/domain';
 import { useFormikContext } from 'formik';
 import { Fragment, type ReactElement } from 'react';
-import { Field } from '../../../ui/field.tsx';
+import { ErrorText } from '../../../ui/field.tsx';
+import { Column } from '../../../ui/layout.tsx';
 import { OptionRow } from '../../../ui/option-row.tsx';
 import { toggleItem } from '../../../ui/toggle-item.ts';
 import { useFormField } from '../chapters/use-form-field.ts';
@@ -30,7 +31,8 @@ export function GoalsField(): ReactElement {
     });
 
   return (
-    <Field label="Goals" error={error}>
+    <Column gap={8}>
+      <ErrorText message={error} />
       {GOALS.map((goal) => (
         <Fragment key={goal}>
           <OptionRow
@@ -43,6 +45,6 @@ export function GoalsField(): ReactElement {
           {goal === 'social_protection' && values.goals.includes(goal) && <SocialProtectionCard />}
         </Fragment>
       ))}
-    </Field>
+    </Column>
   );
 }

@@ -14,6 +14,7 @@ import { useCurrentDate } from '../calendar-date.ts';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
 import { ChipField } from '../chapters/chip-field.tsx';
+import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { useFormField } from '../chapters/use-form-field.ts';
 import { CityField } from './city-field.tsx';
 import { GoalsField } from './goals-field.tsx';
@@ -73,10 +74,16 @@ export function GoalsForm(props: ChapterProps): ReactElement {
       draftSchema={goalsDraftSchema}
       answersSchema={goalsChapterSchema}
     >
-      <GoalsField />
-      <SeekingField />
+      <FieldAnchor name="goals">
+        <GoalsField />
+      </FieldAnchor>
+      <FieldAnchor name="seeking">
+        <SeekingField />
+      </FieldAnchor>
       <RangeFields />
-      <CityField />
+      <FieldAnchor name="cityId">
+        <CityField />
+      </FieldAnchor>
     </ChapterForm>
   );
 }

@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/layout.tsx';
 import { SliderField } from '../../../ui/slider-field.tsx';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
@@ -47,9 +48,11 @@ export function LifestyleForm(props: ChapterProps): ReactElement {
       draftSchema={lifestyleChapterSchema}
       answersSchema={lifestyleChapterSchema}
     >
-      {LIFESTYLE_DIMENSIONS.map((dimension) => (
-        <LifestyleSlider key={dimension} dimension={dimension} />
-      ))}
+      <Column gap={8}>
+        {LIFESTYLE_DIMENSIONS.map((dimension) => (
+          <LifestyleSlider key={dimension} dimension={dimension} />
+        ))}
+      </Column>
     </ChapterForm>
   );
 }

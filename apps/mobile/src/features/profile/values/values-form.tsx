@@ -10,8 +10,10 @@ import type { ReactElement } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { z } from 'zod';
 import { ErrorText } from '../../../ui/field.tsx';
+import { Column } from '../../../ui/layout.tsx';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
+import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { listMoveActions } from '../chapters/move-actions.ts';
 import { ReorderableGrid, type AnimatedScrollViewRef } from '../chapters/reorderable-grid.tsx';
 import { useFormField } from '../chapters/use-form-field.ts';
@@ -34,7 +36,7 @@ function ValueList({ scrollViewRef }: { scrollViewRef: AnimatedScrollViewRef }):
   const setRanking = (ranking: PersonalValue[]): void =>
     void setValues(applyRanking(selection, ranking));
   return (
-    <>
+    <Column gap={8}>
       <ErrorText message={topValues.error} />
       <ReorderableGrid
         items={selection.valueRanking}
@@ -52,7 +54,7 @@ function ValueList({ scrollViewRef }: { scrollViewRef: AnimatedScrollViewRef }):
           />
         )}
       />
-    </>
+    </Column>
   );
 }
 
@@ -66,7 +68,9 @@ export function ValuesForm(props: ChapterProps): ReactElement {
       answersSchema={valuesChapterSchema}
       scrollViewRef={scrollViewRef}
     >
-      <ValueList scrollViewRef={scrollViewRef} />
+      <FieldAnchor name="topValues">
+        <ValueList scrollViewRef={scrollViewRef} />
+      </FieldAnchor>
     </ChapterForm>
   );
 }
