@@ -37,7 +37,6 @@ export function AboutForm(props: ChapterProps): ReactElement {
       </FieldAnchor>
       <FieldAnchor name="prompts">
         <Column gap={24}>
-          {' '}
           {Array.from({ length: PROMPT_ANSWER_COUNT }, (_, index) => (
             <PromptField key={index} index={index} />
           ))}

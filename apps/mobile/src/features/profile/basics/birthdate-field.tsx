@@ -8,6 +8,9 @@ import { formatCalendarDate, parseCalendarDate } from '../calendar-date.ts';
 import { PickerButton } from '../chapters/picker-button.tsx';
 import { useFormField } from '../chapters/use-form-field.ts';
 
+// Given only a maximum, Android's picker clamps every earlier date to 1970.
+const MIN_PICKER_DATE = '1900-01-01';
+
 export function BirthdateField({ currentDate }: { currentDate: string }): ReactElement {
   const { DateTimePicker } = useServices();
   const { value: birthdate, error, setValue } = useFormField<string>('birthdate');
@@ -32,6 +35,7 @@ export function BirthdateField({ currentDate }: { currentDate: string }): ReactE
           mode="date"
           // If the picker opened on an adult's birthdate, one tap would pass the age check.
           initialValue={parseCalendarDate(birthdate || currentDate)}
+          minValue={parseCalendarDate(MIN_PICKER_DATE)}
           maxValue={parseCalendarDate(currentDate)}
           onConfirm={(time) => {
             setIsPickerOpen(false);
