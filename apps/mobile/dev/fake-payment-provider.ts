@@ -6,8 +6,8 @@ import type {
 } from '../src/platform/payment-provider.ts';
 
 const PRODUCTS = [
-  { productId: 'premium_monthly', displayPrice: '$14.99' },
-  { productId: 'premium_quarterly', displayPrice: '$29.99' },
+  { productId: 'premium_monthly', price: 14.99, displayPrice: '$14.99' },
+  { productId: 'premium_quarterly', price: 29.99, displayPrice: '$29.99' },
 ];
 
 interface FakePaymentProvider extends PaymentProvider {

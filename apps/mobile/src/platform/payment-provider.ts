@@ -2,7 +2,9 @@ import type { Unsubscribe } from './device.ts';
 
 export interface StoreProduct {
   productId: string;
-  /** The price of one period, formatted by the store in the member's currency. */
+  /** The price of one period, in the member's currency. */
+  price: number;
+  /** `price`, formatted by the store. */
   displayPrice: string;
 }
 

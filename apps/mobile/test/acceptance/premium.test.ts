@@ -10,7 +10,7 @@ async function openPremiumScreen() {
   const phone = await launchApp(server, member);
   await phone.press('You');
   await phone.press(/^Premium/);
-  await phone.findByText('$14.99 a month');
+  await phone.findByText('$29.99 every 3 months · Save 33%');
   return { member, phone, paymentProvider: phone.services.paymentProvider };
 }
 

@@ -2,7 +2,6 @@ import { AD_REPORT_REASONS, type AdReportReason } from '@overlap/domain';
 import { useMutation } from '@tanstack/react-query';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useServices } from '../../platform/services.ts';
@@ -10,12 +9,12 @@ import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { Icon } from '../../ui/icon.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { useShowMenu } from '../../ui/menu.tsx';
 import { PhotoImage } from '../../ui/photo-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStylesHook, RADII } from '../../ui/theme.ts';
+import { SwipeableCard } from '../discovery/swipeable-card.tsx';
 import { useRecordImpression, useReportAd, type Ad } from './ad-queries.ts';
 
 const REPORT_REASON_LABELS: Record<AdReportReason, string> = {
@@ -48,36 +47,42 @@ export function SponsoredCard({ ad, onDismiss }: { ad: Ad; onDismiss: () => void
 
   return (
     <Column gap={12} style={layoutStyles.fill}>
-      <Card style={styles.card}>
-        <Row justify="space-between">
-          <Chip label="Sponsored" color="text" />
-          <IconButton
-            label="Report this ad"
-            icon={Flag}
-            size={20}
-            color="textMuted"
-            onPress={showReportMenu}
-          />
-        </Row>
-        <ScrollView contentContainerStyle={styles.content}>
-          {ad.imageUrl ? (
-            <PhotoImage photo={{ id: ad.id, url: ad.imageUrl }} style={styles.artwork} />
-          ) : (
-            <View style={[styles.artwork, styles.placeholder]}>
-              <Icon icon={Megaphone} size={48} color="accent" />
-            </View>
-          )}
-          <Text variant="heading">{ad.title}</Text>
-          <Text color="textMuted">{ad.body}</Text>
-          <Button
-            variant="tonal"
-            isCompact
-            icon={ExternalLink}
-            label={`Visit ${ad.linkHost}`}
-            onPress={openLink}
-          />
-        </ScrollView>
-      </Card>
+      <View style={layoutStyles.fill}>
+        <SwipeableCard exitKind={undefined} isTopCard onSwipe={onDismiss}>
+          <Card style={styles.card}>
+            <Row justify="space-between">
+              <Chip label="Sponsored" color="text" />
+              <IconButton
+                label="Report this ad"
+                icon={Flag}
+                size={20}
+                color="textMuted"
+                onPress={showReportMenu}
+              />
+            </Row>
+            <ScrollView contentContainerStyle={styles.content}>
+              {ad.imageUrl && (
+                <PhotoImage
+                  photo={{ id: ad.id, url: ad.imageUrl }}
+                  contentFit="contain"
+                  style={styles.image}
+                />
+              )}
+              <Column gap={8} style={!ad.imageUrl && styles.textOnly}>
+                <Text variant="heading">{ad.title}</Text>
+                <Text>{ad.body}</Text>
+              </Column>
+              <Button
+                variant="tonal"
+                isCompact
+                icon={ExternalLink}
+                label={`Visit ${ad.linkHost}`}
+                onPress={openLink}
+              />
+            </ScrollView>
+          </Card>
+        </SwipeableCard>
+      </View>
       <Button label="Continue" onPress={onDismiss} />
     </Column>
   );
@@ -86,10 +91,12 @@ export function SponsoredCard({ ad, onDismiss }: { ad: Ad; onDismiss: () => void
 const useStyles = createStylesHook((colors) => ({
   card: { flex: 1, paddingTop: 8, borderRadius: RADII.largeCard },
   content: { flexGrow: 1, gap: 8 },
-  artwork: { flexGrow: 1, minHeight: 80, borderRadius: RADII.card },
-  placeholder: {
-    alignItems: 'center',
+  image: { flexGrow: 1, minHeight: 80, backgroundColor: colors.surface },
+  textOnly: {
+    flexGrow: 1,
     justifyContent: 'center',
+    padding: 24,
     backgroundColor: colors.accentContainer,
+    borderRadius: RADII.card,
   },
 }));

@@ -17,6 +17,10 @@ import { useBillingStatus } from './use-billing-status.ts';
 import { useHasStore } from './use-has-store.ts';
 import { usePlanOffers } from './use-plan-offers.ts';
 
+function formatSaving(savingPercent: number): string {
+  return savingPercent > 0 ? ` · Save ${savingPercent}%` : '';
+}
+
 function PlanSelection({ heading }: { heading: ReactElement }): ReactElement {
   const configQuery = useAppConfig();
   const offersQuery = usePlanOffers(configQuery.data?.productIds);
@@ -31,11 +35,11 @@ function PlanSelection({ heading }: { heading: ReactElement }): ReactElement {
       <QueryContent<unknown> query={configQuery.data ? offersQuery : configQuery}>
         {() => (
           <Column gap={8} role="radiogroup">
-            {offers.map(({ plan, displayPrice }) => (
+            {offers.map(({ plan, displayPrice, savingPercent }) => (
               <OptionRow
                 key={plan}
                 label={PLAN_LABELS[plan].name}
-                description={`${displayPrice} ${PLAN_LABELS[plan].period}`}
+                description={`${displayPrice} ${PLAN_LABELS[plan].period}${formatSaving(savingPercent)}`}
                 isSelected={plan === selectedOffer?.plan}
                 onPress={() => setSelectedPlan(plan)}
               />
@@ -68,7 +72,6 @@ export function PremiumOffer({ title, message }: { title: string; message: strin
         {heading}
         <BenefitList />
         <SubscriptionCard subscription={subscription} />
-        {hasStore && <OfferTerms />}
       </Screen>
     );
   }

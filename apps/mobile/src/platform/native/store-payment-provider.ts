@@ -28,7 +28,7 @@ interface Offer extends StoreProduct {
 
 function convertToOffer(product: Iap.Product | Iap.ProductSubscription): Offer | undefined {
   if (product.platform === 'ios') {
-    return { productId: product.id, displayPrice: product.displayPrice };
+    return { productId: product.id, price: product.price ?? 0, displayPrice: product.displayPrice };
   }
   // The product's own `displayPrice` can be that of a trial. Only a base plan has a single phase.
   const basePlan = product.subscriptionOffers?.find(
@@ -37,8 +37,8 @@ function convertToOffer(product: Iap.Product | Iap.ProductSubscription): Offer |
   if (!basePlan?.offerTokenAndroid) {
     return undefined;
   }
-  const { displayPrice, offerTokenAndroid: offerToken } = basePlan;
-  return { productId: product.id, displayPrice, offerToken };
+  const { price, displayPrice, offerTokenAndroid: offerToken } = basePlan;
+  return { productId: product.id, price, displayPrice, offerToken };
 }
 
 async function listOffers(productIds: string[]): Promise<Offer[]> {
