@@ -14,6 +14,13 @@ import type { TransactionContext } from '../src/database/transaction.ts';
 import { findOrCreateUser, requireIdentifier } from '../src/features/auth/index.ts';
 import { getPhotoFileKey } from '../src/features/photos/index.ts';
 
+interface PhotoFixture {
+  state: PhotoState;
+  /** If undefined, no file is written. */
+  content?: Uint8Array;
+  idempotencyKey?: string;
+}
+
 /** An account and the answers of all six chapters. */
 export interface MemberFixture {
   identifier: string;
@@ -34,7 +41,7 @@ export interface MemberFixture {
   genderDescription: string;
   orientation: string;
   isOrientationVisible: boolean;
-  photos: { content: Uint8Array; state: PhotoState }[];
+  photos: PhotoFixture[];
   bio: string;
   prompts: PromptAnswer[];
   interests: string[];
@@ -74,12 +81,14 @@ const insertBasics: ChapterInserter = ({ transaction }, userId, fixture) =>
     .execute();
 
 const insertPhotos: ChapterInserter = async (context, userId, { photos }) => {
-  for (const [position, { content, state }] of photos.entries()) {
+  for (const [position, { content, state, idempotencyKey = randomUUID() }] of photos.entries()) {
     const id = randomUUID();
-    await context.providers.fileStorage.writeFile(getPhotoFileKey(userId, id), content);
+    if (content) {
+      await context.providers.fileStorage.writeFile(getPhotoFileKey(userId, id), content);
+    }
     await context.transaction
       .insertInto('photos')
-      .values({ id, userId, idempotencyKey: id, position, state, createdAt: context.currentTime })
+      .values({ id, userId, idempotencyKey, position, state, createdAt: context.currentTime })
       .execute();
   }
 };

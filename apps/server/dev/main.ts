@@ -1,6 +1,5 @@
 import cors from '@fastify/cors';
 import { build as createPrettyStream } from 'pino-pretty';
-import { createApp } from '../src/app.ts';
 import { SYSTEM_CLOCK } from '../src/clock.ts';
 import { getDatabaseUrl } from '../src/config/database-url.ts';
 import { createEnvironmentReader } from '../src/config/environment.ts';
@@ -12,9 +11,12 @@ import { createLogger } from '../src/logger.ts';
 import { runEntryPoint } from '../src/run-entry-point.ts';
 import { registerShutdown } from '../src/shutdown.ts';
 import { createDatabaseIfMissing } from './database-server.ts';
+import { createDemoApp } from './demo/demo-app.ts';
 import { createFakeStores } from './fake-stores.ts';
 import { loggingCodeSender, loggingPushSender } from './logging-senders.ts';
 import { DEVELOPMENT_PORT, DEVELOPMENT_SETTINGS } from './settings.ts';
+
+const DEMO_REPLY_DELAY_MS = 1500;
 
 await runEntryPoint(async () => {
   const connectionString = getDatabaseUrl(process.env);
@@ -35,7 +37,7 @@ await runEntryPoint(async () => {
       stores: createFakeStores(SYSTEM_CLOCK),
     },
   });
-  const app = await createApp(dependencies);
+  const app = await createDemoApp(dependencies, DEMO_REPLY_DELAY_MS);
   // The browser preview has another origin.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   registerShutdown(dependencies, app, await startWorker(dependencies));
