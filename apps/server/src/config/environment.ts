@@ -13,18 +13,41 @@ export interface EnvironmentReader {
 
 export class ConfigError extends Error {
   constructor(problems: string[]) {
-    super(['Invalid configuration (see docs/configuration.md):', ...problems].join('\n  '));
+    super(
+      ['Invalid configuration (see docs/configuration.md):', ...new Set(problems)].join('\n  '),
+    );
   }
 }
 
 /** A path, parsed to the file's content. */
-export const fileContentSchema = z.string().transform((path, context) => {
+const fileContentSchema = z.string().transform((path, context) => {
   try {
     return readFileSync(path);
   } catch (error) {
     context.addIssue(`names a file that cannot be read (${(error as NodeJS.ErrnoException).code})`);
     return z.NEVER;
   }
+});
+
+/** A path, parsed by `parseContent`. Its error is discarded, since it could quote a secret. */
+export function createFileSchema<Value>(
+  formatName: string,
+  parseContent: (content: Buffer) => Value,
+): z.ZodType<Value, string> {
+  return fileContentSchema.transform((content, context) => {
+    try {
+      return parseContent(content);
+    } catch {
+      context.addIssue(`must name ${formatName}`);
+      return z.NEVER;
+    }
+  });
+}
+
+export const httpsUrlSchema = z.url({
+  protocol: /^https$/,
+  error: 'must be an https:// URL',
+  abort: true,
 });
 
 export const listSchema = z.string().transform((text) =>

@@ -1,12 +1,9 @@
+import { Client } from 'pg';
 import { z } from 'zod';
 import type { Providers, Settings } from '../dependencies.ts';
-import {
-  ConfigError,
-  createEnvironmentReader,
-  fileContentSchema,
-  listSchema,
-} from './environment.ts';
+import { ConfigError, createEnvironmentReader, httpsUrlSchema } from './environment.ts';
 import { loadProviders } from './load-providers.ts';
+import { loadTransport } from './load-transport.ts';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_CHARACTER_COUNT = 10;
@@ -22,41 +19,45 @@ const secretSchema = z
     'is too weak; generate one with: openssl rand -base64 32',
   );
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+const keywordSchema = z.string().toLowerCase();
+
+/** `URL.canParse` would reject the URL of a Unix socket, which has no host. */
+function isDatabaseUrl(connectionString: string): boolean {
+  try {
+    return (
+      /^postgres(ql)?:\/\//.test(connectionString) && Boolean(new Client({ connectionString }))
+    );
+  } catch {
+    return false;
+  }
+}
+
 const processSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-  // The signal listener and the job worker each hold one connection.
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(20),
-  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  DATABASE_URL: z
+    .string()
+    .refine(isDatabaseUrl, 'must be a postgres:// URL with a percent-encoded password'),
+  // The signal listener and the job worker each hold one connection permanently.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(20),
+  PROCESS_ROLE: keywordSchema.pipe(z.enum(['all', 'api', 'worker'])).default('all'),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.default(9464),
+  SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(300).default(0),
+  LOG_LEVEL: keywordSchema.pipe(z.enum(['error', 'warn', 'info', 'debug'])).default('info'),
 });
 
 const settingsSchema = z.object({
-  PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
+  PUBLIC_URL: httpsUrlSchema.refine((url) => new URL(url).pathname === '/', 'must have no path'),
   SECRET_KEY: secretSchema,
   IDENTIFIER_HASH_KEY: secretSchema,
   OPERATOR_NAME: z.string(),
   SUPPORT_EMAIL: z.email('must be an email address'),
-  TRUSTED_PROXIES: listSchema
-    .pipe(
-      z.array(
-        z.union(
-          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-          'must list IP addresses or CIDR ranges',
-        ),
-      ),
-    )
-    .default([]),
   LEGAL_DOCUMENT_DIRECTORY: z.string().optional(),
   AD_FREQUENCY: z.coerce.number().int().positive().default(10),
   MONTHLY_PRODUCT_ID: z.string().default('premium_monthly'),
   QUARTERLY_PRODUCT_ID: z.string().default('premium_quarterly'),
-});
-
-const tlsSchema = z.object({
-  TLS_CERTIFICATE_FILE: fileContentSchema,
-  TLS_KEY_FILE: fileContentSchema,
 });
 
 export interface Config {
@@ -70,7 +71,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const reader = createEnvironmentReader(environment);
   const processSettings = reader.readGroup(processSchema);
   const values = reader.readGroup(settingsSchema);
-  const tls = reader.readOptionalGroup(tlsSchema);
+  const transport = loadTransport(reader);
   const providers = loadProviders(reader);
   if (!processSettings || !values || !providers || reader.problems.length > 0) {
     throw new ConfigError(reader.problems);
@@ -78,8 +79,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
 
   const settings: Settings = {
     publicUrl: new URL(values.PUBLIC_URL).origin,
-    tls: tls && { cert: tls.TLS_CERTIFICATE_FILE, key: tls.TLS_KEY_FILE },
-    trustedProxies: values.TRUSTED_PROXIES,
+    ...transport,
     secretKey: values.SECRET_KEY,
     identifierHashKey: values.IDENTIFIER_HASH_KEY,
     operatorName: values.OPERATOR_NAME,

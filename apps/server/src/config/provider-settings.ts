@@ -1,49 +1,63 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { fileContentSchema, listSchema } from './environment.ts';
+import { isLoopbackUrl } from '../providers/code-sender/loopback-url.ts';
+import { createFileSchema, httpsUrlSchema, listSchema } from './environment.ts';
 
-/** A parser's own error message could quote the secret file. */
-function createFileSchema<Value>(
-  formatName: string,
-  parseText: (text: string) => Value,
-): z.ZodType<Value> {
-  return fileContentSchema.transform((content, context) => {
-    try {
-      return parseText(new TextDecoder().decode(content));
-    } catch {
-      context.addIssue(`must name ${formatName}`);
-      return z.NEVER;
-    }
-  });
+function normalizePrivateKey(pem: string | Buffer, expectedType: 'ec' | 'rsa'): string {
+  const key = createPrivateKey(pem);
+  if (key.asymmetricKeyType !== expectedType) {
+    throw new TypeError(`key has type ${key.asymmetricKeyType}, expected ${expectedType}`);
+  }
+  return key.export({ type: 'pkcs8', format: 'pem' }).toString();
 }
 
-const privateKeyFileSchema = createFileSchema('a PEM private key', (text) =>
-  createPrivateKey(text).export({ type: 'pkcs8', format: 'pem' }).toString(),
+const appleKeyFileSchema = createFileSchema(
+  'an unedited .p8 file (a PEM EC private key)',
+  (content) => normalizePrivateKey(content, 'ec'),
 );
+
+const rootCertificateFileSchema = createFileSchema(
+  'DER or PEM certificates',
+  (content) => new X509Certificate(content).raw,
+);
+
+/** For a service that receives credentials. */
+const secureUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an https:// URL', abort: true })
+  .refine(
+    (url) => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
+    'must be an https:// URL, unless its host is loopback',
+  );
 
 const serviceAccountSchema = z.object({
   project_id: z.string(),
-  client_email: z.string(),
+  client_email: z.email(),
   private_key: z.string(),
-  token_uri: z.url(),
+  token_uri: secureUrlSchema,
 });
-const serviceAccountFileSchema = createFileSchema("a Google service account's JSON key", (text) => {
-  const account = serviceAccountSchema.parse(JSON.parse(text));
-  return {
-    projectId: account.project_id,
-    clientEmail: account.client_email,
-    privateKey: account.private_key,
-    tokenUrl: account.token_uri,
-  };
-});
+const serviceAccountFileSchema = createFileSchema(
+  "a Google service account's unedited JSON key, in UTF-8",
+  (content) => {
+    const account = serviceAccountSchema.parse(JSON.parse(new TextDecoder().decode(content)));
+    return {
+      projectId: account.project_id,
+      clientEmail: account.client_email,
+      privateKey: normalizePrivateKey(account.private_key, 'rsa'),
+      tokenUrl: account.token_uri,
+    };
+  },
+);
 
 export const smtpSchema = z.object({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp:// or smtps:// URL with a percent-encoded password',
+  }),
   SMTP_FROM_ADDRESS: z.email('must be an email address'),
 });
 
 export const smsRelaySchema = z.object({
-  SMS_RELAY_URL: z.url('must be a URL'),
+  SMS_RELAY_URL: secureUrlSchema,
   SMS_RELAY_TOKEN: z.string(),
 });
 
@@ -54,20 +68,22 @@ export const s3Schema = z.object({
   S3_REGION: z.string(),
   S3_ACCESS_KEY_ID: z.string(),
   S3_SECRET_ACCESS_KEY: z.string(),
-  S3_ENDPOINT: z.url('must be a URL').optional(),
+  S3_ENDPOINT: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .optional(),
 });
 
 export const apnsSchema = z.object({
   APNS_BUNDLE_ID: z.string(),
   APNS_TEAM_ID: z.string(),
   APNS_KEY_ID: z.string(),
-  APNS_KEY_FILE: privateKeyFileSchema,
-  APNS_URL: z.url('must be a URL').default('https://api.push.apple.com'),
+  APNS_KEY_FILE: appleKeyFileSchema,
+  APNS_URL: httpsUrlSchema.default('https://api.push.apple.com'),
 });
 
 export const fcmSchema = z.object({
   FCM_SERVICE_ACCOUNT_FILE: serviceAccountFileSchema,
-  FCM_URL: z.url('must be a URL').default('https://fcm.googleapis.com'),
+  FCM_URL: secureUrlSchema.default('https://fcm.googleapis.com'),
 });
 
 export const appStoreSchema = z.object({
@@ -75,8 +91,8 @@ export const appStoreSchema = z.object({
   APP_STORE_APPLE_ID: z.coerce.number().int().positive(),
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_KEY_ID: z.string(),
-  APP_STORE_KEY_FILE: privateKeyFileSchema,
-  APP_STORE_ROOT_CERTIFICATE_FILES: listSchema.pipe(z.array(fileContentSchema).min(1)),
+  APP_STORE_KEY_FILE: appleKeyFileSchema,
+  APP_STORE_ROOT_CERTIFICATE_FILES: listSchema.pipe(z.array(rootCertificateFileSchema).min(1)),
 });
 
 export const googlePlaySchema = z.object({
