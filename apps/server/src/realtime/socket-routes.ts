@@ -8,13 +8,22 @@ import type { WebSocket } from 'ws';
 import type { Dependencies } from '../dependencies.ts';
 import { findSessionByToken } from '../features/auth/index.ts';
 import type { RateLimit } from '../http/rate-limiter.ts';
-import type { App } from '../http/route-types.ts';
+import type { App, Session } from '../http/route-types.ts';
 import { createSocketRegistry, sendSocketMessage, type SocketRegistry } from './socket-registry.ts';
 
-const MAX_PAYLOAD_BYTES = 1024;
+// With the default `closeTimeout` of 30 s, one offline phone would make shutdown time out.
+const SOCKET_OPTIONS = { maxPayload: 1024, closeTimeout: 5000 };
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = SOCKET_HEARTBEAT_INTERVAL_MS * 3;
 const CONNECTION_RATE_LIMIT: RateLimit = { name: 'socket', maxRequestCount: 60, windowSeconds: 60 };
+
+async function findAuthorizedSession(
+  dependencies: Dependencies,
+  token: string,
+): Promise<Session | undefined> {
+  const session = await findSessionByToken(dependencies, token);
+  return session?.status === 'banned' ? undefined : session;
+}
 
 async function authenticateSocket(
   dependencies: Dependencies,
@@ -22,15 +31,22 @@ async function authenticateSocket(
   socket: WebSocket,
   token: string,
 ): Promise<void> {
-  const session = await findSessionByToken(dependencies, token);
-  if (!session || session.status === 'banned') {
+  const session = await findAuthorizedSession(dependencies, token);
+  if (!session) {
     socket.close(SOCKET_CLOSE_CODES.unauthorized);
-  } else if (!dependencies.signalBus.isListening() || socket.readyState !== socket.OPEN) {
+    return;
+  }
+  await dependencies.rateLimiter.countRequest(CONNECTION_RATE_LIMIT, session.userId);
+  if (!dependencies.signalBus.isListening() || socket.readyState !== socket.OPEN) {
     socket.close(SOCKET_CLOSE_CODES.retryLater);
-  } else {
-    registry.addSocket(socket, session);
-    await dependencies.rateLimiter.countRequest(CONNECTION_RATE_LIMIT, session.userId);
+    return;
+  }
+  registry.addSocket(socket, session);
+  // A revocation or ban since the first lookup signalled a registry that lacked this socket.
+  if (await findAuthorizedSession(dependencies, token)) {
     sendSocketMessage(socket, { type: 'ready' });
+  } else {
+    socket.close(SOCKET_CLOSE_CODES.unauthorized);
   }
 }
 
@@ -66,7 +82,7 @@ function serveSocket(
 export async function registerSocketRoutes(app: App): Promise<void> {
   const registry = createSocketRegistry();
   await app.dependencies.signalBus.listen(registry);
-  await app.register(websocket, { options: { maxPayload: MAX_PAYLOAD_BYTES } });
+  await app.register(websocket, { options: SOCKET_OPTIONS });
   app.get('/v1/socket', { websocket: true, config: { access: 'public' } }, (socket) =>
     serveSocket(app.dependencies, registry, socket),
   );

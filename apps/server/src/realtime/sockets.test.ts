@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { SOCKET_CLOSE_CODES } from '@overlap/domain';
 import { createMember } from '../../test/factories.ts';
 import { setUpTestServer, startTestServer } from '../../test/test-server.ts';
 import { connectSocket, openSocket } from '../../test/test-socket.ts';
 import { waitUntil } from '../../test/wait-until.ts';
 import { runSystemTransaction } from '../database/transaction.ts';
+
+const ABNORMAL_CLOSURE_CODE = 1006;
 
 const server = await setUpTestServer();
 
@@ -89,4 +93,35 @@ test('makes clients reconnect when the LISTEN connection is lost', async () => {
 
   expect(await socket.waitForClose()).toBe(SOCKET_CLOSE_CODES.retryLater);
   await waitUntil(server.dependencies.signalBus.isListening);
+});
+
+test('closes a socket whose session is revoked between its lookup and its registration', async () => {
+  const member = await createMember(server);
+  const registeredSocket = await connectSocket(server.url, member.token);
+  // The rate limit is counted between those two steps.
+  jest.spyOn(server.dependencies.rateLimiter, 'countRequest').mockImplementationOnce(async () => {
+    await member.delete('/v1/auth/sessions/current');
+    await registeredSocket.waitForClose();
+  });
+
+  const socket = await openSocket(server.url, member.token);
+
+  const outcome = await Promise.race([socket.waitForClose(), socket.waitForMessage('ready')]);
+  expect(outcome).toBe(SOCKET_CLOSE_CODES.unauthorized);
+});
+
+test('drops a socket whose client stops reading', async () => {
+  const member = await createMember(server);
+  const { socket, waitForClose } = await connectSocket(server.url, member.token);
+  const serverSocket = [...server.app.websocketServer.clients].at(-1);
+  const signal = { type: 'typing', matchId: randomUUID() } as const;
+
+  socket.pause();
+  await waitUntil(() => {
+    server.dependencies.signalBus.publish(Array(200).fill({ userId: member.id, signal }));
+    return serverSocket?.readyState === socket.CLOSED;
+  }, 100_000);
+  socket.resume();
+
+  expect(await waitForClose()).toBe(ABNORMAL_CLOSURE_CODE);
 });
