@@ -17,6 +17,8 @@ const DEFAULT_POOL_CONFIG: PoolConfig = {
   statement_timeout: 8000,
   idle_in_transaction_session_timeout: 30_000,
   keepAlive: true,
+  // The kernel's default would leave the LISTEN connection to a failed host open for 2 hours.
+  keepAliveInitialDelayMillis: 10_000,
   // JIT compilation takes longer than any query of this server.
   options: '-c jit=off',
 };

@@ -13,6 +13,12 @@ import type { App } from './route-types.ts';
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
+declare module 'fastify' {
+  interface FastifyInstance {
+    isShuttingDown: boolean;
+  }
+}
+
 /** Creates the server with the behaviour that every route shares, and no routes. */
 export async function createHttpServer(dependencies: Dependencies): Promise<App> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
@@ -25,9 +31,12 @@ export async function createHttpServer(dependencies: Dependencies): Promise<App>
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: dependencies.settings.trustedProxies,
     frameworkErrors: sendError,
+    // Fastify's own 503 lacks the API's error shape, and the request can still be served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.decorate('dependencies', dependencies);
+  app.decorate('isShuttingDown', false);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -42,6 +51,10 @@ export async function createHttpServer(dependencies: Dependencies): Promise<App>
     }
     if (!reply.hasHeader('cache-control')) {
       reply.header('cache-control', 'no-store');
+    }
+    // `close` would otherwise wait for the keep-alive timeout of each connection that was busy.
+    if (app.isShuttingDown) {
+      reply.header('connection', 'close');
     }
     done();
   });

@@ -1,6 +1,7 @@
 import { RuleViolationError } from '@overlap/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error.ts';
+import { isTransientError } from './transient-error.ts';
 
 const CODES_BY_STATUS: Record<number, string> = {
   413: 'payload_too_large',
@@ -18,6 +19,13 @@ function convertToApiError(error: FastifyError): ApiError {
   }
   if (error instanceof RuleViolationError) {
     return new ApiError(409, error.code, error.message);
+  }
+  if (isTransientError(error)) {
+    return new ApiError(
+      503,
+      'service_unavailable',
+      'a backing service is unreachable or saturated',
+    );
   }
   return new ApiError(500, 'internal_error', 'the server failed to process the request');
 }

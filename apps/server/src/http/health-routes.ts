@@ -1,9 +1,17 @@
+import type { Pool } from 'pg';
 import { z } from 'zod';
 import type { App } from './route-types.ts';
 
 const readinessSchema = z.object({ isReady: z.boolean() });
 
-/** `/healthz` reports that the process is alive, `/readyz` that every readiness check passes. */
+function isDatabaseAvailable(pool: Pool): Promise<boolean> {
+  return pool.query('select').then(
+    () => true,
+    () => false,
+  );
+}
+
+/** `/healthz` reports that the process is alive, `/readyz` that it should receive requests. */
 export function registerHealthRoutes(app: App, readinessChecks: (() => boolean)[]): void {
   app.get(
     '/healthz',
@@ -22,9 +30,12 @@ export function registerHealthRoutes(app: App, readinessChecks: (() => boolean)[
       logLevel: 'warn',
       schema: { response: { 200: readinessSchema, 503: readinessSchema } },
     },
-    (_request, reply) => {
-      const isReady = readinessChecks.every((check) => check());
-      reply.code(isReady ? 200 : 503).send({ isReady });
+    async (_request, reply) => {
+      const isReady =
+        !app.isShuttingDown &&
+        readinessChecks.every((check) => check()) &&
+        (await isDatabaseAvailable(app.dependencies.pool));
+      return reply.code(isReady ? 200 : 503).send({ isReady });
     },
   );
 }

@@ -27,6 +27,7 @@ const OMITTED_TABLES = {
   report_messages: "evidence that holds the other member's messages",
   report_strikes: 'identifies reporters',
   sign_in_codes: 'credentials',
+  worker_heartbeats: 'not linked to a member',
 };
 
 const server = await setUpTestServer();

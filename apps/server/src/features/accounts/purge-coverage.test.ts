@@ -17,6 +17,7 @@ const TABLES_WITHOUT_MEMBER_DATA = {
   ads: "the operator's content",
   crash_reports: 'sent without a session',
   member_changes: 'an integer key and a transaction id, which invalidate the ranking index',
+  worker_heartbeats: 'the ids of job runners',
 };
 
 const server = await setUpTestServer({ isRateLimited: true });
