@@ -7,7 +7,7 @@ const server = setUpServer();
 
 test('turning incognito on hides the member from someone they have not liked', async () => {
   const phone = await launchInPrivacy(server, await server.createMember());
-  await phone.findByRole('switch', { name: 'Incognito', disabled: false });
+  await waitFor(() => expect(phone.getByLabelText('Incognito')).toBeEnabled());
 
   await phone.setValue('Incognito', true);
   await waitFor(async () =>

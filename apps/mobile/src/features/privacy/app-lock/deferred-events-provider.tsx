@@ -1,17 +1,26 @@
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useApi } from '../../../api/api-context.ts';
+import type { Confirmation } from '../../../platform/dialogs.ts';
 import { ServicesContext, useServices, type Services } from '../../../platform/services.ts';
 import { waitUntilUnlocked, type AppLockStore } from './app-lock-store.ts';
 
 function createDeferredServices(services: Services, store: AppLockStore): Services {
-  const { push, deepLinks } = services;
+  const { deepLinks, dialogs, push } = services;
 
   function deferListener<Value>(listener: (value: Value) => void): (value: Value) => void {
     return (value) => void waitUntilUnlocked(store).then(() => listener(value));
   }
 
+  async function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+    await waitUntilUnlocked(store);
+    const isConfirmed = await dialogs.requestConfirmation(confirmation);
+    // An iOS alert has its own window, so anyone can answer one that was open when the app locked.
+    return store.getState().status === 'unlocked' ? isConfirmed : requestConfirmation(confirmation);
+  }
+
   return {
     ...services,
+    dialogs: { ...dialogs, requestConfirmation },
     push: { ...push, subscribeToTaps: (listener) => push.subscribeToTaps(deferListener(listener)) },
     deepLinks: deepLinks && {
       ...deepLinks,
@@ -21,8 +30,8 @@ function createDeferredServices(services: Services, store: AppLockStore): Servic
 }
 
 /**
- * Holds API responses, push taps and deep links until the app is unlocked. Each can open a sheet or
- * an alert, which the system would present above the lock screen, or have a toast read aloud.
+ * Holds API responses, push taps, deep links and alerts until the app is unlocked. Otherwise a sheet
+ * or an alert could be presented above the lock screen, or a toast read aloud.
  */
 export function DeferredEventsProvider({
   store,
