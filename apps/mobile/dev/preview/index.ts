@@ -1,3 +1,4 @@
+import './preview.css';
 import { registerRootComponent } from 'expo';
 import { PreviewApp } from './preview-app.tsx';
 

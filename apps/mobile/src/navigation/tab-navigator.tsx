@@ -62,6 +62,7 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: {
           fontFamily: 'System',
           fontSize: role === 'moderator' ? 10 : 12,
+          marginHorizontal: -4,
           fontWeight: '500',
         },
         tabBarStyle: { backgroundColor: colors.surface, height: TAB_BAR_HEIGHT + insets.bottom },

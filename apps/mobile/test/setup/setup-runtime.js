@@ -12,6 +12,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// react-native-sortables makes Reanimated warn that the mocked ScrollView has no native tag.
+const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
 
 // Hermes lacks these APIs, so using one must fail here too.

@@ -15,6 +15,7 @@ export const SIGN_IN_ERROR_MESSAGES: ErrorMessages = {
   offline: CONNECTION_MESSAGE,
   unreachable: CONNECTION_MESSAGE,
   internal_error: CONNECTION_MESSAGE,
+  service_unavailable: CONNECTION_MESSAGE,
   account_deleting:
     'This account is being deleted. You can start again once that is done, within 30 days.',
 };
