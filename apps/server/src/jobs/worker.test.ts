@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { setUpTestServer } from '../../test/test-server.ts';
 import { waitUntil } from '../../test/wait-until.ts';
 import { createLogger } from '../logger.ts';
@@ -8,6 +9,8 @@ import { startWorker } from './worker.ts';
 const server = await setUpTestServer({ logger: createLogger('silent') });
 const { pool } = server.dependencies;
 
+// graphile-worker prints a fetch that fails while it stops, without using its logger.
+jest.spyOn(console, 'trace').mockReturnValue();
 afterEach(() => pool.query('delete from graphile_worker._private_jobs'));
 
 function enqueueCleanupJob() {
@@ -99,7 +102,7 @@ test('resumes after losing its connection while it completes a job', async () =>
   await terminateNextStatement('delete');
   const worker = await startWorker(server.dependencies);
   const restart = new Promise((resolve) => worker.events.once('pool:create', resolve));
-  await enqueueCleanupJob();
+  await Promise.all(Array.from({ length: 20 }, enqueueCleanupJob));
   await restart;
 
   const success = new Promise((resolve) => worker.events.once('job:success', resolve));

@@ -1,4 +1,4 @@
-import { addAbortListener, EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import {
   parseCronItems,
@@ -55,18 +55,8 @@ export function buildRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-/** Starts a runner that ends at `stopSignal`, or when it fails to fetch or to complete a job. */
-async function startRunner(
-  dependencies: Dependencies,
-  events: WorkerEvents,
-  stopSignal: AbortSignal,
-): Promise<Runner> {
-  // A failed fetch may have locked a job, which is recovered only once this runner has ended.
-  const failureController = new AbortController();
-  // A runner that stops during the event would print the error past the logger.
-  events.once('worker:getJob:error', () => setImmediate(() => failureController.abort()));
-
-  const runner = await run({
+function startRunner(dependencies: Dependencies, events: WorkerEvents): Promise<Runner> {
+  return run({
     ...buildRunnerOptions(dependencies),
     events,
     concurrency: CONCURRENT_JOB_COUNT,
@@ -74,46 +64,56 @@ async function startRunner(
     // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
-  const abortListener = addAbortListener(
-    AbortSignal.any([stopSignal, failureController.signal]),
-    () => void runner.stop(),
-  );
-  // `stop` rejects once the runner has stopped by itself.
-  events.once('stop', () => abortListener[Symbol.dispose]());
-  return runner;
 }
 
-/** Runs jobs until `stop`, and replaces the runner whenever a database failure ends it. */
+/**
+ * Runs jobs until `stop`. A runner that fails to fetch a job or to record its result is replaced:
+ * it may hold that job's lock, which expires only with the runner's heartbeat.
+ */
 export async function startWorker(dependencies: Dependencies): Promise<Worker> {
   const { logger } = dependencies;
   const events: WorkerEvents = new EventEmitter();
-  const stopController = new AbortController();
+  const logFailure = (error: unknown): void => logger.warn({ error }, 'job runner failed');
+  let interruption = Promise.withResolvers<unknown>();
+  let isStopped = false;
 
-  async function restartUntilStopped(firstRunner: Runner): Promise<void> {
-    await firstRunner.promise;
-    while (!stopController.signal.aborted) {
-      logger.warn('job runner is restarting');
-      await setTimeout(RESTART_DELAY_MS);
+  events.on('worker:getJob:error', ({ error }) => interruption.resolve(error));
+  events.on('pool:fatalError', ({ error }) => interruption.resolve(error));
+  events.on('pool:create', ({ workerPool }) => {
+    events.once('pool:gracefulShutdown', startHeartbeat(dependencies, workerPool.id));
+  });
+
+  async function runUntilInterrupted(): Promise<void> {
+    interruption = Promise.withResolvers();
+    const runner = await startRunner(dependencies, events);
+    const error = await Promise.race([interruption.promise, runner.promise]);
+    const shutdown = runner.stop().catch(logFailure);
+    if (!isStopped) {
+      // Awaiting `shutdown` could hang: after a failed batch, graphile-worker may never finish it.
+      throw error;
+    }
+    await shutdown;
+  }
+
+  async function runUntilStopped(): Promise<void> {
+    while (!isStopped) {
       try {
-        const runner = await startRunner(dependencies, events, stopController.signal);
-        await runner.promise;
+        await runUntilInterrupted();
       } catch (error) {
-        logger.warn({ error }, 'job runner failed to start');
+        logFailure(error);
+        await setTimeout(RESTART_DELAY_MS);
       }
     }
   }
 
-  events.on('pool:create', ({ workerPool }) => {
-    events.once('pool:release', startHeartbeat(dependencies, workerPool.id));
-  });
-  const completion = restartUntilStopped(
-    await startRunner(dependencies, events, stopController.signal),
-  );
+  const completion = runUntilStopped();
+  await once(events, 'pool:create');
   return {
     events,
-    async stop() {
-      stopController.abort();
-      await completion;
+    stop() {
+      isStopped = true;
+      interruption.resolve(undefined);
+      return completion;
     },
   };
 }
