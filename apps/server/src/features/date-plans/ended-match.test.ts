@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@overlap/domain';
+import { fetchChanges, fetchMatch } from '../../../test/chat.ts';
 import { createConfirmedDate, createProposedDate } from '../../../test/date-plans.ts';
+import { actionReport, decideFirstCase } from '../../../test/moderation.ts';
 import { endMatches, listNotifications, registerDevice } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
@@ -76,4 +78,16 @@ test('a proposal of an ended match cannot be accepted', async () => {
   const response = await partner.post(`${path}/accept`, { revision: 0, slotIndex: 0 });
 
   expect(response.statusCode).toBe(404);
+});
+
+test('a phone that was offline during a reversed ban receives the cancellation', async () => {
+  const { member, partner, matchId } = await createConfirmedDate(server);
+  const { lastSequence } = await fetchMatch(partner, matchId);
+  const { moderator } = await actionReport(server, member, 'ban');
+  await server.runDueJobs();
+  await decideFirstCase(moderator, 'ban', 'reverse_ban');
+
+  const { changes } = await fetchChanges(partner, matchId, lastSequence);
+
+  expect(changes).toMatchObject([{ messages: [{ datePlan: { state: 'cancelled' } }] }]);
 });

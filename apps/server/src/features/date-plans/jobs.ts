@@ -10,7 +10,7 @@ import type { Transaction } from '../../database/database.ts';
 import { runSystemTransaction, type TransactionContext } from '../../database/transaction.ts';
 import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job.ts';
 import { markMessageChanged } from '../chat/index.ts';
-import { findMatchForUpdate, matchEndedJob } from '../matches/index.ts';
+import { findMatchForUpdate, matchEndedJob, type Match } from '../matches/index.ts';
 import { sendNotification } from '../notifications/index.ts';
 import { sendCancellation } from './cancellation.ts';
 import { findDatePlan, listUnresolvedDatePlans, updateDatePlan } from './repository.ts';
@@ -61,6 +61,16 @@ async function sendMeetingPrompt(
   }
 }
 
+/** An ended match records the change too: a reversed ban restores it, and phones cache its cards. */
+async function saveSystemChange(
+  context: TransactionContext,
+  match: Match,
+  datePlan: DatePlan,
+): Promise<void> {
+  await updateDatePlan(context.transaction, datePlan);
+  await markMessageChanged(context, match, datePlan.id);
+}
+
 async function resolveExpiredDatePlan(
   context: TransactionContext,
   { matchId, datePlanId }: DatePlanJobPayload,
@@ -72,12 +82,8 @@ async function resolveExpiredDatePlan(
   }
   // The queue uses PostgreSQL's clock, so `currentTime` can be slightly before the deadline.
   const resolvedPlan = resolveDatePlan(datePlan, getMeetingPromptDeadline(datePlan.chosenSlot));
-  if (resolvedPlan === datePlan) {
-    return;
-  }
-  await updateDatePlan(context.transaction, resolvedPlan);
-  if (!match.endedAt) {
-    await markMessageChanged(context, match, datePlanId);
+  if (resolvedPlan !== datePlan) {
+    await saveSystemChange(context, match, resolvedPlan);
   }
 }
 
@@ -87,7 +93,10 @@ async function cancelUpcomingDates(context: TransactionContext, matchId: string)
     return;
   }
   for (const datePlan of await listUnresolvedDatePlans(context.transaction, matchId)) {
-    await updateDatePlan(context.transaction, cancelDatePlanAsSystem(datePlan, match.endedAt));
+    const cancelledPlan = cancelDatePlanAsSystem(datePlan, match.endedAt);
+    if (cancelledPlan !== datePlan) {
+      await saveSystemChange(context, match, cancelledPlan);
+    }
     // Once the date has started, a push could disclose a block while the two are together.
     if (datePlan.chosenSlot && datePlan.chosenSlot > match.endedAt) {
       await sendCancellation(context, match.firstUserId, datePlan);
