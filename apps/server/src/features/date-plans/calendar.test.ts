@@ -76,3 +76,11 @@ test('the link of a cancelled date is refused', async () => {
 
   expect((await server.anonymous.get(url)).json().code).toBe('date_plan_not_upcoming');
 });
+
+test('a block revokes the link at once', async () => {
+  const fixture = await createConfirmedDate(server);
+  const url = await getCalendarUrl(fixture);
+  await fixture.partner.post('/v1/blocks', { userId: fixture.member.id });
+
+  expect((await server.anonymous.get(url)).statusCode).toBe(404);
+});
