@@ -1,3 +1,5 @@
+import sharedConfig from './jest.shared.cjs';
+
 const nodeProject = {
   testEnvironment: 'node',
   extensionsToTreatAsEsm: ['.ts'],
@@ -15,7 +17,7 @@ const databaseSetup = {
 };
 
 export default {
-  testTimeout: 120_000,
+  ...sharedConfig,
   projects: [
     { ...nodeProject, displayName: 'packages', roots: ['<rootDir>/packages'] },
     {

@@ -5,7 +5,13 @@ const JEST_PATH = 'node_modules/jest/bin/jest.js';
 // The server's tests need Jest's ES module runtime. Under it, React Native's libraries would
 // import every lazy export of react-native, including those that need a device.
 const JEST_COMMANDS = [
-  ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', JEST_PATH],
+  [
+    '--experimental-vm-modules',
+    '--disable-warning=ExperimentalWarning',
+    // Apple's store client imports the deprecated punycode module.
+    '--disable-warning=DEP0040',
+    JEST_PATH,
+  ],
   [JEST_PATH, '--config', 'apps/mobile/jest.config.js'],
 ];
 

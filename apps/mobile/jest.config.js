@@ -19,7 +19,10 @@ function buildProject(platform) {
     testEnvironment: '<rootDir>/test/setup/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/setup/setup-runtime.js'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': ['@swc/jest', { module: { type: 'commonjs' } }] },
+    // The preset skips .mjs files, and Babel takes many seconds over the city list.
+    transform: {
+      '\\.(mjs|generated\\.js)$': ['@swc/jest', { module: { type: 'commonjs' }, sourceMaps: true }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
@@ -28,7 +31,7 @@ function buildProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  ...require('../../jest.shared.cjs'),
   globalSetup: '../server/test/global-setup.mjs',
   globalTeardown: '../server/test/global-teardown.mjs',
   projects: ['ios', 'android'].map(buildProject),

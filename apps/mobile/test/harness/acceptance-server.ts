@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cleanup } from '@testing-library/react-native';
 import type { Settings } from '../../../server/src/dependencies.ts';
@@ -72,7 +73,7 @@ export function setUpServer(settings: Partial<Settings> = {}) {
 
   beforeAll(async () => {
     child = fork(SERVER_PROCESS_PATH, [JSON.stringify(settings)], {
-      env: process.env,
+      env: { ...process.env, NODE_COMPILE_CACHE: join(tmpdir(), 'node-compile-cache') },
       execArgv: [],
       serialization: 'advanced',
     }).setMaxListeners(0);

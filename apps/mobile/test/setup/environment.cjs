@@ -1,9 +1,11 @@
 const ReactNativeEnvironment = require('jest-expo/src/preset/nativeEnvironment');
 
-/** Keeps Node's network globals, which jest-expo replaces with stubs, for the setup file. */
-module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
+    // jest-expo replaces the network globals with stubs. The setup file restores these.
     this.global.nodeNetworkGlobals = {
       fetch,
       Request,
@@ -12,5 +14,19 @@ module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
       AbortController,
       WebSocket,
     };
+
+    for (const functionName of ['setTimeout', 'setInterval']) {
+      this.global[functionName] = (...parameters) => {
+        const timer = globalThis[functionName](...parameters);
+        this.#timers.push(timer);
+        return timer;
+      };
+    }
+  }
+
+  /** Libraries leave timers, such as the query cache's, that on a phone end with the process. */
+  async teardown() {
+    this.#timers.forEach((timer) => clearTimeout(timer));
+    await super.teardown();
   }
 };

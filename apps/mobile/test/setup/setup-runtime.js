@@ -1,6 +1,5 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
-const { timeoutManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -28,14 +27,6 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
     delete Intl[name];
   }
 }
-
-// The query cache's garbage collection timers must not keep the Jest process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout: (timeout) => clearTimeout(timeout),
-  clearInterval: (interval) => clearInterval(interval),
-});
 
 configure({ asyncUtilTimeout: 20_000 });
 

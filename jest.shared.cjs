@@ -1,0 +1,10 @@
+const { availableParallelism } = require('node:os');
+
+// Each worker uses up to 12 of PostgreSQL's default 100 connections.
+const MAX_WORKER_COUNT = 6;
+
+module.exports = {
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: '1500MB',
+  testTimeout: 120_000,
+};
