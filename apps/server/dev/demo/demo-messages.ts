@@ -14,13 +14,6 @@ interface DateProposal {
 /** A text, the start of a game, or a date proposal. */
 export type DemoMessage = string | GameSetup | DateProposal;
 
-/** One for each of a profile's prompt answers. */
-export const LIKE_COMMENTS = [
-  'This made me smile. Tell me more?',
-  'I could have written this one myself.',
-  'Best answer I have read all week.',
-];
-
 /** A demo profile sends these in order, one for each reply. */
 export const REPLIES: DemoMessage[] = [
   'Hi! I was hoping you would write.',

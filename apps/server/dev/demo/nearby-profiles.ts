@@ -14,7 +14,6 @@ import type { App } from '../../src/http/route-types.ts';
 import { SeededRandom } from '../demo-profiles/seeded-random.ts';
 import { insertMember } from '../insert-member.ts';
 import { buildDemoFixture, computeAgeAt, type DemoFixture } from './demo-fixture.ts';
-import { LIKE_COMMENTS } from './demo-messages.ts';
 import { DEMO_PROFILE_SUFFIX, selectDemoMemberIds, selectDemoProfileIds } from './identifiers.ts';
 
 /** Enough to reach a sponsored card, and few enough to leave room in the first 20 cards. */
@@ -22,6 +21,13 @@ export const NEARBY_PROFILE_COUNT = 12;
 const LIKER_COUNT = 7;
 const MAX_AGE_DIFFERENCE = 6;
 const MAX_SEED = 2 ** 30;
+
+/** One for each of the viewer's prompt answers. */
+const LIKE_COMMENTS = [
+  'This made me smile. Tell me more?',
+  'I could have written this one myself.',
+  'Best answer I have read all week.',
+];
 
 interface Viewer extends Selectable<ProfilePreferences> {
   userKey: number;

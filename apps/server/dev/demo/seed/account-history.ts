@@ -2,12 +2,17 @@ import { HOUR_MS, MINUTE_MS } from '@overlap/domain';
 import type { DiscoveryCards, MemberProfile } from '../../../src/features/discovery/schemas.ts';
 import { createApiClient, type ApiClient } from '../api-client.ts';
 import { answerDatePlans, playOpenGames, readChat } from '../chat-actions.ts';
-import { LIKE_COMMENTS, sendDemoMessage } from '../demo-messages.ts';
+import { sendDemoMessage } from '../demo-messages.ts';
 import { CONVERSATIONS, type Conversation } from './conversations.ts';
 import type { SeedMember } from './members.ts';
 import type { SeedApp } from './seed-app.ts';
 
 const MESSAGE_INTERVAL_MS = 7 * MINUTE_MS;
+const LIKE_COMMENTS = [
+  'I read this twice, and then sent it to my best friend.',
+  'There is a story behind this, and I would love to hear it.',
+  'Same here! I thought I was the only one.',
+];
 
 async function seedConversation(
   { app, clock }: SeedApp,

@@ -2,7 +2,10 @@ import type { DemoMessage } from '../demo-messages.ts';
 
 export interface Conversation {
   startHoursAgo: number;
-  /** A game or a date proposal is answered only if another message follows it. */
+  /**
+   * A game or a date proposal is answered only if another message follows it. The partner sends
+   * the last message, or the responder would add a reply at the first start.
+   */
   messages: [sender: 'account' | 'partner', message: DemoMessage][];
 }
 
@@ -13,6 +16,7 @@ const FINISHED_DATE: Conversation = {
     ['account', 'Very. I think we need to investigate in person.'],
     ['partner', { title: 'Dumplings and a stroll', place: 'Clement Street', dayOffsets: [3, 4] }],
     ['account', 'Booked. I will be the one who orders too much.'],
+    ['partner', 'There is no such thing. See you there!'],
   ],
 };
 
@@ -24,7 +28,6 @@ const CONFIRMED_DATE: Conversation = {
     ['partner', 'That was a cruel choice. I can lose an afternoon in either.'],
     ['account', { title: 'Books, then records', place: 'Valencia Street', dayOffsets: [5, 6] }],
     ['partner', 'Yes please. We each pick one thing for the other?'],
-    ['account', 'Deal. No pressure at all.'],
   ],
 };
 
