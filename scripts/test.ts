@@ -1,4 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { queryDatabaseServer } from '../apps/server/dev/database-server.ts';
+import { getDatabaseUrl } from '../apps/server/src/config/database-url.ts';
+import { runEntryPoint } from '../apps/server/src/run-entry-point.ts';
 
 const JEST_PATH = 'node_modules/jest/bin/jest.js';
 
@@ -14,6 +17,11 @@ const JEST_COMMANDS = [
   ],
   [JEST_PATH, '--config', 'apps/mobile/jest.config.js'],
 ];
+
+// Jest would report an unreachable database twice, each time with a stack trace.
+await runEntryPoint(async () => {
+  await queryDatabaseServer(getDatabaseUrl(process.env), 'select');
+});
 
 for (const command of JEST_COMMANDS) {
   const commandArguments = [...command, '--passWithNoTests', ...process.argv.slice(2)];

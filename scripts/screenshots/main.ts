@@ -6,14 +6,16 @@ import { chromium, type Browser } from 'playwright-core';
 import { startWorker } from '../../apps/server/src/jobs/worker.ts';
 import { startTestServer } from '../../apps/server/test/test-server.ts';
 import { writeContactSheet } from './contact-sheet.ts';
+import { writeReadmePicture } from './readme-picture.ts';
 import { createScenario, type Scenario } from './scenario.ts';
 
 const PREVIEW_DIRECTORY = 'apps/mobile/dev/preview';
+const DEFAULT_SIZE = '390x844';
 const SCREENSHOTS_PER_SHEET = 12;
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { size: { type: 'string', default: '390x844' }, 'skip-export': { type: 'boolean' } },
+  options: { size: { type: 'string', default: DEFAULT_SIZE }, 'skip-export': { type: 'boolean' } },
 });
 const [width, height] = options.size.split('x').map(Number);
 if (!width || !height) {
@@ -79,3 +81,6 @@ for (const scenarioName of scenarioNames) {
   await runScenario(browser, scenarioName);
 }
 await browser.close();
+if (positionals.length === 0 && options.size === DEFAULT_SIZE) {
+  await writeReadmePicture(outputDirectory);
+}
