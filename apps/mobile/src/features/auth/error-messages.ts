@@ -1,8 +1,7 @@
 import type { ErrorMessages } from '../../api/error-messages.ts';
 
 export const CODE_ERROR_MESSAGES: ErrorMessages = {
-  invalid_code: "That code isn't right. Check it and try again.",
-  code_expired: 'That code no longer works. Send yourself a new one.',
+  invalid_code: "That code isn't right, or it has expired. Check it or send a new one.",
   code_delivery_failed: "We couldn't send a code there. Check it and try again.",
   sign_in_method_unavailable: "Phone numbers aren't available here. Please use your email.",
   rate_limited: 'Too many tries. Please wait a while, then try again.',

@@ -58,7 +58,10 @@ export async function issueCode(dependencies: Dependencies, identifier: Identifi
   }
 }
 
-/** Consumes `code` and runs `operation` in the same system transaction. */
+/**
+ * Consumes `code` and runs `operation` in the same system transaction. Every failure has the same
+ * error, or anyone could poll an identifier to learn that its owner is signing in.
+ */
 export async function redeemCode<Result>(
   dependencies: Dependencies,
   identifier: Identifier,
@@ -66,7 +69,7 @@ export async function redeemCode<Result>(
   operation: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
   const { settings } = dependencies;
-  // Errors are returned from the transaction, since throwing would roll back the attempt count.
+  // A failure returns undefined, since throwing would roll back the attempt count.
   const outcome = await runSystemTransaction(dependencies, async (context) => {
     const { transaction, currentTime } = context;
     const storedCode = await findCodeForUpdate(transaction, hashIdentifier(settings, identifier));
@@ -75,17 +78,17 @@ export async function redeemCode<Result>(
       storedCode.expiresAt <= currentTime ||
       storedCode.attemptCount >= MAX_ATTEMPT_COUNT
     ) {
-      return new ApiError(401, 'code_expired', 'identifier has no usable code; request a new one');
+      return undefined;
     }
     if (!timingSafeEqual(storedCode.codeHash, hashCode(settings, identifier, code))) {
       await upsertCode(transaction, { ...storedCode, attemptCount: storedCode.attemptCount + 1 });
-      return new ApiError(401, 'invalid_code', 'code does not match');
+      return undefined;
     }
     await deleteCode(transaction, storedCode.identifierHash);
     return { result: await operation(context) };
   });
-  if (outcome instanceof ApiError) {
-    throw outcome;
+  if (!outcome) {
+    throw new ApiError(401, 'invalid_code', 'code is wrong, expired or out of attempts');
   }
   return outcome.result;
 }

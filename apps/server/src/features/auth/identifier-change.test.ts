@@ -79,7 +79,7 @@ test('an identifier without a requested code is refused', async () => {
     code: '000000',
   });
 
-  expect(response.json().code).toBe('code_expired');
+  expect(response.json().code).toBe('invalid_code');
 });
 
 test("another account's identifier is refused after the right code", async () => {

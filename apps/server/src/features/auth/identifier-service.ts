@@ -52,8 +52,8 @@ export async function saveIdentifier(
     );
   } catch (error) {
     // A retry finds that the first request has consumed the code.
-    const isCodeExpired = error instanceof ApiError && error.code === 'code_expired';
-    if (!isCodeExpired || !(await hasIdentifier(dependencies, userId, identifier))) {
+    const isCodeInvalid = error instanceof ApiError && error.code === 'invalid_code';
+    if (!isCodeInvalid || !(await hasIdentifier(dependencies, userId, identifier))) {
       throw error;
     }
   }

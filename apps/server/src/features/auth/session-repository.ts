@@ -40,20 +40,15 @@ export function listSessionsUsedAfter(
   );
 }
 
-export async function updateActivityTime(
+export async function updateLastUseTime(
   transaction: Transaction,
-  session: Session,
-  currentTime: Date,
+  sessionId: string,
+  lastUsedAt: Date,
 ): Promise<void> {
   await transaction
-    .updateTable('users')
-    .set({ lastActiveAt: currentTime })
-    .where('id', '=', session.userId)
-    .execute();
-  await transaction
     .updateTable('sessions')
-    .set({ lastUsedAt: currentTime })
-    .where('id', '=', session.id)
+    .set({ lastUsedAt })
+    .where('id', '=', sessionId)
     .execute();
 }
 

@@ -14,9 +14,14 @@ import {
   findSessionByTokenHash,
   insertSession,
   listSessionsUsedAfter,
-  updateActivityTime,
+  updateLastUseTime,
 } from './session-repository.ts';
-import { findUserByIdentifier, insertUser, isIdentifierBanned } from './user-repository.ts';
+import {
+  findUserByIdentifier,
+  insertUser,
+  isIdentifierBanned,
+  updateLastActiveTime,
+} from './user-repository.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Recording every request would turn each read into a write.
@@ -37,6 +42,7 @@ export async function findOrCreateUser(
     throw new ApiError(403, 'account_deleting', `userId ${user.id} has status deleting`);
   }
   if (user) {
+    await updateLastActiveTime(transaction, user.id, currentTime);
     return user.id;
   }
   const identifierHash = hashIdentifier(settings, identifier);
@@ -77,9 +83,10 @@ export async function findSessionByToken(
     return undefined;
   }
   if (idleDurationMs >= ACTIVITY_UPDATE_INTERVAL_MS) {
-    await runSystemTransaction(dependencies, ({ transaction, currentTime }) =>
-      updateActivityTime(transaction, session, currentTime),
-    );
+    await runSystemTransaction(dependencies, async ({ transaction, currentTime }) => {
+      await updateLastActiveTime(transaction, session.userId, currentTime);
+      await updateLastUseTime(transaction, session.id, currentTime);
+    });
   }
   return session;
 }

@@ -77,3 +77,11 @@ export async function updateUserRole(
 ): Promise<void> {
   await database.updateTable('users').set({ role }).where('id', '=', userId).execute();
 }
+
+export async function updateLastActiveTime(
+  transaction: Transaction,
+  userId: string,
+  lastActiveAt: Date,
+): Promise<void> {
+  await transaction.updateTable('users').set({ lastActiveAt }).where('id', '=', userId).execute();
+}

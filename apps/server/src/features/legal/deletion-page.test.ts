@@ -60,7 +60,7 @@ test("one identifier's code does not delete another account", async () => {
 
   const { resultHtml } = await submitDeletion({ identifier: member.identifier });
 
-  expect(resultHtml).toContain('That code no longer works');
+  expect(resultHtml).toContain('Check it or send a new one');
   expect(await findUserStatus(server, member)).toBe('active');
 });
 

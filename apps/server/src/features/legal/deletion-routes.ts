@@ -27,8 +27,7 @@ const ERROR_MESSAGES: Partial<Record<string, string>> = {
   invalid_identifier: INVALID_IDENTIFIER_MESSAGE,
   sign_in_method_unavailable: "We can't send codes to phone numbers. Please use your email.",
   code_delivery_failed: "We couldn't send a code there. Check it and try again.",
-  invalid_code: "That code isn't right. Check it and try again.",
-  code_expired: 'That code no longer works. Send yourself a new one.',
+  invalid_code: "That code isn't right, or it has expired. Check it or send a new one.",
   rate_limited: 'Too many tries. Please wait a while, then try again.',
 };
 
