@@ -27,6 +27,10 @@ create policy moderator_access on flagged_texts to overlap_moderator using (
     select from matches
     where matches.id = match_id and (select current_user_id()) in (first_user_id, second_user_id)
   )
+  -- The `source_key` of a like comment is its recipient's `user_key`.
+  and (source, source_key) <> (
+    'like_comment', (select user_key::text from users where users.id = (select current_user_id()))
+  )
 );
 
 -- Removes a confirmed text from each profile field that holds it. Moderators cannot edit profiles.

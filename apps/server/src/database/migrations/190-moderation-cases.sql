@@ -13,6 +13,10 @@ return case kind
   when 'flagged_text' then exists (
     select from flagged_texts join match_members using (match_id)
     where id = case_id and user_id = (select current_user_id())
+  ) or exists (
+    select from flagged_texts
+    where id = case_id and source = 'like_comment'
+      and source_key = (select find_user_key(current_user_id())::text)
   )
   else false
 end;

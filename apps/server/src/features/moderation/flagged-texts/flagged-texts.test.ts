@@ -1,4 +1,5 @@
 import { sendText } from '../../../../test/chat.ts';
+import { sendSwipe } from '../../../../test/discovery.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
 import {
   createModerator,
@@ -138,4 +139,28 @@ test('rejected profile text cannot be saved again', async () => {
   const response = await putChapter(member, 'about', { bio: INSULT });
 
   expect(response.json().code).toBe('profile_text_rejected');
+});
+
+async function createLikeCommentRecipient() {
+  const recipient = await createModerator(server);
+  const comment = { subject: 'prompt', promptId: 'perfect_sunday', text: INSULT };
+  await sendSwipe(await createMember(server), recipient, 'like', {
+    comment,
+    isWarningConfirmed: true,
+  });
+  return recipient;
+}
+
+test('a flagged like comment is not in the queue of the moderator who received it', async () => {
+  const recipient = await createLikeCommentRecipient();
+
+  expect(await listCaseIds(recipient, 'flagged_text')).toEqual([]);
+});
+
+test('the audit log does not name the author of a like comment to its recipient', async () => {
+  const recipient = await createLikeCommentRecipient();
+
+  await decideFirstCase(await createModerator(server), 'flagged_text', 'reject');
+
+  expect((await recipient.get('/v1/moderation/audit-log')).json().items).toEqual([]);
 });
