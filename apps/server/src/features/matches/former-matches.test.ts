@@ -1,6 +1,8 @@
 import { sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
+import { endMatches, notifyMember } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
+import { connectSocket } from '../../../test/test-socket.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
 import { endAllMatches } from './match-lifecycle.ts';
 
@@ -59,4 +61,17 @@ test('a former match keeps the name from its end, even after a later block', asy
   await member.post('/v1/blocks', { userId: partner.id });
 
   expect((await member.get('/v1/former-matches')).json().items[0].partnerName).toBe('Ben');
+});
+
+test("an unmatch after the partner's ban sends no second signal", async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  const socket = await connectSocket(server.url, member.token);
+  await endMatches(server, partner);
+
+  await member.delete(`/v1/matches/${matchId}`);
+
+  // Signals arrive in order, so this one follows any signal of the unmatch.
+  await notifyMember(server, member);
+  await socket.waitForMessage('notifications_changed');
+  expect(socket.messages.filter(({ type }) => type === 'match_ended')).toHaveLength(1);
 });

@@ -1,5 +1,4 @@
 import type { Compatibility } from '@overlap/domain';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { MatchEndReason } from '../../database/schema.generated.ts';
 import type { TransactionContext } from '../../database/transaction.ts';
@@ -75,15 +74,25 @@ export async function endMatch(
   partnerId: string,
   endReason: 'unmatch' | 'block',
 ): Promise<void> {
-  const match = await context.transaction
-    .updateTable('matches')
-    .set({ endedAt: sql`coalesce(ended_at, ${context.currentTime})`, endReason })
-    .where((expression) => expression.and(sortPair(context.userId, partnerId)))
+  const { transaction, userId, currentTime } = context;
+  const match = await transaction
+    .selectFrom('matches')
+    .selectAll()
+    .where((expression) => expression.and(sortPair(userId, partnerId)))
     // Replacing the reason `ban` keeps `restoreMatches` from undoing the member's decision.
     .where((expression) => expression('endedAt', 'is', null).or('endReason', '=', 'ban'))
-    .returningAll()
+    .forNoKeyUpdate()
     .executeTakeFirst();
-  if (match) {
+  if (!match) {
+    return;
+  }
+  await transaction
+    .updateTable('matches')
+    .set({ endedAt: match.endedAt ?? currentTime, endReason })
+    .where('id', '=', match.id)
+    .execute();
+  // A second announcement would disclose that a ban had ended the match.
+  if (!match.endedAt) {
     await announceMatchEnd(context, match);
   }
 }
