@@ -1,4 +1,5 @@
 import { setUpTestServer, startTestServer } from '../../test/test-server.ts';
+import { getAddressKey } from './rate-limiter.ts';
 
 const CODE_LIMIT_PER_IDENTIFIER = 10;
 
@@ -22,4 +23,14 @@ test('enforces one limit on concurrent requests to two servers', async () => {
   const responsesByStatus = Map.groupBy(responses, ({ statusCode }) => statusCode);
   expect(responsesByStatus.get(204)).toHaveLength(CODE_LIMIT_PER_IDENTIFIER);
   expect(responsesByStatus.get(429)).toHaveLength(CODE_LIMIT_PER_IDENTIFIER);
+});
+
+test.each([
+  ['203.0.113.7:4711', '203.0.113.7'],
+  ['::ffff:203.0.113.7', '203.0.113.7'],
+  ['1:2:3:4::5', '1:2:3:4'],
+  ['[1:2:3:4::6]:4711', '1:2:3:4'],
+  ['_hidden', 'unknown'],
+])('client address %s has key %s', (clientAddress, expectedKey) => {
+  expect(getAddressKey(clientAddress)).toBe(expectedKey);
 });

@@ -3,6 +3,9 @@ import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { ApiError } from './api-error.ts';
 
+// Some proxies write `203.0.113.7:4711` or `[2001:db8::1]:4711` in `X-Forwarded-For`.
+const ADDRESS_WITH_PORT_PATTERN = /^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/;
+
 export interface RateLimit {
   name: string;
   maxRequestCount: number;
@@ -44,7 +47,11 @@ export function createRateLimiter(pool: Pool): RateLimiter {
 }
 
 /** One IPv6 subscriber controls a whole /64, so its addresses share a key. */
-export function getAddressKey(ipAddress: string): string {
+export function getAddressKey(clientAddress: string): string {
+  const ipAddress = clientAddress.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2');
+  if (!ipaddr.isValid(ipAddress)) {
+    return 'unknown';
+  }
   const address = ipaddr.process(ipAddress);
   return 'parts' in address ? address.parts.slice(0, 4).join(':') : address.toString();
 }
