@@ -7,7 +7,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from './api-error.ts';
-import { sendError } from './error-handler.ts';
+import { sendClientError, sendError } from './error-handler.ts';
 import type { App } from './route-types.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
@@ -31,6 +31,7 @@ export async function createHttpServer(dependencies: Dependencies): Promise<App>
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: dependencies.settings.trustedProxies,
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     // Fastify's own 503 lacks the API's error shape, and the request can still be served.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

@@ -1,11 +1,17 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { RuleViolationError } from '@overlap/domain';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error.ts';
 import { isTransientError } from './transient-error.ts';
 
 const CODES_BY_STATUS: Record<number, string> = {
   413: 'payload_too_large',
   415: 'unsupported_media_type',
+};
+const STATUS_CODES_BY_CLIENT_ERROR: Record<string, number> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
 };
 const MAX_MESSAGE_LENGTH = 500;
 
@@ -39,4 +45,20 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
     reply.header('retry-after', details.retryAfterSeconds);
   }
   reply.code(statusCode).type('application/json').send({ code, message, details });
+}
+
+/** Answers a request that Node's HTTP parser rejected, for which no reply object exists. */
+export function sendClientError(error: ConnectionError, socket: Socket): void {
+  if (socket.writable) {
+    const statusCode = STATUS_CODES_BY_CLIENT_ERROR[error.code] ?? 400;
+    const body = JSON.stringify({
+      code: 'invalid_request',
+      message: `the request is unreadable: ${error.code}`,
+    });
+    socket.write(
+      `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy(error);
 }

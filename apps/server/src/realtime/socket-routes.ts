@@ -7,6 +7,7 @@ import {
 import type { WebSocket } from 'ws';
 import type { Dependencies } from '../dependencies.ts';
 import { findSessionByToken } from '../features/auth/index.ts';
+import { ApiError } from '../http/api-error.ts';
 import type { RateLimit } from '../http/rate-limiter.ts';
 import type { App, Session } from '../http/route-types.ts';
 import { createSocketRegistry, sendSocketMessage, type SocketRegistry } from './socket-registry.ts';
@@ -83,7 +84,14 @@ export async function registerSocketRoutes(app: App): Promise<void> {
   const registry = createSocketRegistry();
   await app.dependencies.signalBus.listen(registry);
   await app.register(websocket, { options: SOCKET_OPTIONS });
-  app.get('/v1/socket', { websocket: true, config: { access: 'public' } }, (socket) =>
-    serveSocket(app.dependencies, registry, socket),
-  );
+  app.route({
+    method: 'GET',
+    url: '/v1/socket',
+    config: { access: 'public' },
+    schema: { hide: true },
+    wsHandler: (socket) => serveSocket(app.dependencies, registry, socket),
+    handler: () => {
+      throw new ApiError(400, 'invalid_request', 'the route requires a WebSocket upgrade');
+    },
+  });
 }

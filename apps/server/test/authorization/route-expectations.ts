@@ -138,7 +138,7 @@ export const ROUTE_EXPECTATIONS: Record<string, Expectation> = {
   'POST /v1/reports': MEMBER,
   'GET /v1/sanctions/active': ACCOUNT,
   // Without an upgrade. The socket itself authenticates by its first message.
-  'GET /v1/socket': repeatOutcome('404'),
+  'GET /v1/socket': repeatOutcome('invalid_request'),
   'PUT /v1/swipes/:userId': ELIGIBLE_MEMBER,
   'PUT /v1/telemetry/crash-reports/:reportId': PUBLIC,
   'POST /v1/telemetry/events': MEMBER,

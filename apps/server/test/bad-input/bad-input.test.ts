@@ -12,7 +12,6 @@ import { connectSocket } from '../test-socket.ts';
 import { listMishandledRequests } from './bad-requests.ts';
 
 const { server, routes } = await setUpServerWithRoutes();
-const httpRoutes = routes.filter(({ name }) => name !== 'GET /v1/socket');
 const fixture = await createAccessFixture(server);
 const { paths: openApiPaths } = (await server.anonymous.get('/openapi.json')).json();
 discardCommits();
@@ -47,7 +46,7 @@ function buildAlternativeRequest(name: string, fields: object) {
   return { ...request, body: Object.assign({}, request.body, fields) };
 }
 
-test.each(httpRoutes)('$name handles bad input', async (route) => {
+test.each(routes)('$name handles bad input', async (route) => {
   expect(await listMishandledRequests(server, buildValidRequest(route))).toEqual([]);
 });
 
@@ -106,4 +105,13 @@ test.each([
   socket.send(data);
 
   expect(await waitForClose()).toBe(SOCKET_CLOSE_CODES.retryLater);
+});
+
+test("headers past the HTTP parser's limit get the error shape", async () => {
+  const headers = { authorization: 'a'.repeat(20_000) };
+
+  const response = await fetch(`${server.url}/v1/me`, { headers });
+
+  expect(response.status).toBe(431);
+  expect(await response.json()).toEqual({ code: 'invalid_request', message: expect.any(String) });
 });
