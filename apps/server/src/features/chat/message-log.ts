@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { MessageKind, Messages } from '../../database/schema.generated.ts';
 import type { TransactionContext } from '../../database/transaction.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { queueMatchSignal, type Match } from '../matches/index.ts';
 
@@ -29,17 +30,26 @@ export function prepareMatchChange(
   return sql`record_match_change(${match.id}, ${actorId ?? null}, ${context.currentTime})`;
 }
 
-/** Finds the message that an earlier attempt of the member's request stored. */
-export function findMessageByClientId(
+/**
+ * Finds the message that an earlier attempt of the member's request stored.
+ * Throws `client_id_conflict` if that message is not of `expectedKind`.
+ */
+export async function findMessageByClientId(
   { transaction, userId }: RequestContext,
   matchId: string,
   clientId: string,
+  expectedKind: MessageKind,
 ): Promise<Message | undefined> {
-  return transaction
+  const message = await transaction
     .selectFrom('messages')
     .selectAll()
     .where((expression) => expression.and({ matchId, senderId: userId, clientId }))
     .executeTakeFirst();
+  if (message && message.kind !== expectedKind) {
+    const description = `clientId ${clientId} belongs to a message of kind ${message.kind}`;
+    throw new ApiError(409, 'client_id_conflict', description);
+  }
+  return message;
 }
 
 /** The caller holds the lock of `match`, and sends the notification. */

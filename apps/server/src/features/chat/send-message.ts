@@ -1,4 +1,3 @@
-import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { getActiveMatchForUpdate, getPartnerId, type Match } from '../matches/index.ts';
 import { sendNotification } from '../notifications/index.ts';
@@ -42,11 +41,7 @@ export async function sendMessage(
 ): Promise<TextMessage> {
   const match = await getActiveMatchForUpdate(context, matchId);
   const message =
-    (await findMessageByClientId(context, matchId, input.clientId)) ??
+    (await findMessageByClientId(context, matchId, input.clientId, 'text')) ??
     (await createTextMessage(context, match, input));
-  if (message.kind !== 'text') {
-    const description = `clientId ${input.clientId} belongs to a message of kind ${message.kind}`;
-    throw new ApiError(409, 'client_id_conflict', description);
-  }
-  return { ...message, kind: message.kind };
+  return { ...message, kind: 'text' };
 }

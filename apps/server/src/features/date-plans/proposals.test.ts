@@ -1,3 +1,4 @@
+import { sendText } from '../../../test/chat.ts';
 import { buildProposal, buildSlot, createProposedDate } from '../../../test/date-plans.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
 import { listNotifications } from '../../../test/notifications.ts';
@@ -40,6 +41,16 @@ test('concurrent retries of a proposal return one plan', async () => {
 
   expect(retryResponse.json()).toEqual(response.json());
   expect(await listMessages()).toHaveLength(1);
+});
+
+test('a proposal with the clientId of a text message is refused', async () => {
+  const { member, matchId } = await createMatchedPair(server);
+  const proposal = buildProposal(server);
+  await sendText(member, matchId, 'Hello', { clientId: proposal.clientId });
+
+  const response = await member.post(`/v1/matches/${matchId}/date-plans`, proposal);
+
+  expect([response.statusCode, response.json().code]).toEqual([409, 'client_id_conflict']);
 });
 
 test.each([

@@ -8,7 +8,6 @@ import {
   type GameView,
   type PromptUseCounts,
 } from '@overlap/domain';
-import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { appendMessage, findMessageByClientId, markMessageChanged } from '../chat/index.ts';
 import {
@@ -54,16 +53,9 @@ export async function createGame(
   const match = await getActiveMatchForUpdate(context, matchId);
   const { transaction, userId } = context;
 
-  const storedMessage = await findMessageByClientId(context, matchId, clientId);
-  if (storedMessage?.kind === 'game') {
-    return buildGameView(await getGameSession(transaction, matchId, storedMessage.id), userId);
-  }
+  const storedMessage = await findMessageByClientId(context, matchId, clientId, 'game');
   if (storedMessage) {
-    throw new ApiError(
-      409,
-      'client_id_conflict',
-      `clientId ${clientId} belongs to a message of kind ${storedMessage.kind}`,
-    );
+    return buildGameView(await getGameSession(transaction, matchId, storedMessage.id), userId);
   }
 
   const isFlagged = await screenText(
