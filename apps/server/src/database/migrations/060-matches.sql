@@ -43,8 +43,9 @@ create index on match_members (user_id) where match_ended_at is null and unread_
 call enable_row_security('match_members');
 grant select, insert, update (read_sequence, unread_count, last_activity_at)
   on match_members to overlap_member;
+-- With `in`, the planner expects one row, and reads all of a member's matches for each page.
 create policy participant_access on match_members to overlap_member
-  using ((select current_user_id()) in (user_id, partner_id));
+  using (array_position(array[user_id, partner_id], (select current_user_id())) is not null);
 
 create function copy_match_end() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

@@ -21,8 +21,9 @@ create table messages (
 call enable_row_security('messages');
 grant select, insert, update (change_sequence) on messages to overlap_member;
 -- The policy of `matches` restricts these subqueries to the member's own matches.
+-- With `exists`, the planner can choose to hash all of those matches to check one row.
 create policy participant_access on messages as restrictive to overlap_member
-  using (exists (select from matches where id = match_id and ended_at is null));
+  using ((select ended_at is null from matches where id = match_id));
 create policy participant_select on messages for select to overlap_member using (true);
 create policy participant_update on messages for update to overlap_member using (true);
 create policy sender_insert on messages for insert to overlap_member

@@ -19,11 +19,9 @@ create index on game_sessions (match_id);
 call enable_row_security('game_sessions');
 grant select, insert, update (answers, state) on game_sessions to overlap_member;
 -- The policy of `messages` restricts this subquery to the member's own active matches.
+-- With `exists` over all three columns, the planner can choose to read the sender's whole history.
 create policy participant_access on game_sessions to overlap_member using (
-  exists (
-    select from messages
-    where messages.id = game_sessions.id
-      and messages.match_id = game_sessions.match_id
-      and messages.sender_id = game_sessions.starter_id
+  (match_id, starter_id) = (
+    select messages.match_id, sender_id from messages where messages.id = game_sessions.id
   )
 );

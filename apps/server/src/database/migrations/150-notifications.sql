@@ -25,7 +25,7 @@ call enable_row_security('notifications');
 grant select, insert, update (is_read) on notifications to overlap_member;
 create policy owner_select on notifications for select to overlap_member using (
   user_id = (select current_user_id())
-  and (match_id is null or exists (select from matches where id = match_id and ended_at is null))
+  and (match_id is null or (select ended_at is null from matches where id = match_id))
 );
 create policy owner_update on notifications for update to overlap_member
   using (user_id = (select current_user_id()));
