@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
+import { createPreparingPool } from './prepared-statements.ts';
 import type { DB } from './schema.generated.ts';
 
 export type Database = Kysely<DB>;
@@ -19,8 +20,12 @@ const DEFAULT_POOL_CONFIG: PoolConfig = {
   keepAlive: true,
   // The kernel's default would leave the LISTEN connection to a failed host open for 2 hours.
   keepAliveInitialDelayMillis: 10_000,
-  // JIT compilation takes longer than any query of this server.
-  options: '-c jit=off',
+  options: [
+    // JIT compilation takes longer than any query of this server.
+    '-c jit=off',
+    // At the default of 4, which models a hard disk, a page is read by sorting the whole list.
+    '-c random_page_cost=1.1',
+  ].join(' '),
 };
 
 export function createPool(config: PoolConfig, logger: Logger): Pool {
@@ -40,7 +45,7 @@ export function createPool(config: PoolConfig, logger: Logger): Pool {
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
