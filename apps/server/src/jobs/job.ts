@@ -40,6 +40,18 @@ export async function enqueueJob<Payload>(
   `.execute(transaction);
 }
 
+/** Like `enqueueJob`, with one query for all of `payloads`. */
+export async function enqueueJobs<Payload>(
+  transaction: Transaction,
+  { name, maxAttemptCount = DEFAULT_MAX_ATTEMPT_COUNT }: JobDefinition<Payload>,
+  payloads: NoInfer<Payload>[],
+): Promise<void> {
+  await sql`
+    select enqueue_job(${name}, payload, null, ${maxAttemptCount}, null)
+    from json_array_elements(${JSON.stringify(payloads)}) as payload
+  `.execute(transaction);
+}
+
 export function createJobHandler<Payload>(
   { name, payloadSchema }: JobDefinition<Payload>,
   run: (dependencies: Dependencies, payload: Payload) => Promise<void>,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { MatchEndReason } from '../../database/schema.generated.ts';
 import type { TransactionContext } from '../../database/transaction.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import { enqueueJob, type JobDefinition } from '../../jobs/job.ts';
+import { enqueueJobs, type JobDefinition } from '../../jobs/job.ts';
 import { sendNotification } from '../notifications/index.ts';
 import { getPartnerId, sortPair, type Match } from './match-access.ts';
 
@@ -63,9 +63,12 @@ export async function createMatch(
 }
 
 /** Both members receive the same signal, whoever ended the match and why. */
-async function announceMatchEnd(context: TransactionContext, match: Match): Promise<void> {
-  queueMatchSignal(context, match, 'match_ended');
-  await enqueueJob(context.transaction, matchEndedJob, { matchId: match.id });
+async function announceEndedMatches(context: TransactionContext, matches: Match[]): Promise<void> {
+  for (const match of matches) {
+    queueMatchSignal(context, match, 'match_ended');
+  }
+  const payloads = matches.map(({ id }) => ({ matchId: id }));
+  await enqueueJobs(context.transaction, matchEndedJob, payloads);
 }
 
 /** Permanently ends the member's match with `partnerId`, if there is one. */
@@ -93,7 +96,7 @@ export async function endMatch(
     .execute();
   // A second announcement would disclose that a ban had ended the match.
   if (!match.endedAt) {
-    await announceMatchEnd(context, match);
+    await announceEndedMatches(context, [match]);
   }
 }
 
@@ -110,9 +113,7 @@ export async function endAllMatches(
     .where('endedAt', 'is', null)
     .returningAll()
     .execute();
-  for (const match of matches) {
-    await announceMatchEnd(context, match);
-  }
+  await announceEndedMatches(context, matches);
 }
 
 /** Restores the matches that a reversed ban ended, unless the partner is banned or deleting. */
