@@ -1,6 +1,7 @@
 import { sendText } from '../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../test/factories.ts';
 import { createHttpClient } from '../../test/http-client.ts';
+import { registerDevice } from '../../test/notifications.ts';
 import { setUpTestServer } from '../../test/test-server.ts';
 import { connectSocket } from '../../test/test-socket.ts';
 import { waitUntil } from '../../test/wait-until.ts';
@@ -51,11 +52,12 @@ test("counts the pool's busy connections", async () => {
 });
 
 test('counts due jobs by task', async () => {
-  const { member, matchId } = await createMatchedPair(server);
+  const { member, partner, matchId } = await createMatchedPair(server);
+  await registerDevice(partner);
 
   await sendText(member, matchId, 'Hello');
 
-  expect(await fetchMetrics()).toContain('overlap_jobs{task="deliver_notification",state="due"} 1');
+  expect(await fetchMetrics()).toContain('overlap_jobs{task="send_push",state="due"} 1');
 });
 
 test("counts a worker's failed attempts", async () => {

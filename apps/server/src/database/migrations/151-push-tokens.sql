@@ -24,3 +24,15 @@ begin
   end if;
 end $$;
 grant execute on function register_push_token to overlap_member;
+
+-- Enqueues a job for each device of the recipient, with its `sessionId` added to `payload`.
+create function enqueue_device_jobs(recipient_id uuid, job_name text, payload jsonb) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform enqueue_job(
+    job_name, (payload || jsonb_build_object('sessionId', session_id))::json, null, null, null
+  )
+  from push_tokens join sessions on sessions.id = session_id
+  where user_id = recipient_id;
+end $$;
+grant execute on function enqueue_device_jobs to overlap_member, overlap_moderator, overlap_system;

@@ -2,7 +2,7 @@ import { addDuration, DAY_MS } from '@overlap/domain';
 import { runSystemTransaction } from '../../database/transaction.ts';
 import { createJobHandler, type JobHandler } from '../../jobs/job.ts';
 import { deleteNotificationsBefore } from './list-repository.ts';
-import { attemptPush, deliverNotificationJob, enqueuePushes, sendPushJob } from './push-service.ts';
+import { attemptPush, sendPushJob } from './push-service.ts';
 
 const RETENTION_MS = 90 * DAY_MS;
 
@@ -16,7 +16,6 @@ export const retentionJobHandler: JobHandler = {
 };
 
 export const notificationJobHandlers: JobHandler[] = [
-  createJobHandler(deliverNotificationJob, enqueuePushes),
   createJobHandler(sendPushJob, attemptPush),
   retentionJobHandler,
 ];

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, SECOND_MS } from '@overlap/domain';
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
-import { endMatches, listNotifications, notifyMember } from '../../../test/notifications.ts';
+import {
+  endMatches,
+  listNotifications,
+  notifyMember,
+  registerDevice,
+} from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { retentionJobHandler } from './jobs.ts';
@@ -20,14 +25,15 @@ test("lists a notification with the moderator's reason", async () => {
 
 test('the job payload omits the reason', async () => {
   const member = await createMember(server);
+  await registerDevice(member);
 
   await notifyMember(server, member, { reason: 'No face is visible.' });
 
   const { rows } = await server.dependencies.pool.query(
-    'select payload from graphile_worker._private_jobs',
+    "select payload -> 'subject' as subject from graphile_worker._private_jobs",
   );
   expect(rows).toEqual([
-    { payload: { userId: member.id, type: 'photo_rejected', sourceId: expect.any(String) } },
+    { subject: { userId: member.id, type: 'photo_rejected', sourceId: expect.any(String) } },
   ]);
 });
 

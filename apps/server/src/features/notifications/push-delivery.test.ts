@@ -38,6 +38,14 @@ function listAttemptedTokens() {
   return server.pushSender.pushes.map(({ deviceToken }) => deviceToken);
 }
 
+test('a member without a device gets no push job', async () => {
+  await notifyMember(server, await createMember(server));
+
+  const { rowCount } = await server.dependencies.pool.query('select from graphile_worker.jobs');
+
+  expect(rowCount).toBe(0);
+});
+
 test('a repeated type and source is pushed once', async () => {
   const member = await createMemberWithDevice();
   const sourceId = randomUUID();

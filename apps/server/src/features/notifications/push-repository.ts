@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import type { RequestContext } from '../../http/request-context.ts';
+import type { JobDefinition } from '../../jobs/job.ts';
 import type { PushToken } from './schemas.ts';
 
 /** Replaces the session's token, and takes `token` from any other session. */
@@ -11,16 +12,16 @@ export async function registerPushToken(
   await sql`select register_push_token(${sessionId}, ${platform}, ${token})`.execute(transaction);
 }
 
-export function listPushSessions(
+/** Adds each device's `sessionId` to `payload`. A member without a device gets no job. */
+export async function enqueueDeviceJobs<Payload>(
   transaction: Transaction,
   userId: string,
-): Promise<{ sessionId: string }[]> {
-  return transaction
-    .selectFrom('pushTokens')
-    .innerJoin('sessions', 'sessions.id', 'sessionId')
-    .select('sessionId')
-    .where('userId', '=', userId)
-    .execute();
+  { name }: JobDefinition<Payload>,
+  payload: Omit<NoInfer<Payload>, 'sessionId'>,
+): Promise<void> {
+  await sql`
+    select enqueue_device_jobs(${userId}, ${name}, ${JSON.stringify(payload)})
+  `.execute(transaction);
 }
 
 /** Finds the session's token and its member's time zone, unless the account is being deleted. */

@@ -1,10 +1,11 @@
 import { addDuration, SECOND_MS } from '@overlap/domain';
 import { z } from 'zod';
+import type { Transaction } from '../../database/database.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob, type JobDefinition } from '../../jobs/job.ts';
 import { buildPushMessage, pushSubjectSchema, type PushSubject } from './push-message.ts';
-import { deletePushToken, findPushDevice, listPushSessions } from './push-repository.ts';
+import { deletePushToken, enqueueDeviceJobs, findPushDevice } from './push-repository.ts';
 
 const MAX_RETRY_COUNT = 3;
 const INITIAL_RETRY_DELAY_SECONDS = 30;
@@ -16,11 +17,6 @@ const pushAttemptSchema = z.object({
 });
 type PushAttempt = z.infer<typeof pushAttemptSchema>;
 
-export const deliverNotificationJob: JobDefinition<PushSubject> = {
-  name: 'deliver_notification',
-  payloadSchema: pushSubjectSchema,
-};
-
 // The queue's own retries cannot honour `retryAfterSeconds`, so each retry is a new job.
 export const sendPushJob: JobDefinition<PushAttempt> = {
   name: 'send_push',
@@ -28,12 +24,8 @@ export const sendPushJob: JobDefinition<PushAttempt> = {
 };
 
 /** Enqueues one job for each device, so that a retry never resends to another device. */
-export function enqueuePushes(dependencies: Dependencies, subject: PushSubject): Promise<void> {
-  return runSystemTransaction(dependencies, async ({ transaction }) => {
-    for (const { sessionId } of await listPushSessions(transaction, subject.userId)) {
-      await enqueueJob(transaction, sendPushJob, { subject, sessionId, retryCount: 0 });
-    }
-  });
+export function enqueuePushes(transaction: Transaction, subject: PushSubject): Promise<void> {
+  return enqueueDeviceJobs(transaction, subject.userId, sendPushJob, { subject, retryCount: 0 });
 }
 
 function enqueueRetry(

@@ -1,8 +1,7 @@
 import type { TransactionContext } from '../../database/transaction.ts';
-import { enqueueJob } from '../../jobs/job.ts';
 import { insertNotification } from './list-repository.ts';
 import type { PushSubject } from './push-message.ts';
-import { deliverNotificationJob } from './push-service.ts';
+import { enqueuePushes } from './push-service.ts';
 
 interface NewNotification extends PushSubject {
   /** Distinguishes repeated events of one source, such as each counter of a date plan. */
@@ -28,5 +27,5 @@ export async function sendNotification(
     }
     context.queueSignal(userId, { type: 'notifications_changed' });
   }
-  await enqueueJob(transaction, deliverNotificationJob, { userId, type, sourceId, matchId, slot });
+  await enqueuePushes(transaction, { userId, type, sourceId, matchId, slot });
 }
