@@ -199,6 +199,7 @@ export const DEFINER_FUNCTION_ROLES: Record<string, string[]> = {
   current_user_id: ['member', 'moderator', 'system'],
   delete_received_blocks: [],
   delete_referencing_jobs: ['system'],
+  enqueue_device_jobs: ['member', 'moderator', 'system'],
   enqueue_job: ['member', 'moderator', 'system'],
   find_user_key: ['member'],
   get_member_relations: ['member'],
