@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button.tsx';
-import { Icon } from './icon.tsx';
+import { IconCircle } from './icon-circle.tsx';
 import { Text } from './text.tsx';
-import { createStylesHook, RADII, useColors } from './theme.ts';
+import { useColors } from './theme.ts';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -13,14 +13,11 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
-/** Fills the space of absent content, and says what to do next. */
+/** Fills the space of absent content, and says what to do next. It scrolls if large text overflows. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} size={32} color="primary" />
-      </View>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+      <IconCircle icon={icon} size={72} />
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -30,20 +27,19 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         </Text>
       ) : null}
       {action && <Button style={styles.action} {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 
 export function LoadingState(): ReactElement {
   return (
-    <View style={useStyles().container}>
+    <View style={styles.container}>
       <ActivityIndicator aria-label="Loading" size="large" color={useColors().primary} />
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: 24 },
-  iconCircle: { padding: 20, backgroundColor: colors.primaryContainer, borderRadius: RADII.pill },
   action: { marginTop: 8 },
-}));
+});

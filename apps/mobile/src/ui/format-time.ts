@@ -16,6 +16,11 @@ export function formatDate(time: TimeValue): string {
   });
 }
 
+/** "Mar 6, 2027 at 6:30 PM" */
+export function formatDateTime(time: TimeValue): string {
+  return `${formatDate(time)} at ${formatTime(time)}`;
+}
+
 function countCalendarDays(startTime: TimeValue, endTime: TimeValue): number {
   const durationMs =
     new Date(endTime).setHours(12, 0, 0, 0) - new Date(startTime).setHours(12, 0, 0, 0);

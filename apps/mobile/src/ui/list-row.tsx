@@ -5,7 +5,7 @@ import { StyleSheet, Switch } from 'react-native';
 import { Card } from './card.tsx';
 import { Icon } from './icon.tsx';
 import { Column, layoutStyles, Row } from './layout.tsx';
-import { Text } from './text.tsx';
+import { SectionTitle, Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
@@ -91,11 +91,7 @@ export function ListSection({
 }): ReactElement {
   return (
     <Column gap={8}>
-      {title ? (
-        <Text variant="smallStrong" color="textMuted" role="heading">
-          {title}
-        </Text>
-      ) : null}
+      {title ? <SectionTitle title={title} /> : null}
       <Card style={styles.section}>{children}</Card>
     </Column>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { HEADING_FONT_FAMILY, MAX_FONT_SCALE, useColors, type ColorName } from './theme.ts';
 
 const VARIANT_STYLES = StyleSheet.create({
@@ -35,5 +35,13 @@ export function Text({
       style={[VARIANT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
+  );
+}
+
+export function SectionTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text variant="smallStrong" color="textMuted" role="heading">
+      {title}
+    </Text>
   );
 }

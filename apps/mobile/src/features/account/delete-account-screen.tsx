@@ -8,9 +8,9 @@ import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
 import { useCurrentUser } from '../../session/use-current-user.ts';
 import { Button } from '../../ui/button.tsx';
+import { ExplanationCard, type Explanation } from '../../ui/explanation-card.tsx';
 import { ListRow, ListSection } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ExplanationCard, type Explanation } from './explanation-card.tsx';
 import { useDeleteAccount } from './use-delete-account.ts';
 
 const EXPLANATIONS: Explanation[] = [
@@ -53,9 +53,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     >
       <ExplanationCard explanations={EXPLANATIONS} />
       <ListSection title="Before you go">
-        {isPremium && (
-          <ListRow label="Cancel my subscription" onPress={cancelSubscription.mutate} />
-        )}
+        {isPremium && <ListRow label="Cancel subscription" onPress={cancelSubscription.mutate} />}
         <ListRow label="Download my data" onPress={() => navigation.navigate('ExportData')} />
       </ListSection>
     </Screen>

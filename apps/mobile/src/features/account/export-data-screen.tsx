@@ -5,9 +5,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button.tsx';
+import { ExplanationCard, type Explanation } from '../../ui/explanation-card.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ExplanationCard, type Explanation } from './explanation-card.tsx';
 import { useDownloadExport } from './use-download-export.ts';
 
 const EXPLANATIONS: Explanation[] = [

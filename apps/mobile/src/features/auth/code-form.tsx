@@ -6,19 +6,19 @@ import {
 } from '@overlap/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/error-messages.ts';
+import { getErrorMessage, type ErrorMessages } from '../../api/error-messages.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
-import { CODE_ERROR_MESSAGES } from './error-messages.ts';
 import { useRequestCode } from './use-request-code.ts';
 
 interface CodeFormProps {
   identifier: Identifier;
   isSubmitting: boolean;
-  submitError: string | undefined;
+  submitError: Error | null;
+  errorMessages: ErrorMessages;
   onSubmit: (code: string) => void;
 }
 
@@ -27,16 +27,19 @@ export function CodeForm({
   identifier,
   isSubmitting,
   submitError,
+  errorMessages,
   onSubmit,
 }: CodeFormProps): ReactElement {
   const requestCode = useRequestCode();
   const showToast = useShowToast();
   const [text, setText] = useState('');
-  const [formatError, setFormatError] = useState<string>();
+  const [submittedText, setSubmittedText] = useState<string>();
+  const submitMessage = submitError ? getErrorMessage(submitError, errorMessages) : undefined;
+  const errorMessage = signInCodeSchema.safeParse(text).error?.issues[0]?.message ?? submitMessage;
 
   const submitCode = (codeText: string): void => {
-    const { data: code, error } = signInCodeSchema.safeParse(codeText);
-    setFormatError(error?.issues[0]?.message);
+    const { data: code } = signInCodeSchema.safeParse(codeText);
+    setSubmittedText(codeText);
     if (code && !isSubmitting) {
       onSubmit(code);
     }
@@ -51,7 +54,7 @@ export function CodeForm({
     setText('');
     requestCode.mutate(identifier, {
       onSuccess: () => showToast({ message: 'We sent you a new code.' }),
-      onError: (error) => showToast({ message: getErrorMessage(error, CODE_ERROR_MESSAGES) }),
+      onError: (error) => showToast({ message: getErrorMessage(error, errorMessages) }),
     });
   };
 
@@ -68,7 +71,7 @@ export function CodeForm({
         label="Code"
         value={text}
         onChangeText={changeText}
-        error={formatError ?? submitError}
+        error={text === submittedText ? errorMessage : undefined}
         autoComplete="one-time-code"
         autoFocus
         keyboardType="number-pad"

@@ -1,5 +1,6 @@
 import { parseIdentifier, type Identifier, type IdentifierKind } from '@overlap/domain';
 import { useState, type ReactElement } from 'react';
+import { getErrorMessage, type ErrorMessages } from '../../api/error-messages.ts';
 import { useServices } from '../../platform/services.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -22,7 +23,8 @@ const FIELDS = {
 interface IdentifierFormProps {
   kind: IdentifierKind;
   isSubmitting: boolean;
-  submitError: string | undefined;
+  submitError: Error | null;
+  errorMessages: ErrorMessages;
   onSubmit: (identifier: Identifier) => void;
 }
 
@@ -31,18 +33,21 @@ export function IdentifierForm({
   kind,
   isSubmitting,
   submitError,
+  errorMessages,
   onSubmit,
 }: IdentifierFormProps): ReactElement {
   const { device } = useServices();
   const [text, setText] = useState('');
-  const [rejectedText, setRejectedText] = useState<string>();
+  const [submittedText, setSubmittedText] = useState<string>();
   const { title, invalidMessage, inputProps } = FIELDS[kind];
+  const identifier = parseIdentifier(text, device.getRegionCode());
+  const isValid = identifier?.kind === kind;
+  const submitMessage = submitError ? getErrorMessage(submitError, errorMessages) : undefined;
+  const errorMessage = isValid ? submitMessage : invalidMessage;
 
   const submitIdentifier = (): void => {
-    const identifier = parseIdentifier(text, device.getRegionCode());
-    if (identifier?.kind !== kind) {
-      setRejectedText(text);
-    } else if (!isSubmitting) {
+    setSubmittedText(text);
+    if (isValid && !isSubmitting) {
       onSubmit(identifier);
     }
   };
@@ -57,7 +62,7 @@ export function IdentifierForm({
         {...inputProps}
         value={text}
         onChangeText={setText}
-        error={text === rejectedText ? invalidMessage : submitError}
+        error={text === submittedText ? errorMessage : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { readBody } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
-import { getErrorMessage } from '../../api/error-messages.ts';
 import { useServices } from '../../platform/services.ts';
 import type { Credentials } from '../../session/session-context.ts';
 import { CodeForm } from './code-form.tsx';
@@ -15,10 +14,6 @@ export interface SignInProps {
   onSignIn: (credentials: Credentials) => Promise<void>;
 }
 
-function describeError(error: Error | null): string | undefined {
-  return error ? getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) : undefined;
-}
-
 export function IdentifierScreen({
   navigation,
   route,
@@ -28,7 +23,8 @@ export function IdentifierScreen({
     <IdentifierForm
       kind={route.params.kind}
       isSubmitting={requestCode.isPending}
-      submitError={describeError(requestCode.error)}
+      submitError={requestCode.error}
+      errorMessages={SIGN_IN_ERROR_MESSAGES}
       onSubmit={(identifier) =>
         requestCode.mutate(identifier, {
           onSuccess: () => navigation.navigate('Code', { identifier }),
@@ -56,7 +52,8 @@ export function CodeScreen({
     <CodeForm
       identifier={identifier}
       isSubmitting={signIn.isPending}
-      submitError={describeError(signIn.error)}
+      submitError={signIn.error}
+      errorMessages={SIGN_IN_ERROR_MESSAGES}
       onSubmit={signIn.mutate}
     />
   );

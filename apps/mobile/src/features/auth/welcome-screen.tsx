@@ -7,13 +7,12 @@ import { Button } from '../../ui/button.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
+import { LegalLinks } from '../settings/legal-links.tsx';
 import type { SignInScreenProps } from './routes.ts';
 import { WelcomeArtwork } from './welcome-artwork.tsx';
 
 export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): ReactElement {
   const hasPhoneSignIn = useAppConfig().data?.signInMethods.includes('phone') ?? true;
-  const openLegalPage = useOpenLegalPage();
   return (
     <Screen header={null}>
       <Text variant="heading" color="primary" align="center">
@@ -49,13 +48,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): Rea
           Policy.
         </Text>
         <Row justify="center" style={layoutStyles.wrap}>
-          <Button variant="text" isCompact label="Terms" onPress={() => openLegalPage('terms')} />
-          <Button
-            variant="text"
-            isCompact
-            label="Privacy Policy"
-            onPress={() => openLegalPage('privacy')}
-          />
+          <LegalLinks />
         </Row>
       </Column>
     </Screen>

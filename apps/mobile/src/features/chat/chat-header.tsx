@@ -63,7 +63,7 @@ export function ChatHeader({ match }: { match: MatchSummary | undefined }): Reac
       items: [
         {
           label: 'Report',
-          onPress: () => navigation.navigate('Report', { userId, name, matchId }),
+          onPress: () => navigation.navigate('Report', { userId, name }),
         },
         {
           label: 'Block',

@@ -22,7 +22,7 @@ function isLikeComment(message: Message): boolean {
 
 function ActiveChat({ conversation }: { conversation: Conversation }): ReactElement {
   const { match, messages } = conversation;
-  const composer = useRef<ComposerHandle>(null);
+  const composerRef = useRef<ComposerHandle>(null);
   const outboxEntries = useOutboxEntries(match.id);
   useReadMarker(match);
 
@@ -30,7 +30,7 @@ function ActiveChat({ conversation }: { conversation: Conversation }): ReactElem
   const suggestions = isNewChat ? (
     <ChatSuggestions
       match={match}
-      onSelectOpener={(opener) => composer.current?.appendText(opener)}
+      onSelectOpener={(opener) => composerRef.current?.appendText(opener)}
     />
   ) : null;
   return (
@@ -40,7 +40,7 @@ function ActiveChat({ conversation }: { conversation: Conversation }): ReactElem
         outboxEntries={outboxEntries}
         introduction={suggestions}
       />
-      <Composer ref={composer} matchId={match.id} partnerId={match.partner.id} />
+      <Composer ref={composerRef} matchId={match.id} partnerId={match.partner.id} />
     </>
   );
 }

@@ -45,7 +45,7 @@ export function MessageList(props: MessageListProps): ReactElement {
   const styles = useStyles();
   const chatClient = useChatClient();
   const isOffline = useIsOffline();
-  const list = useRef<FlashListRef<ChatItem>>(null);
+  const listRef = useRef<FlashListRef<ChatItem>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const items = useMemo(
     () => buildChatItems(conversation, outboxEntries),
@@ -53,7 +53,8 @@ export function MessageList(props: MessageListProps): ReactElement {
   );
   const olderPage = useMutation({ mutationFn: () => chatClient.loadOlderMessages(match.id) });
 
-  const scrollToNewest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const scrollToNewest = (): void =>
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   const handleNewItem = useEffectEvent(() => {
     const [item] = items;
     if (!isScrolledBack || item?.type === 'unsent' || item?.layout.isOwn) {
@@ -69,7 +70,7 @@ export function MessageList(props: MessageListProps): ReactElement {
         return <UnsentMessageRow entry={item.entry} />;
       }
       // The keyboard shortens the list from the top, which could hide the focused field.
-      const scrollToRow = (): void => void list.current?.scrollToIndex({ index });
+      const scrollToRow = (): void => void listRef.current?.scrollToIndex({ index });
       return (
         <View onFocus={hasTextField(item.layout.message) ? scrollToRow : undefined}>
           <MessageRow {...item.layout} partnerId={partnerId} partnerName={partnerName} />
@@ -90,7 +91,7 @@ export function MessageList(props: MessageListProps): ReactElement {
   return (
     <View style={layoutStyles.fill}>
       <FlashList
-        ref={list}
+        ref={listRef}
         // An upright list would lose its newest messages behind the keyboard when it opens.
         inverted
         data={items}

@@ -32,7 +32,7 @@ function useShowMessageOptions(props: MessageRowProps): () => void {
       items.push({ label: 'Copy or share', onPress: () => shareText.mutate(message.body) });
     }
     if (!isOwn) {
-      const report = { userId, name, matchId: message.matchId, messageId: message.id };
+      const report = { userId, name, messageId: message.id };
       const onPress = (): void => navigation.navigate('Report', report);
       items.push({ label: 'Report message', isDestructive: true, onPress });
     }

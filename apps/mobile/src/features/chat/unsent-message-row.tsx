@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useConnectionStatus } from '../../api/api-context.ts';
 import { Icon } from '../../ui/icon.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { useShowMenu } from '../../ui/menu.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useChatClient } from './chat-context.ts';
@@ -18,9 +18,9 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({
 }): ReactElement {
   const chatClient = useChatClient();
   const showMenu = useShowMenu();
-  const queuedStatus = useConnectionStatus() === 'online' ? 'Sending…' : 'Queued';
+  const queuedText = useConnectionStatus() === 'online' ? 'Sending…' : 'Queued';
   const isQueued = state === 'queued';
-  const status = isQueued ? queuedStatus : 'Not sent. Tap to retry or delete.';
+  const statusText = isQueued ? queuedText : 'Not sent. Tap to retry or delete.';
   const color = isQueued ? 'textMuted' : 'primary';
 
   function showOptions(): void {
@@ -48,12 +48,12 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({
       />
       <Row gap={4} justify="flex-end">
         <Icon icon={isQueued ? Clock : CircleAlert} size={12} color={color} />
-        <Text variant="caption" color={color} style={styles.status}>
-          {status}
+        <Text variant="caption" color={color} style={layoutStyles.shrink}>
+          {statusText}
         </Text>
       </Row>
     </Column>
   );
 });
 
-const styles = StyleSheet.create({ row: { paddingBottom: 8 }, status: { flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { paddingBottom: 8 } });

@@ -1,11 +1,10 @@
 import { datePlanCounterSchema, formatDateSlot } from '@overlap/domain';
-import { Formik } from 'formik';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
-import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { FieldAnchor } from '../../ui/field-anchor.tsx';
+import { FormScreen } from '../../ui/form-screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { validateSlotsForm } from './slot-rules.ts';
 import { SlotsField } from './slots-field.tsx';
@@ -19,31 +18,23 @@ export function DateCounterScreen({ route, navigation }: ScreenProps<'DateCounte
   const { device } = useServices();
   const counterDate = useCounterDate(datePlan);
   return (
-    <Formik
+    <FormScreen
       initialValues={INITIAL_VALUES}
       validate={(values) => validateSlotsForm(formSchema, values, device.getCurrentTime())}
       onSubmit={({ slots }) => counterDate.mutate(slots, { onSuccess: () => navigation.goBack() })}
+      submitLabel="Suggest these times"
+      isPending={counterDate.isPending}
     >
-      {({ handleSubmit }) => (
-        <Screen
-          footer={
-            <Button
-              label="Suggest these times"
-              isLoading={counterDate.isPending}
-              onPress={handleSubmit}
-            />
-          }
-        >
-          <Card>
-            <Text variant="subheading">{datePlan.title}</Text>
-            <Text variant="small" color="textMuted">{`${partnerName} suggested`}</Text>
-            {datePlan.slots.map((slot) => (
-              <Text key={slot}>{formatDateSlot(slot)}</Text>
-            ))}
-          </Card>
-          <SlotsField />
-        </Screen>
-      )}
-    </Formik>
+      <Card>
+        <Text variant="subheading">{datePlan.title}</Text>
+        <Text variant="small" color="textMuted">{`${partnerName} suggested`}</Text>
+        {datePlan.slots.map((slot) => (
+          <Text key={slot}>{formatDateSlot(slot)}</Text>
+        ))}
+      </Card>
+      <FieldAnchor name="slots">
+        <SlotsField />
+      </FieldAnchor>
+    </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { datePlanProposalSchema, type DatePlanProposal } from '@overlap/domain';
 import { z } from 'zod';
 import type { AccountStorage } from '../../storage/account-storage.ts';
-import { useDraft, type Draft } from '../../storage/use-draft.ts';
+import { useRequestDraft, type RequestDraft } from '../../ui/use-request-draft.ts';
 
 const draftSchema = z.object({
   title: z.string(),
@@ -14,8 +14,8 @@ function getDraftName(matchId: string): string {
   return `date-plan/${matchId}`;
 }
 
-export function useDatePlanDraft(matchId: string): Draft<DatePlanProposal> {
-  return useDraft(getDraftName(matchId), draftSchema);
+export function useDatePlanDraft(matchId: string): RequestDraft<DatePlanProposal> {
+  return useRequestDraft(getDraftName(matchId), draftSchema);
 }
 
 export function discardDatePlanDraft(storage: AccountStorage, matchId: string): void {

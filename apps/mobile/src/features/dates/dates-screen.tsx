@@ -10,7 +10,7 @@ import { Column, layoutStyles } from '../../ui/layout.tsx';
 import { PaginatedList } from '../../ui/paginated-list.tsx';
 import { Avatar } from '../../ui/photo-image.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
+import { SectionTitle, Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { DatePlanDetails } from './date-plan-details.tsx';
@@ -33,11 +33,7 @@ function DateListRow({
   const navigation = useRootNavigation();
   return (
     <Column gap={8}>
-      {isFirstInSection && (
-        <Text variant="smallStrong" color="textMuted" role="heading">
-          {SECTION_TITLES[section]}
-        </Text>
-      )}
+      {isFirstInSection && <SectionTitle title={SECTION_TITLES[section]} />}
       <Card>
         <Touchable
           label={`Message ${partner.name}`}
@@ -71,7 +67,7 @@ export function DatesScreen(): ReactElement {
             title="No dates yet"
             message="When a chat is going well, tap the calendar beside the message box to suggest one."
             action={{
-              label: 'See your matches',
+              label: 'Go to matches',
               onPress: () => navigation.navigate('Tabs', { screen: 'Matches' }),
             }}
           />

@@ -2,10 +2,9 @@ import { MAX_DATE_TITLE_LENGTH, suggestDateIdeas } from '@overlap/domain';
 import { useField } from 'formik';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { SelectableChip } from '../../ui/chip.tsx';
-import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
+import { ChipField } from '../../ui/chip-field.tsx';
+import { FieldAnchor } from '../../ui/field-anchor.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useMemberProfile } from '../discovery/use-member-profile.ts';
 
 /** Edits the Formik fields `title` and `place`. The ideas are optional, so they load silently. */
@@ -22,45 +21,41 @@ export function IdeaFields({ partnerId }: { partnerId: string }): ReactElement {
 
   return (
     <>
-      <FormTextField
-        name="title"
-        label="What"
-        placeholder="Your idea"
-        maxCodePointCount={MAX_DATE_TITLE_LENGTH}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => placeInputRef.current?.focus()}
-      />
+      <FieldAnchor name="title">
+        <FormTextField
+          name="title"
+          label="What"
+          placeholder="Your idea"
+          maxCodePointCount={MAX_DATE_TITLE_LENGTH}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => placeInputRef.current?.focus()}
+        />
+      </FieldAnchor>
       {ideas.length > 0 && !hasTypedTitle && (
-        <Column gap={8}>
-          <Text variant="smallStrong" color="textMuted">
-            Ideas for you two
-          </Text>
-          <Row style={layoutStyles.wrap}>
-            {ideas.map((idea) => (
-              <SelectableChip
-                key={idea.title}
-                role="radio"
-                label={idea.title}
-                isSelected={idea === selectedIdea}
-                onPress={() => void setTitle(idea.title)}
-              />
-            ))}
-          </Row>
-        </Column>
+        <ChipField
+          label="Ideas for you two"
+          role="radio"
+          options={ideas.map((idea) => idea.title)}
+          getLabel={(option) => option}
+          isSelected={(option) => option === title}
+          onPress={(option) => void setTitle(option)}
+        />
       )}
-      <FormTextField
-        ref={placeInputRef}
-        name="place"
-        label="Where"
-        placeholder="Name or address"
-        hint={
-          selectedIdea
-            ? `${selectedIdea.place} would suit. Which one?`
-            : 'Somewhere public is safest for a first date.'
-        }
-        returnKeyType="done"
-      />
+      <FieldAnchor name="place">
+        <FormTextField
+          ref={placeInputRef}
+          name="place"
+          label="Where"
+          placeholder="Name or address"
+          hint={
+            selectedIdea
+              ? `${selectedIdea.place} would suit. Which one?`
+              : 'Somewhere public is safest for a first date.'
+          }
+          returnKeyType="done"
+        />
+      </FieldAnchor>
     </>
   );
 }

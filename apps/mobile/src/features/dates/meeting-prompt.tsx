@@ -58,9 +58,7 @@ export function FinishedDateActions({ datePlan, partner }: DatePlanProps): React
         icon={Flag}
         variant="text"
         isCompact
-        onPress={() =>
-          navigation.navigate('Report', { userId: partner.id, name: partner.name, matchId })
-        }
+        onPress={() => navigation.navigate('Report', { userId: partner.id, name: partner.name })}
       />
     </Row>
   );

@@ -1,9 +1,9 @@
 import type { DatePlanProposal, DatePlanView } from '@overlap/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { readBody } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
 import { useServices } from '../../platform/services.ts';
+import type { RequestDraft } from '../../ui/use-request-draft.ts';
 import { useSynchronizeChat } from '../chat/use-synchronize-chat.ts';
 import { useScreenedRequest } from '../screening/use-screened-request.ts';
 import { useTrackEvent } from '../telemetry/use-track-event.ts';
@@ -33,24 +33,15 @@ function useDatePlanMutation<Variables, Result>(
   });
 }
 
-/**
- * Resolves to false if the member edits after a warning. `onSent` runs even if the planner has
- * been closed by then.
- */
+/** Resolves to false if the member chooses to edit flagged text. */
 export function useProposeDate(
   matchId: string,
-  onSent: () => void,
+  draft: RequestDraft<DatePlanProposal>,
 ): DatePlanMutation<DatePlanProposal, boolean> {
   const api = useApi();
-  const { random } = useServices();
   const sendScreenedRequest = useScreenedRequest();
-  const lastAttempt = useRef<{ proposal: DatePlanProposal; clientId: string }>(undefined);
   return useDatePlanMutation(matchId, async (proposal) => {
-    // With the previous id, the server would take an edited proposal for a retry and ignore it.
-    if (lastAttempt.current?.proposal !== proposal) {
-      lastAttempt.current = { proposal, clientId: random.createUuid() };
-    }
-    const { clientId } = lastAttempt.current;
+    const clientId = draft.getClientId();
     const result = await sendScreenedRequest((isWarningConfirmed) =>
       api.POST('/v1/matches/{matchId}/date-plans', {
         params: { path: { matchId } },
@@ -58,7 +49,7 @@ export function useProposeDate(
       }),
     );
     if (result) {
-      onSent();
+      draft.discardDraft();
     }
     return result !== undefined;
   });

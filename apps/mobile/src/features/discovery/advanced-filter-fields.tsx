@@ -10,12 +10,12 @@ import {
 } from '@overlap/domain';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../ui/card.tsx';
+import { ChipField } from '../../ui/chip-field.tsx';
 import { ListRow, ListSection, SwitchRow } from '../../ui/list-row.tsx';
 import { SliderField } from '../../ui/slider-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { toggleItem } from '../../ui/toggle-item.ts';
-import { ChipField } from '../profile/chapters/chip-field.tsx';
-import { useFormField } from '../profile/chapters/use-form-field.ts';
+import { useFormField } from '../../ui/use-form-field.ts';
 
 const MAX_TRUST_FILTER = 90;
 

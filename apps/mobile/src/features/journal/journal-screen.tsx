@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
 import { Button } from '../../ui/button.tsx';
@@ -24,33 +23,27 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
   const drafts = useNoteDrafts(matchId);
   const partnerName = matchId && notesQuery.data?.pages[0]?.items[0]?.partnerName;
 
+  const openMatches = (): void => navigation.popTo('Tabs', { screen: 'Matches' });
   const header = (
-    <View style={styles.header}>
-      <Notice
-        icon={Lock}
-        message={
-          partnerName
-            ? `Only you can see your notes about ${partnerName}.`
-            : 'Only you can see your notes.'
-        }
-      />
-    </View>
-  );
-  const emptyState = matchId ? (
-    <EmptyState
-      icon={NotebookPen}
-      title="No notes yet"
-      message="Keep what you want to remember, what to ask next time, or how a date felt."
+    <Notice
+      icon={Lock}
+      message={
+        partnerName
+          ? `Only you can see your notes about ${partnerName}.`
+          : 'Only you can see your notes.'
+      }
     />
-  ) : (
+  );
+  const emptyState = (
     <EmptyState
       icon={NotebookPen}
       title="No notes yet"
-      message="Open a chat and tap the notebook to write about a match."
-      action={{
-        label: 'Go to matches',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Matches' }),
-      }}
+      message={
+        matchId
+          ? 'Keep what you want to remember, what to ask next time, or how a date felt.'
+          : 'Open a chat and tap the notebook to write about a match.'
+      }
+      action={matchId ? undefined : { label: 'Go to matches', onPress: openMatches }}
     />
   );
   const footer = (matchId !== undefined || drafts.length > 0) && (
@@ -82,5 +75,3 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: 12 } });

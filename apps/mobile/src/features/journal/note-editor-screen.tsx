@@ -10,10 +10,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useRootNavigation, type ScreenProps } from '../../navigation/root-stack.ts';
-import type { Confirmation } from '../../platform/dialogs.ts';
 import { useServices } from '../../platform/services.ts';
 import { FormDraftSaver } from '../../storage/form-draft-saver.ts';
 import { Button } from '../../ui/button.tsx';
+import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
@@ -23,13 +23,6 @@ import { useNoteDraft, type NoteDraft } from './note-drafts.ts';
 import type { JournalRoutes } from './routes.ts';
 import { useDeleteNote } from './use-delete-note.ts';
 import { useSaveNote } from './use-save-note.ts';
-
-const DISCARD_CONFIRMATION: Confirmation = {
-  title: 'Discard this draft?',
-  message: "What you haven't saved will be lost.",
-  confirmLabel: 'Discard',
-  isDestructive: true,
-};
 
 function NoteFields({ isNew, isEditable }: { isNew: boolean; isEditable: boolean }): ReactElement {
   const bodyRef = useRef<ComponentRef<typeof TextInput>>(null);

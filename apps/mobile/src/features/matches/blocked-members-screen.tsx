@@ -2,9 +2,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatDate } from '../../ui/format-time.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { PaginatedList } from '../../ui/paginated-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ListIntroduction, PersonRow } from './person-row.tsx';
+import { PersonRow } from './person-row.tsx';
 import { getBlockedName, useBlocks, useUnblockMember } from './use-blocks.ts';
 
 export function BlockedMembersScreen(): ReactElement {
@@ -13,9 +14,7 @@ export function BlockedMembersScreen(): ReactElement {
     <Screen isScrollable={false}>
       <PaginatedList
         query={useBlocks()}
-        header={
-          <ListIntroduction text="People you block can't see or message you. We don't tell them." />
-        }
+        header={<Notice message="People you block can't see or message you. We don't tell them." />}
         getItemKey={(block) => block.userId}
         renderItem={(block) => (
           <PersonRow

@@ -7,9 +7,10 @@ import { CURSOR_PAGINATION } from '../../api/query-client.ts';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatDate } from '../../ui/format-time.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { PaginatedList } from '../../ui/paginated-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ListIntroduction, PersonRow } from './person-row.tsx';
+import { PersonRow } from './person-row.tsx';
 
 export function FormerMatchesScreen({ navigation }: ScreenProps<'FormerMatches'>): ReactElement {
   const api = useApi();
@@ -25,15 +26,15 @@ export function FormerMatchesScreen({ navigation }: ScreenProps<'FormerMatches'>
       <PaginatedList
         query={query}
         header={
-          <ListIntroduction text="You can still report someone after a match has ended. We never tell them who did." />
+          <Notice message="You can still report someone after a match has ended. We never tell them who did." />
         }
         getItemKey={(match) => match.id}
-        renderItem={({ id: matchId, partnerId: userId, partnerName: name, createdAt }) => (
+        renderItem={({ partnerId: userId, partnerName: name, createdAt }) => (
           <PersonRow
             name={name}
             description={`Matched ${formatDate(createdAt)}`}
             actionLabel="Report"
-            onPress={() => navigation.navigate('Report', { userId, name, matchId })}
+            onPress={() => navigation.navigate('Report', { userId, name })}
           />
         )}
         emptyState={

@@ -33,15 +33,6 @@ export function PersonRow(props: PersonRowProps): ReactElement {
   );
 }
 
-export function ListIntroduction({ text }: { text: string }): ReactElement {
-  return (
-    <Text color="textMuted" style={styles.introduction}>
-      {text}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   action: { justifyContent: 'center' },
-  introduction: { paddingBottom: 16 },
 });

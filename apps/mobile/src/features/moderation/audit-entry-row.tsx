@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ApiSchemas } from '../../api/api-client.ts';
-import { formatDate, formatTime } from '../../ui/format-time.ts';
+import { formatDateTime } from '../../ui/format-time.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { describeOutcome } from './labels.ts';
@@ -12,8 +12,7 @@ export function AuditEntryRow({ entry }: { entry: ApiSchemas['AuditEntry'] }): R
       <Text variant="smallStrong">{describeOutcome(entry)}</Text>
       {reason ? <Text variant="small">{reason}</Text> : null}
       <Text variant="caption" color="textMuted">
-        By {moderatorName ?? 'a former moderator'} · {formatDate(createdAt)},{' '}
-        {formatTime(createdAt)}
+        By {moderatorName ?? 'a former moderator'} · {formatDateTime(createdAt)}
       </Text>
     </Column>
   );

@@ -5,8 +5,8 @@ import type { ApiSchemas } from '../../api/api-client.ts';
 import { formatDate } from '../../ui/format-time.ts';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { QuoteCard } from '../../ui/quote-card.tsx';
 import { Text } from '../../ui/text.tsx';
-import { QuoteCard } from '../safety/quote-card.tsx';
 import { EvidenceMessages } from './evidence-messages.tsx';
 import { EvidencePhoto, ProfilePhotoRow } from './evidence-photos.tsx';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { ApiSchemas } from '../../api/api-client.ts';
 import { Button } from '../../ui/button.tsx';
-import { formatDate, formatTime } from '../../ui/format-time.ts';
+import { formatDateTime } from '../../ui/format-time.ts';
 import { Column } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { SectionTitle, Text } from '../../ui/text.tsx';
 import { createStylesHook, RADII } from '../../ui/theme.ts';
 import { selectExcerpt } from './select-excerpt.ts';
 
@@ -28,9 +28,7 @@ export function EvidenceMessages({
   const visibleMessages = isExpanded ? messages : selectExcerpt(messages);
   return (
     <Column gap={8}>
-      <Text variant="smallStrong" color="textMuted" role="heading">
-        Conversation
-      </Text>
+      <SectionTitle title="Conversation" />
       {visibleMessages.map(({ sequence, isFromTarget, isReported, kind, text, createdAt }) => (
         <Column
           key={sequence}
@@ -48,8 +46,7 @@ export function EvidenceMessages({
           )}
           <Text>{KIND_PREFIXES[kind] + text}</Text>
           <Text variant="caption" color="textMuted">
-            {isFromTarget ? targetName : partnerLabel} · {formatDate(createdAt)},{' '}
-            {formatTime(createdAt)}
+            {isFromTarget ? targetName : partnerLabel} · {formatDateTime(createdAt)}
           </Text>
         </Column>
       ))}

@@ -12,7 +12,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatRecentTime } from '../../ui/format-time.ts';
-import { Icon } from '../../ui/icon.tsx';
+import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Column, layoutStyles } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStylesHook, RADII } from '../../ui/theme.ts';
@@ -53,9 +53,7 @@ export function NotificationRow(props: NotificationRowProps): ReactElement {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.iconCircle}>
-        <Icon icon={ICONS[type] ?? Info} color="primary" />
-      </View>
+      <IconCircle icon={ICONS[type] ?? Info} size={44} />
       <Column gap={2} style={layoutStyles.fill}>
         <Text variant={isNew ? 'bodyStrong' : 'body'}>{description}</Text>
         {reason ? <Text variant="small">{reason}</Text> : null}
@@ -70,7 +68,6 @@ export function NotificationRow(props: NotificationRowProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 4 },
-  iconCircle: { padding: 10, backgroundColor: colors.primaryContainer, borderRadius: RADII.pill },
   newIndicator: {
     width: 8,
     height: 8,

@@ -7,9 +7,9 @@ import { useServices } from '../../platform/services.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ListSection, SwitchRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { PermissionNotice } from '../../ui/permission-notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { PermissionNotice } from '../profile/chapters/permission-notice.tsx';
 import {
   useNotificationPreferences,
   useUpdateNotificationPreferences,

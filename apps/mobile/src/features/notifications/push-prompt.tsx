@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useSession } from '../../session/session-context.ts';
 import type { StorageKey } from '../../storage/account-storage.ts';
@@ -30,7 +29,7 @@ export function PushPrompt(): ReactElement | null {
     setIsDismissed(true);
   };
   return (
-    <Card style={styles.card}>
+    <Card>
       <Text variant="bodyStrong">Know when a match writes</Text>
       <Text variant="small" color="textMuted">
         We can tell you about messages and changed plans. Names and messages stay off your lock
@@ -49,5 +48,3 @@ export function PushPrompt(): ReactElement | null {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginBottom: 12 } });

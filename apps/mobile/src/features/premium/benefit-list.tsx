@@ -4,11 +4,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../ui/icon.tsx';
+import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStylesHook, RADII } from '../../ui/theme.ts';
 
 const BENEFITS = [
   { icon: Heart, label: 'See who liked you' },
@@ -19,21 +17,14 @@ const BENEFITS = [
 ];
 
 export function BenefitList(): ReactElement {
-  const styles = useStyles();
   return (
     <Column gap={8}>
       {BENEFITS.map(({ icon, label }) => (
         <Row key={label} gap={12}>
-          <View style={styles.iconCircle}>
-            <Icon icon={icon} size={18} color="primary" />
-          </View>
+          <IconCircle icon={icon} size={36} />
           <Text style={layoutStyles.shrink}>{label}</Text>
         </Row>
       ))}
     </Column>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  iconCircle: { padding: 8, backgroundColor: colors.primaryContainer, borderRadius: RADII.pill },
-}));

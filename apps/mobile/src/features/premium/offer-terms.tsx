@@ -3,14 +3,13 @@ import { useServices } from '../../platform/services.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
+import { LegalLinks } from '../settings/legal-links.tsx';
 import { STORE_NAMES } from './labels.ts';
 import { useRestorePurchases } from './use-restore-purchases.ts';
 
 /** The renewal terms, legal links and restore button that the stores require beside an offer. */
 export function OfferTerms(): ReactElement {
   const { device } = useServices();
-  const openLegalPage = useOpenLegalPage();
   const restorePurchases = useRestorePurchases();
   return (
     <Column>
@@ -18,13 +17,7 @@ export function OfferTerms(): ReactElement {
         {`You pay through ${STORE_NAMES[device.platform]}. Your plan renews automatically unless you cancel there at least 24 hours before the period ends.`}
       </Text>
       <Row gap={0} justify="center" style={layoutStyles.wrap}>
-        <Button variant="text" isCompact label="Terms" onPress={() => openLegalPage('terms')} />
-        <Button
-          variant="text"
-          isCompact
-          label="Privacy Policy"
-          onPress={() => openLegalPage('privacy')}
-        />
+        <LegalLinks />
         <Button
           variant="text"
           isCompact

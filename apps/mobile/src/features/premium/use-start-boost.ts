@@ -4,7 +4,7 @@ import { useApi } from '../../api/api-context.ts';
 import type { Confirmation } from '../../platform/dialogs.ts';
 import { useServices } from '../../platform/services.ts';
 import { useCurrentUser } from '../../session/use-current-user.ts';
-import { formatDate, formatTime } from '../../ui/format-time.ts';
+import { formatDateTime } from '../../ui/format-time.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { findVisibilityRestriction } from '../profile/visibility-restriction.ts';
 import { PREMIUM_ERROR_MESSAGES } from './error-messages.ts';
@@ -41,8 +41,8 @@ export function useStartBoost(): UseMutationResult<void, Error, void> {
         return;
       }
       if (boost.nextAvailableAt) {
-        const time = `${formatDate(boost.nextAvailableAt)} at ${formatTime(boost.nextAvailableAt)}`;
-        showToast({ message: `Your next boost is ready on ${time}.` });
+        const timeText = formatDateTime(boost.nextAvailableAt);
+        showToast({ message: `Your next boost is ready on ${timeText}.` });
       } else if (!(await isShownInDiscover(api, trustScore))) {
         showToast({ message: "New people can't see you right now, so keep your boost for later." });
       } else if (await dialogs.requestConfirmation(CONFIRMATION)) {

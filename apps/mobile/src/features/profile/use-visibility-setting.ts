@@ -13,7 +13,7 @@ export function useVisibilitySetting(name: 'isDiscoverable' | 'isIncognito'): Sw
   const api = useApi();
   const queryClient = useQueryClient();
   const savedValue = useOwnProfile().data?.[name];
-  const change = useMutation({
+  const updateSetting = useMutation({
     mutationFn: (value: boolean) =>
       readBody(api.PATCH('/v1/me/visibility', { body: { [name]: value } })),
     async onSuccess(profile) {
@@ -22,8 +22,8 @@ export function useVisibilitySetting(name: 'isDiscoverable' | 'isIncognito'): Sw
     },
   });
   return {
-    value: change.isPending ? change.variables : savedValue === true,
-    isDisabled: change.isPending || savedValue === undefined,
-    onValueChange: change.mutate,
+    value: updateSetting.isPending ? updateSetting.variables : savedValue === true,
+    isDisabled: updateSetting.isPending || savedValue === undefined,
+    onValueChange: updateSetting.mutate,
   };
 }

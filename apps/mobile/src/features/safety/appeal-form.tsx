@@ -1,11 +1,9 @@
 import { appealInputSchema, MAX_APPEAL_LENGTH } from '@overlap/domain';
-import { Formik } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
-import { FormDraftSaver } from '../../storage/form-draft-saver.ts';
 import { useDraft } from '../../storage/use-draft.ts';
-import { Button } from '../../ui/button.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { FieldAnchor } from '../../ui/field-anchor.tsx';
+import { FormScreen } from '../../ui/form-screen.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { validateForm } from '../../ui/validate-form.ts';
 import { useSendAppeal } from './use-sanctions.ts';
@@ -23,30 +21,26 @@ export function AppealForm({ banId, contentAbove, contentBelow }: AppealFormProp
   const draft = useDraft('appeal', draftSchema);
   const sendAppeal = useSendAppeal(banId, draft.discardDraft);
   return (
-    <Formik
+    <FormScreen
       initialValues={draft.initialValue ?? { text: '' }}
       validate={(values) => validateForm(appealInputSchema, values)}
-      onSubmit={(values) => sendAppeal.mutate(values)}
+      saveDraft={draft.saveDraft}
+      onSubmit={sendAppeal.mutate}
+      submitLabel="Send appeal"
+      isPending={sendAppeal.isPending}
+      header={null}
     >
-      {({ handleSubmit }) => (
-        <Screen
-          header={null}
-          footer={
-            <Button label="Send appeal" isLoading={sendAppeal.isPending} onPress={handleSubmit} />
-          }
-        >
-          <FormDraftSaver saveDraft={draft.saveDraft} />
-          {contentAbove}
-          <FormTextField
-            name="text"
-            label="Your appeal"
-            hint="Think we got it wrong? You can appeal once, so include everything we should know."
-            multiline
-            maxCodePointCount={MAX_APPEAL_LENGTH}
-          />
-          {contentBelow}
-        </Screen>
-      )}
-    </Formik>
+      {contentAbove}
+      <FieldAnchor name="text">
+        <FormTextField
+          name="text"
+          label="Your appeal"
+          hint="Think we got it wrong? You can appeal once, so include everything we should know."
+          multiline
+          maxCodePointCount={MAX_APPEAL_LENGTH}
+        />
+      </FieldAnchor>
+      {contentBelow}
+    </FormScreen>
   );
 }

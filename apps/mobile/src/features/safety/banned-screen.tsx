@@ -10,12 +10,12 @@ import { formatDate } from '../../ui/format-time.ts';
 import { ListRow, ListSection } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
+import { QuoteCard } from '../../ui/quote-card.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
 import { AppealForm } from './appeal-form.tsx';
-import { QuoteCard } from './quote-card.tsx';
 import { useActiveSanctions } from './use-sanctions.ts';
 
 function BanDetails({ reason, createdAt, appeal }: ApiSchemas['Ban']): ReactElement {

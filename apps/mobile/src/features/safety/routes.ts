@@ -1,3 +1,3 @@
 export type SafetyRoutes = {
-  Report: { userId: string; name: string; matchId?: string; messageId?: string };
+  Report: { userId: string; name: string; messageId?: string };
 };

@@ -3,10 +3,10 @@ import { Button } from '../../ui/button.tsx';
 import { LoadingState } from '../../ui/empty-state.tsx';
 import { formatDate } from '../../ui/format-time.ts';
 import { QueryContent } from '../../ui/query-content.tsx';
+import { QuoteCard } from '../../ui/quote-card.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
-import { QuoteCard } from './quote-card.tsx';
 import { useAcknowledgeWarning, useActiveSanctions } from './use-sanctions.ts';
 
 export function WarningScreen(): ReactElement {

@@ -6,23 +6,21 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactElement } from 'react';
-import { useAppConfig } from '../../api/use-app-config.ts';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
-import { useServices } from '../../platform/services.ts';
 import { useCurrentUser } from '../../session/use-current-user.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { ListRow, ListSection } from '../../ui/list-row.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
 import { NotificationsButton } from '../notifications/notifications-button.tsx';
+import { useHasStore } from '../premium/use-has-store.ts';
 import { ProfileSummary } from '../profile/profile-summary.tsx';
 import { VisibilityNotice } from '../profile/visibility-notice.tsx';
 import { TrustBadge } from '../trust/trust-badge.tsx';
 
 export function YouScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const { device } = useServices();
   const { isVerified, isPremium, trustScore } = useCurrentUser();
-  const hasStore = useAppConfig().data?.storePlatforms.includes(device.platform);
+  const hasStore = useHasStore();
   const actions = (
     <>
       <NotificationsButton />
@@ -46,7 +44,7 @@ export function YouScreen(): ReactElement {
         />
         <ListRow
           label="Verification"
-          description={isVerified ? "You're verified" : "Show that it's really you"}
+          description={isVerified ? "You're verified" : "Show that it's you"}
           icon={BadgeCheck}
           onPress={() => navigation.navigate('Verification')}
         />

@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '../../platform/services.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -12,14 +11,12 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={CircleAlert}
-          title="Something went wrong"
-          message="Sorry about that. Your messages and drafts are safe."
-          action={{ label: 'Restart', onPress: onRestart }}
-        />
-      </ScrollView>
+      <EmptyState
+        icon={CircleAlert}
+        title="Something went wrong"
+        message="Sorry about that. Your messages and drafts are safe."
+        action={{ label: 'Restart', onPress: onRestart }}
+      />
     </SafeAreaView>
   );
 }
@@ -54,7 +51,7 @@ export function CrashBoundary({ children }: { children: ReactNode }): ReactNode 
   const [reporter] = useState(() => createCrashReporter(services));
 
   useEffect(() => {
-    reporter.startReporting();
+    void reporter.startReporting();
     return services.subscribeToUncaughtErrors(reporter.reportError);
   }, [services, reporter]);
 
@@ -69,5 +66,4 @@ export function CrashBoundary({ children }: { children: ReactNode }): ReactNode 
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1 },
 }));

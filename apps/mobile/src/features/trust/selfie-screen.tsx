@@ -39,10 +39,10 @@ interface SelfieCaptureProps {
 
 function SelfieCapture({ instruction, onCapture }: SelfieCaptureProps): ReactElement {
   const { SelfieView } = useServices().camera;
-  const selfieView = useRef<SelfieViewHandle>(null);
+  const selfieViewRef = useRef<SelfieViewHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const takeSelfie = useMutation({
-    mutationFn: async () => onCapture(await selfieView.current?.takeSelfie()),
+    mutationFn: async () => onCapture(await selfieViewRef.current?.takeSelfie()),
   });
 
   if (cameraState === 'failed') {
@@ -68,7 +68,7 @@ function SelfieCapture({ instruction, onCapture }: SelfieCaptureProps): ReactEle
   return (
     <PoseLayout instruction={instruction} footer={footer}>
       <SelfieView
-        ref={selfieView}
+        ref={selfieViewRef}
         onReady={() => setCameraState('ready')}
         onError={() => setCameraState('failed')}
       />

@@ -73,10 +73,9 @@ function SuggestionRow({ reason, remainingPoints }: TrustSuggestion): ReactEleme
 }
 
 export function TrustOverview({ summary }: { summary: ApiSchemas['TrustSummary'] }): ReactElement {
-  const styles = useStyles();
   const suggestions = listTrustSuggestions(summary);
   return (
-    <Column gap={16} style={styles.overview}>
+    <Column gap={16}>
       <ScoreCard trustScore={summary.trustScore} />
       {summary.trustScore < MIN_VISIBLE_TRUST_SCORE && (
         <Notice
@@ -105,7 +104,6 @@ export function TrustOverview({ summary }: { summary: ApiSchemas['TrustSummary']
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overview: { paddingBottom: 12 },
   track: {
     height: 10,
     overflow: 'hidden',

@@ -1,5 +1,4 @@
 import { TRUST_RULES } from '@overlap/domain';
-import { useMutation } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
@@ -9,23 +8,33 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import type { ApiSchemas } from '../../api/api-client.ts';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
-import { useServices } from '../../platform/services.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Icon } from '../../ui/icon.tsx';
-import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
+import { ExplanationCard, type Explanation } from '../../ui/explanation-card.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useOpenSystemSettings } from '../../ui/use-open-system-settings.ts';
 import { useStartVerification, useVerificationStatus } from './use-verification.ts';
 import { VerificationArtwork } from './verification-artwork.tsx';
 
-const STEPS = [
-  { icon: Camera, text: 'Take a live selfie in a pose we choose. We need your camera for this.' },
-  { icon: ScanFace, text: 'A moderator compares it with your profile photos.' },
-  { icon: LockKeyhole, text: "We delete it once it's checked. It never appears on your profile." },
+const STEPS: Explanation[] = [
+  {
+    icon: Camera,
+    title: 'Take a live selfie',
+    description: 'We choose the pose, and need your camera for it.',
+  },
+  {
+    icon: ScanFace,
+    title: 'A moderator checks it',
+    description: 'They compare it with your profile photos.',
+  },
+  {
+    icon: LockKeyhole,
+    title: 'Then we delete it',
+    description: 'It never appears on your profile.',
+  },
 ];
 
 const SUBMITTED_STATES = {
@@ -60,30 +69,20 @@ function Introduction({ state, rejectionReason }: ApiSchemas['VerificationStatus
       <Text color="textMuted">
         Get a tick beside your name and {TRUST_RULES.verified.points} trust points.
       </Text>
-      <Card>
-        <Column gap={16}>
-          {STEPS.map(({ icon, text }) => (
-            <Row key={text} gap={16}>
-              <Icon icon={icon} color="accent" />
-              <Text style={layoutStyles.fill}>{text}</Text>
-            </Row>
-          ))}
-        </Column>
-      </Card>
+      <ExplanationCard explanations={STEPS} />
       <VerificationArtwork />
     </>
   );
 }
 
 function CameraDeniedState(): ReactElement {
-  const { device } = useServices();
-  const openSettings = useMutation({ mutationFn: () => device.openSystemSettings() });
+  const openSystemSettings = useOpenSystemSettings();
   return (
     <EmptyState
       icon={CameraOff}
       title="Verification needs your camera"
       message="The selfie has to be live, so a saved photo won't work. Allow the camera in Settings, then come back. Everything else works without it."
-      action={{ label: 'Open Settings', variant: 'outlined', onPress: openSettings.mutate }}
+      action={{ label: 'Open Settings', variant: 'outlined', onPress: openSystemSettings }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { GameMove, GameView } from '@overlap/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/button.tsx';
-import { OptionList } from '../option-list.tsx';
+import { OptionList } from '../../../ui/option-list.tsx';
 import { usePlayMove } from './use-play-move.ts';
 
 interface OptionMoveFormProps {

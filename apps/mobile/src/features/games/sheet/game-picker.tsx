@@ -1,17 +1,15 @@
 import { GAME_DESCRIPTIONS, GAME_KINDS, GAME_LABELS, type GameKind } from '@overlap/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/card.tsx';
-import { Icon } from '../../../ui/icon.tsx';
+import { IconCircle } from '../../../ui/icon-circle.tsx';
 import { Column, layoutStyles } from '../../../ui/layout.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { createStylesHook, RADII } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { GAME_ICONS } from '../game-icons.ts';
 
 export function GamePicker({ onSelect }: { onSelect: (kind: GameKind) => void }): ReactElement {
-  const styles = useStyles();
   return (
     <Screen>
       <Text variant="heading">What shall we play?</Text>
@@ -24,9 +22,7 @@ export function GamePicker({ onSelect }: { onSelect: (kind: GameKind) => void })
             onPress={() => onSelect(kind)}
           >
             <Card style={styles.card}>
-              <View style={styles.iconCircle}>
-                <Icon icon={GAME_ICONS[kind]} size={24} color="primary" />
-              </View>
+              <IconCircle icon={GAME_ICONS[kind]} size={48} />
               <Column style={layoutStyles.fill}>
                 <Text variant="subheading">{GAME_LABELS[kind]}</Text>
                 <Text variant="small" color="textMuted">
@@ -41,7 +37,6 @@ export function GamePicker({ onSelect }: { onSelect: (kind: GameKind) => void })
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  iconCircle: { padding: 12, backgroundColor: colors.primaryContainer, borderRadius: RADII.pill },
-}));
+});

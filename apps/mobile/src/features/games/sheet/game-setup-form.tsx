@@ -4,14 +4,11 @@ import {
   type GameKind,
   type PromptUseCounts,
 } from '@overlap/domain';
-import { Formik } from 'formik';
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useState, type ReactElement } from 'react';
 import { useServices } from '../../../platform/services.ts';
-import { FormDraftSaver } from '../../../storage/form-draft-saver.ts';
 import { Button } from '../../../ui/button.tsx';
-import { Screen } from '../../../ui/screen.tsx';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
+import { FormScreen } from '../../../ui/form-screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { validateForm } from '../../../ui/validate-form.ts';
 import { EmojiField } from '../emoji-field.tsx';
@@ -49,7 +46,11 @@ function SetupFields({ kind, promptUseCounts }: SetupFieldsProps): ReactElement 
     case 'roulette':
       return <RouletteFields kind={kind} promptUseCounts={promptUseCounts} />;
     case 'emoji_story':
-      return <EmojiField name="emoji" />;
+      return (
+        <FieldAnchor name="emoji">
+          <EmojiField name="emoji" />
+        </FieldAnchor>
+      );
   }
 }
 
@@ -63,8 +64,7 @@ export function GameSetupForm(props: GameSetupFormProps): ReactElement {
   const { matchId, kind, promptUseCounts, onChangeGame, onStarted } = props;
   const { random } = useServices();
   const draft = useSetupDraft(matchId, kind);
-  const { mutate: startGame, isPending } = useStartGame(matchId, kind);
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const { mutate: startGame, isPending } = useStartGame(matchId, draft);
   const [promptId] = useState(() =>
     kind === 'two_truths' || kind === 'emoji_story'
       ? ''
@@ -77,43 +77,23 @@ export function GameSetupForm(props: GameSetupFormProps): ReactElement {
     startGame(gameSetupSchema.parse({ ...values, kind }), {
       onSuccess: (game) => game && onStarted(),
     });
-  // On a small phone, the last field's error would be behind the keyboard or the footer.
-  const scrollToLastField = (): void => {
-    Keyboard.dismiss();
-    scrollView.current?.scrollToEnd();
-  };
-
   return (
-    <Formik<SetupValues>
+    <FormScreen
       initialValues={draft.initialValue ?? { ...EMPTY_SETUP_VALUES, promptId }}
       validate={(values) => validateForm(gameSetupSchema, { ...values, kind })}
+      saveDraft={updateDraft}
       onSubmit={submitSetup}
+      submitLabel="Send game"
+      isPending={isPending}
     >
-      {({ handleSubmit }) => (
-        <Screen
-          scrollViewRef={scrollView}
-          footer={
-            <Button
-              label="Send game"
-              isLoading={isPending}
-              onPress={() => {
-                scrollToLastField();
-                handleSubmit();
-              }}
-            />
-          }
-        >
-          <FormDraftSaver saveDraft={updateDraft} />
-          <Text color="textMuted">{INSTRUCTIONS[kind]}</Text>
-          <SetupFields kind={kind} promptUseCounts={promptUseCounts} />
-          <Button
-            variant="text"
-            label="Choose a different game"
-            isDisabled={isPending}
-            onPress={onChangeGame}
-          />
-        </Screen>
-      )}
-    </Formik>
+      <Text color="textMuted">{INSTRUCTIONS[kind]}</Text>
+      <SetupFields kind={kind} promptUseCounts={promptUseCounts} />
+      <Button
+        variant="text"
+        label="Choose a different game"
+        isDisabled={isPending}
+        onPress={onChangeGame}
+      />
+    </FormScreen>
   );
 }

@@ -10,9 +10,10 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
 import { useServices } from '../../../platform/services.ts';
 import { Button } from '../../../ui/button.tsx';
-import { ErrorText } from '../../../ui/field.tsx';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
+import { OptionList } from '../../../ui/option-list.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { OptionList } from '../option-list.tsx';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { RouletteAnswerField } from '../roulette-answer-field.tsx';
 import type { SetupValues } from './setup-draft.ts';
 
@@ -50,30 +51,35 @@ function DrawPromptButton({
 }
 
 export function ChoiceFields(props: PromptFieldsProps<ChoiceGameKind>): ReactElement {
-  const { values, errors, submitCount, setFieldValue } = useFormikContext<SetupValues>();
+  const { value: promptId } = useFormField<string>('promptId');
+  const optionIndex = useFormField<number | null>('optionIndex');
   return (
     <>
       <Text variant="heading">{CHOICE_QUESTIONS[props.kind]}</Text>
-      <OptionList
-        options={getGamePrompt(props.kind, values.promptId).options}
-        selectedIndex={values.optionIndex}
-        onSelect={(index) => void setFieldValue('optionIndex', index)}
-      />
-      <ErrorText message={submitCount > 0 ? errors.optionIndex : undefined} />
+      <FieldAnchor name="optionIndex">
+        <OptionList
+          options={getGamePrompt(props.kind, promptId).options}
+          selectedIndex={optionIndex.value}
+          error={optionIndex.error}
+          onSelect={optionIndex.setValue}
+        />
+      </FieldAnchor>
       <DrawPromptButton {...props} />
     </>
   );
 }
 
 export function RouletteFields(props: PromptFieldsProps<'roulette'>): ReactElement {
-  const { values } = useFormikContext<SetupValues>();
+  const { value: promptId } = useFormField<string>('promptId');
   return (
     <>
       <Text variant="heading" aria-live="polite">
-        {getGamePrompt(props.kind, values.promptId).question}
+        {getGamePrompt(props.kind, promptId).question}
       </Text>
       <DrawPromptButton {...props} />
-      <RouletteAnswerField name="answer" />
+      <FieldAnchor name="answer">
+        <RouletteAnswerField name="answer" />
+      </FieldAnchor>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { GameKind } from '@overlap/domain';
 import { z } from 'zod';
-import { useDraft, type Draft } from '../../../storage/use-draft.ts';
+import { useRequestDraft, type RequestDraft } from '../../../ui/use-request-draft.ts';
 import { getGameDraftPrefix } from '../game-drafts.ts';
 
 /** The inputs of every game. `gameSetupSchema` selects those of one kind. */
@@ -27,6 +27,6 @@ export function hasTypedText({ statements, answer, emoji }: SetupValues): boolea
   return [...statements, answer, emoji].some((text) => text !== '');
 }
 
-export function useSetupDraft(matchId: string, kind: GameKind): Draft<SetupValues> {
-  return useDraft(`${getGameDraftPrefix(matchId)}setup/${kind}`, setupValuesSchema);
+export function useSetupDraft(matchId: string, kind: GameKind): RequestDraft<SetupValues> {
+  return useRequestDraft(`${getGameDraftPrefix(matchId)}setup/${kind}`, setupValuesSchema);
 }

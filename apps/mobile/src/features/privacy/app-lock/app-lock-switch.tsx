@@ -16,7 +16,7 @@ export function AppLockSwitch(): ReactElement {
   const { appLock, device } = useServices();
   const { isEnabled, setEnabled } = useStore(useRequiredContext(AppLockContext, 'AppLockContext'));
   const showToast = useShowToast();
-  const changeSetting = useMutation({
+  const updateSetting = useMutation({
     async mutationFn(newIsEnabled: boolean) {
       if (newIsEnabled && !(await appLock.isAvailable())) {
         showToast({ message: "Set a passcode in your phone's settings first, then try again." });
@@ -30,8 +30,8 @@ export function AppLockSwitch(): ReactElement {
     <SwitchRow
       label="App lock"
       description={DESCRIPTIONS[device.platform]}
-      value={changeSetting.isPending ? changeSetting.variables : isEnabled}
-      onValueChange={changeSetting.mutate}
+      value={updateSetting.isPending ? updateSetting.variables : isEnabled}
+      onValueChange={updateSetting.mutate}
     />
   );
 }

@@ -4,7 +4,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/root-stack.ts';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
@@ -57,9 +56,7 @@ export function HiddenContactsScreen({ navigation }: ScreenProps<'HiddenContacts
         renderItem={renderContact}
         getItemKey={(contact) => contact.id}
         header={
-          <View style={styles.header}>
-            <Notice message="This covers only the numbers and emails you enter. Someone who signs in with another can still see you. Incognito covers everyone." />
-          </View>
+          <Notice message="This covers only the numbers and emails you enter. Someone who signs in with another can still see you. Incognito covers everyone." />
         }
         emptyState={
           <EmptyState
@@ -72,5 +69,3 @@ export function HiddenContactsScreen({ navigation }: ScreenProps<'HiddenContacts
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: 16 } });

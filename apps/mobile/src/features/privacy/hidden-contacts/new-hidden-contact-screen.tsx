@@ -3,12 +3,10 @@ import {
   parseIdentifier,
   type HiddenContactInput,
 } from '@overlap/domain';
-import { Formik } from 'formik';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/root-stack.ts';
 import { useServices } from '../../../platform/services.ts';
-import { Button } from '../../../ui/button.tsx';
-import { Screen } from '../../../ui/screen.tsx';
+import { FormScreen } from '../../../ui/form-screen.tsx';
 import { FormTextField } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { validateForm } from '../../../ui/validate-form.ts';
@@ -28,46 +26,35 @@ export function NewHiddenContactScreen({
   const { device } = useServices();
   const addContact = useAddHiddenContact();
   return (
-    <Formik<HiddenContactInput>
+    <FormScreen<HiddenContactInput>
       initialValues={{ identifier: '', label: '', regionCode: device.getRegionCode() }}
       validate={(values) => validateForm(formSchema, values)}
       onSubmit={(values) => addContact.mutate(values, { onSuccess: () => navigation.goBack() })}
+      submitLabel="Hide my profile"
+      isPending={addContact.isPending}
     >
-      {({ handleSubmit }) => (
-        <Screen
-          footer={
-            <Button
-              label="Hide my profile"
-              isLoading={addContact.isPending}
-              onPress={handleSubmit}
-            />
-          }
-        >
-          <FormTextField
-            name="identifier"
-            label="Their phone number or email"
-            hint="We don't store it in a readable form."
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            autoFocus
-            keyboardType="email-address"
-            returnKeyType="done"
-          />
-          <FormTextField
-            name="label"
-            label="Label (optional)"
-            hint="To tell your entries apart."
-            autoComplete="off"
-            returnKeyType="done"
-            onSubmitEditing={() => handleSubmit()}
-          />
-          <Text color="textMuted">
-            They aren't told, and it works even if they join later. You may still see their profile.
-            If you've already matched, block them instead.
-          </Text>
-        </Screen>
-      )}
-    </Formik>
+      <FormTextField
+        name="identifier"
+        label="Their phone number or email"
+        hint="We don't store it in a readable form."
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus
+        keyboardType="email-address"
+        returnKeyType="done"
+      />
+      <FormTextField
+        name="label"
+        label="Label (optional)"
+        hint="To tell your entries apart."
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <Text color="textMuted">
+        They aren't told, and it works even if they join later. You may still see their profile. If
+        you've already matched, block them instead.
+      </Text>
+    </FormScreen>
   );
 }

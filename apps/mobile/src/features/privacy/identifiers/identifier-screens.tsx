@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../../api/error-messages.ts';
 import type { ScreenProps } from '../../../navigation/root-stack.ts';
 import { useShowToast } from '../../../ui/toast.tsx';
 import { CodeForm } from '../../auth/code-form.tsx';
@@ -17,7 +16,8 @@ export function NewIdentifierScreen({
     <IdentifierForm
       kind={route.params.kind}
       isSubmitting={isPending}
-      submitError={error ? getErrorMessage(error, IDENTIFIER_ERROR_MESSAGES) : undefined}
+      submitError={error}
+      errorMessages={IDENTIFIER_ERROR_MESSAGES}
       onSubmit={(identifier) =>
         requestCode(identifier, {
           onSuccess: () => navigation.navigate('IdentifierCode', { identifier }),
@@ -44,7 +44,8 @@ export function IdentifierCodeScreen({
     <CodeForm
       identifier={identifier}
       isSubmitting={isPending}
-      submitError={error ? getErrorMessage(error, IDENTIFIER_ERROR_MESSAGES) : undefined}
+      submitError={error}
+      errorMessages={IDENTIFIER_ERROR_MESSAGES}
       onSubmit={(code) => saveIdentifier(code, { onSuccess: handleSuccess })}
     />
   );

@@ -1,10 +1,10 @@
 import { aboutChapterSchema, MAX_BIO_LENGTH, PROMPT_ANSWER_COUNT } from '@overlap/domain';
 import type { ReactElement } from 'react';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { FormTextField } from '../../../ui/text-field.tsx';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
-import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { aboutDraftSchema, createAboutDraft, listDraftInterests } from './about-draft.ts';
 import { InterestsField } from './interests-field.tsx';
 import { PromptField } from './prompt-field.tsx';

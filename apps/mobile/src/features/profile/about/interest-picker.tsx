@@ -5,10 +5,10 @@ import {
   searchInterests,
 } from '@overlap/domain';
 import { useState, type ReactElement } from 'react';
+import { ChipField } from '../../../ui/chip-field.tsx';
 import { ListRow, ListSection } from '../../../ui/list-row.tsx';
 import { Notice } from '../../../ui/notice.tsx';
-import { ChipField } from '../chapters/chip-field.tsx';
-import { SearchModal } from '../chapters/search-modal.tsx';
+import { SearchModal } from '../../../ui/search-modal.tsx';
 
 // More than the largest category holds.
 const MAX_RESULT_COUNT = 60;

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/button.tsx';
+import { ChipField } from '../../../ui/chip-field.tsx';
 import { Column } from '../../../ui/layout.tsx';
-import { ChipField } from '../chapters/chip-field.tsx';
 import { listDraftInterests, toggleInterest, type AboutDraft } from './about-draft.ts';
 import { InterestPicker } from './interest-picker.tsx';
 

@@ -7,9 +7,9 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { Field } from '../../../ui/field.tsx';
+import { PickerButton } from '../../../ui/picker-button.tsx';
 import { FormTextField } from '../../../ui/text-field.tsx';
-import { PickerButton } from '../chapters/picker-button.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { PromptPicker } from './prompt-picker.tsx';
 
 export function PromptField({ index }: { index: number }): ReactElement {

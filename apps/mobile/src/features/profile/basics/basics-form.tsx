@@ -2,12 +2,12 @@ import { basicsChapterSchema, computeAge, findBirthdateViolation, GENDERS } from
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import type { Confirmation } from '../../../platform/dialogs.ts';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
 import { formatDate } from '../../../ui/format-time.ts';
 import { FormTextField } from '../../../ui/text-field.tsx';
 import { parseCalendarDate, useCurrentDate } from '../calendar-date.ts';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
-import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { CHAPTER_ERROR_MESSAGES } from '../error-messages.ts';
 import { BirthdateField } from './birthdate-field.tsx';
 import { GenderFields, OrientationFields } from './identity-fields.tsx';

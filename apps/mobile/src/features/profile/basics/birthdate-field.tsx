@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../../platform/services.ts';
 import { Field } from '../../../ui/field.tsx';
 import { formatDate } from '../../../ui/format-time.ts';
+import { PickerButton } from '../../../ui/picker-button.tsx';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { formatCalendarDate, parseCalendarDate } from '../calendar-date.ts';
-import { PickerButton } from '../chapters/picker-button.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
 
 // Given only a maximum, Android's picker clamps every earlier date to 1970.
 const MIN_PICKER_DATE = '1900-01-01';

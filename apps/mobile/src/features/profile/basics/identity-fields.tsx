@@ -1,10 +1,10 @@
 import { GENDER_LABELS, GENDERS, type Gender } from '@overlap/domain';
 import type { ReactElement } from 'react';
+import { ChipField } from '../../../ui/chip-field.tsx';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
 import { SwitchRow } from '../../../ui/list-row.tsx';
 import { FormTextField } from '../../../ui/text-field.tsx';
-import { ChipField } from '../chapters/chip-field.tsx';
-import { FieldAnchor } from '../chapters/field-anchor.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
+import { useFormField } from '../../../ui/use-form-field.ts';
 
 const UNSTATED_ORIENTATION = '';
 const ORIENTATIONS = [

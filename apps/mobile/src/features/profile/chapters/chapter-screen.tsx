@@ -1,6 +1,6 @@
 import type { ProfileChapter } from '@overlap/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Column } from '../../../ui/layout.tsx';
 import { QueryContent } from '../../../ui/query-content.tsx';
 import { Screen } from '../../../ui/screen.tsx';
@@ -17,20 +17,15 @@ export interface ChapterProps {
   onSaved: () => void;
 }
 
-type ChapterScreenProps = Pick<ChapterProps, 'chapter'> & ComponentProps<typeof Screen>;
-
-export function ChapterScreen({ chapter, children, ...props }: ChapterScreenProps): ReactElement {
+export function ChapterIntroduction({ chapter }: Pick<ChapterProps, 'chapter'>): ReactElement {
   const { title, instruction } = CHAPTER_HEADINGS[chapter];
   return (
-    <Screen {...props}>
-      <Column gap={4}>
-        <Text variant="title">{title}</Text>
-        <Text variant="small" color="textMuted">
-          {instruction}
-        </Text>
-      </Column>
-      {children}
-    </Screen>
+    <Column gap={4}>
+      <Text variant="title">{title}</Text>
+      <Text variant="small" color="textMuted">
+        {instruction}
+      </Text>
+    </Column>
   );
 }
 

@@ -8,10 +8,10 @@ import { Button } from '../../../ui/button.tsx';
 import { Field } from '../../../ui/field.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { Notice } from '../../../ui/notice.tsx';
+import { PermissionNotice } from '../../../ui/permission-notice.tsx';
+import { PickerButton } from '../../../ui/picker-button.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { PermissionNotice } from '../chapters/permission-notice.tsx';
-import { PickerButton } from '../chapters/picker-button.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { CityPicker } from './city-picker.tsx';
 
 function CityLocator({ onLocate }: { onLocate: (cityId: number) => void }): ReactElement {

@@ -2,8 +2,8 @@ import { CITY_DATA_CREDIT, formatCityLabel, searchCities } from '@overlap/cities
 import { useState, type ReactElement } from 'react';
 import { Column } from '../../../ui/layout.tsx';
 import { OptionRow } from '../../../ui/option-row.tsx';
+import { SearchModal } from '../../../ui/search-modal.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { SearchModal } from '../chapters/search-modal.tsx';
 
 interface CityPickerProps {
   selectedId: number | null;

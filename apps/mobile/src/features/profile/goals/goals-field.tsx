@@ -5,7 +5,7 @@ import { ErrorText } from '../../../ui/field.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { OptionRow } from '../../../ui/option-row.tsx';
 import { toggleItem } from '../../../ui/toggle-item.ts';
-import { useFormField } from '../chapters/use-form-field.ts';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { SocialProtectionCard } from './social-protection-card.tsx';
 
 const GOAL_DESCRIPTIONS: Record<Goal, string> = {

@@ -9,13 +9,13 @@ import {
 } from '@overlap/domain';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { ChipField } from '../../../ui/chip-field.tsx';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
 import { toggleItem } from '../../../ui/toggle-item.ts';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { useCurrentDate } from '../calendar-date.ts';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
-import { ChipField } from '../chapters/chip-field.tsx';
-import { FieldAnchor } from '../chapters/field-anchor.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
 import { CityField } from './city-field.tsx';
 import { GoalsField } from './goals-field.tsx';
 import { RangeFields } from './range-fields.tsx';

@@ -6,7 +6,7 @@ import { useServices } from '../../../platform/services.ts';
 import { Card } from '../../../ui/card.tsx';
 import { ListRow, SwitchRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
+import { useFormField } from '../../../ui/use-form-field.ts';
 
 const OPT_IN_CONFIRMATION: Confirmation = {
   title: 'Who could see this goal',

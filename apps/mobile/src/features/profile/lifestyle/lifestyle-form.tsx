@@ -12,9 +12,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { SliderField } from '../../../ui/slider-field.tsx';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
 
 const DEFAULT_LIFESTYLE: Lifestyle = {
   drinking: 2,

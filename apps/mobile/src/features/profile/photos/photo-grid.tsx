@@ -1,8 +1,8 @@
 import { MAX_PHOTO_COUNT } from '@overlap/domain';
 import type { ReactElement } from 'react';
 import { useShowMenu } from '../../../ui/menu.tsx';
+import { PermissionNotice } from '../../../ui/permission-notice.tsx';
 import { listMoveActions } from '../chapters/move-actions.ts';
-import { PermissionNotice } from '../chapters/permission-notice.tsx';
 import { ReorderableGrid, type AnimatedScrollViewRef } from '../chapters/reorderable-grid.tsx';
 import { EmptyTile, PhotoTile, UploadTile } from './photo-tiles.tsx';
 import { useDeletePhoto } from './use-delete-photo.ts';

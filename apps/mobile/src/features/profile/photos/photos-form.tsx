@@ -6,8 +6,13 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { Button } from '../../../ui/button.tsx';
 import { ErrorText } from '../../../ui/field.tsx';
 import { Notice } from '../../../ui/notice.tsx';
+import { Screen } from '../../../ui/screen.tsx';
 import { validateForm } from '../../../ui/validate-form.ts';
-import { ChapterLoader, ChapterScreen, type ChapterProps } from '../chapters/chapter-screen.tsx';
+import {
+  ChapterIntroduction,
+  ChapterLoader,
+  type ChapterProps,
+} from '../chapters/chapter-screen.tsx';
 import type { AnimatedScrollViewRef } from '../chapters/reorderable-grid.tsx';
 import { useSaveChapter } from '../chapters/use-save-chapter.ts';
 import { PhotoGrid } from './photo-grid.tsx';
@@ -38,13 +43,14 @@ function LoadedPhotosForm(props: ChapterProps & { photos: OwnPhoto[] }): ReactEl
     </>
   );
   return (
-    <ChapterScreen chapter={chapter} header={header} footer={footer} scrollViewRef={scrollViewRef}>
+    <Screen header={header} footer={footer} scrollViewRef={scrollViewRef}>
+      <ChapterIntroduction chapter={chapter} />
       <PhotoGrid photos={photos} uploader={uploader} scrollViewRef={scrollViewRef} />
       <Notice
         icon={ShieldCheck}
         message="We review each photo before others see it, and remove its location data."
       />
-    </ChapterScreen>
+    </Screen>
   );
 }
 

@@ -9,14 +9,14 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { z } from 'zod';
+import { FieldAnchor } from '../../../ui/field-anchor.tsx';
 import { ErrorText } from '../../../ui/field.tsx';
 import { Column } from '../../../ui/layout.tsx';
+import { useFormField } from '../../../ui/use-form-field.ts';
 import { ChapterForm } from '../chapters/chapter-form.tsx';
 import type { ChapterProps } from '../chapters/chapter-screen.tsx';
-import { FieldAnchor } from '../chapters/field-anchor.tsx';
 import { listMoveActions } from '../chapters/move-actions.ts';
 import { ReorderableGrid, type AnimatedScrollViewRef } from '../chapters/reorderable-grid.tsx';
-import { useFormField } from '../chapters/use-form-field.ts';
 import { ValueRow } from './value-row.tsx';
 import { applyRanking, toggleTopValue } from './value-selection.ts';
 

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { SelectableChip } from '../../../ui/chip.tsx';
-import { Field, type FieldProps } from '../../../ui/field.tsx';
-import { layoutStyles, Row } from '../../../ui/layout.tsx';
+import { SelectableChip } from './chip.tsx';
+import { Field, type FieldProps } from './field.tsx';
+import { layoutStyles, Row } from './layout.tsx';
 
 interface ChipFieldProps<Option> extends Omit<FieldProps, 'children'> {
   role: 'checkbox' | 'radio';

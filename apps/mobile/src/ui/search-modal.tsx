@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
-import { Button } from '../../../ui/button.tsx';
-import { Column, layoutStyles, Row } from '../../../ui/layout.tsx';
-import { Screen } from '../../../ui/screen.tsx';
-import { TextField } from '../../../ui/text-field.tsx';
-import { SCREEN_PADDING } from '../../../ui/theme.ts';
+import { Button } from './button.tsx';
+import { Column, layoutStyles, Row } from './layout.tsx';
+import { Screen } from './screen.tsx';
+import { TextField } from './text-field.tsx';
+import { SCREEN_PADDING } from './theme.ts';
 
 interface SearchModalProps {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../ui/card.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Card } from './card.tsx';
+import { Text } from './text.tsx';
 
 export function QuoteCard({ label, text }: { label: string; text: string }): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Card } from '../../ui/card.tsx';
-import { Icon } from '../../ui/icon.tsx';
-import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Card } from './card.tsx';
+import { Icon } from './icon.tsx';
+import { Column, layoutStyles, Row } from './layout.tsx';
+import { Text } from './text.tsx';
 
 export interface Explanation {
   icon: LucideIcon;

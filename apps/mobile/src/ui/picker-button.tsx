@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Icon } from '../../../ui/icon.tsx';
-import { layoutStyles } from '../../../ui/layout.tsx';
-import { Text } from '../../../ui/text.tsx';
-import { createStylesHook, RADII } from '../../../ui/theme.ts';
-import { Touchable } from '../../../ui/touchable.tsx';
+import { Icon } from './icon.tsx';
+import { layoutStyles } from './layout.tsx';
+import { Text } from './text.tsx';
+import { createStylesHook, RADII } from './theme.ts';
+import { Touchable } from './touchable.tsx';
 
 interface PickerButtonProps {
   label: string;
