@@ -4,9 +4,10 @@ import { useApi } from '../../api/api-context.ts';
 import { useServices } from '../../platform/services.ts';
 import { useRealtimeListener } from '../../realtime/realtime-provider.tsx';
 import { useSession } from '../../session/session-context.ts';
+import { useDiscardLaterPages } from '../../ui/use-discard-later-pages.ts';
 import { discardDatePlanDraft } from '../dates/date-plan-draft.ts';
 import { discardGameDrafts } from '../games/game-drafts.ts';
-import { discardLaterMatchPages, removeListedMatch } from '../matches/use-matches.ts';
+import { MATCHES_QUERY_KEY, removeListedMatch } from '../matches/use-matches.ts';
 import { setUnreadCount } from '../matches/use-unread-count.ts';
 import { ChatContext } from './chat-context.ts';
 import { createChatClient } from './delivery/chat-client.ts';
@@ -33,7 +34,7 @@ export function ChatProvider({ children }: { children: ReactNode }): ReactNode {
     }),
   );
 
-  useEffect(() => discardLaterMatchPages(queryClient), [queryClient]);
+  useDiscardLaterPages(MATCHES_QUERY_KEY);
   useRealtimeListener(chatClient.handleEvent);
   useEffect(() => {
     const interval = setInterval(chatClient.retryPendingWork, RETRY_INTERVAL_MS);

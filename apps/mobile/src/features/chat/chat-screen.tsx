@@ -11,14 +11,10 @@ import { useOutboxEntries } from './chat-context.ts';
 import { ChatHeader } from './chat-header.tsx';
 import { ChatSuggestions } from './chat-suggestions.tsx';
 import { Composer, type ComposerHandle } from './composer.tsx';
-import type { Conversation, Message } from './delivery/conversation.ts';
+import { isLikeComment, type Conversation } from './delivery/conversation.ts';
 import { MessageList } from './message-list.tsx';
 import { useConversation } from './use-conversation.ts';
 import { useReadMarker } from './use-read-marker.ts';
-
-function isLikeComment(message: Message): boolean {
-  return message.kind === 'text' && message.quotedText !== null;
-}
 
 function ActiveChat({ conversation }: { conversation: Conversation }): ReactElement {
   const { match, messages } = conversation;

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { readBody, type ApiClient, type ApiSchemas } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
+import { useDiscardLaterPages } from '../../ui/use-discard-later-pages.ts';
 
 export type DateSection = 'unanswered' | 'upcoming' | 'past';
 export type DateListItem = ApiSchemas['DatePlanListItem'] & {
@@ -22,6 +23,7 @@ interface DateListPage {
   nextQuery?: PageQuery;
 }
 
+const QUERY_KEY = ['dates', 'list'];
 const FIRST_PAGE_QUERY: PageQuery = { section: 'unanswered' };
 const NEXT_SECTIONS = { unanswered: 'upcoming', upcoming: 'past', past: undefined } as const;
 
@@ -49,11 +51,20 @@ async function loadPage(api: ApiClient, query: PageQuery): Promise<DateListPage>
 export function useDateList(): UseInfiniteQueryResult<InfiniteData<DateListPage>> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: ['dates', 'list'],
+    queryKey: QUERY_KEY,
     queryFn: ({ pageParam }) => loadPage(api, pageParam),
     initialPageParam: FIRST_PAGE_QUERY,
     getNextPageParam: (page) => page.nextQuery,
     // A mutual yes sends no notification, but its trust adjustment signals `account_changed`.
-    meta: { invalidatedBy: ['notifications_changed', 'match_ended', 'account_changed'] },
+    meta: {
+      isPersisted: true,
+      invalidatedBy: ['notifications_changed', 'match_ended', 'account_changed'],
+    },
   });
+}
+
+/** Keeps the stored list current for an offline start, since a tab mounts only at its first visit. */
+export function useDateListPrefetch(): void {
+  useDiscardLaterPages(QUERY_KEY);
+  useDateList();
 }

@@ -11,14 +11,7 @@ import { CURSOR_PAGINATION } from '../../api/query-client.ts';
 import { useChatClient } from '../chat/chat-context.ts';
 import { mergeMatches, type MatchPage } from './merge-matches.ts';
 
-const queryKey = ['matches', 'list'];
-
-type MatchPages = InfiniteData<MatchPage>;
-
-function updatePages(queryClient: QueryClient, update: (data: MatchPages) => MatchPages): void {
-  // Without `updatedAt`, this would mark the rest of the list as fresh.
-  queryClient.setQueryData<MatchPages>(queryKey, (data) => data && update(data), { updatedAt: 0 });
-}
+export const MATCHES_QUERY_KEY = ['matches', 'list'];
 
 /** The stored list holds the match's last message, so hiding its row is not enough. */
 export function removeListedMatch(queryClient: QueryClient, matchId: string): void {
@@ -26,15 +19,12 @@ export function removeListedMatch(queryClient: QueryClient, matchId: string): vo
     ...page,
     items: page.items.filter(({ id }) => id !== matchId),
   });
-  updatePages(queryClient, (data) => ({ ...data, pages: data.pages.map(removeMatch) }));
-}
-
-/** For start-up. Otherwise, every page that was ever loaded would be stored and refetched forever. */
-export function discardLaterMatchPages(queryClient: QueryClient): void {
-  updatePages(queryClient, ({ pages, pageParams }) => ({
-    pages: pages.slice(0, 1),
-    pageParams: pageParams.slice(0, 1),
-  }));
+  queryClient.setQueryData<InfiniteData<MatchPage>>(
+    MATCHES_QUERY_KEY,
+    (data) => data && { ...data, pages: data.pages.map(removeMatch) },
+    // The default would mark the rest of the list as fresh.
+    { updatedAt: 0 },
+  );
 }
 
 export function useMatches(): UseInfiniteQueryResult<InfiniteData<Pick<MatchPage, 'items'>>> {
@@ -42,7 +32,7 @@ export function useMatches(): UseInfiniteQueryResult<InfiniteData<Pick<MatchPage
   const chatClient = useChatClient();
   const conversationState = useStore(chatClient.conversationStore);
   return useInfiniteQuery({
-    queryKey,
+    queryKey: MATCHES_QUERY_KEY,
     ...CURSOR_PAGINATION,
     async queryFn({ pageParam: cursor }): Promise<MatchPage> {
       const page = await readBody(api.GET('/v1/matches', { params: { query: { cursor } } }));

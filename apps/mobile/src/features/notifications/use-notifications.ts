@@ -12,6 +12,7 @@ import { CURSOR_PAGINATION } from '../../api/query-client.ts';
 
 export type Notification = ApiSchemas['Notification'];
 
+export const NOTIFICATIONS_QUERY_KEY = ['notifications', 'list'];
 const UNREAD_COUNT_QUERY_KEY = ['notifications', 'unread-count'];
 
 export function useNotifications(): UseInfiniteQueryResult<
@@ -20,12 +21,10 @@ export function useNotifications(): UseInfiniteQueryResult<
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: ['notifications', 'list'],
+    queryKey: NOTIFICATIONS_QUERY_KEY,
     queryFn: ({ pageParam: cursor }) =>
       readBody(api.GET('/v1/notifications', { params: { query: { cursor } } })),
-    // A cached list would present the previous visit's notifications as new.
-    gcTime: 0,
-    meta: { invalidatedBy: ['notifications_changed', 'match_ended'] },
+    meta: { isPersisted: true, invalidatedBy: ['notifications_changed', 'match_ended'] },
   });
 }
 
@@ -34,7 +33,7 @@ export function useUnreadNotificationCount(): number {
   const { data } = useQuery({
     queryKey: UNREAD_COUNT_QUERY_KEY,
     queryFn: () => readBody(api.GET('/v1/notifications/unread-count')),
-    meta: { invalidatedBy: ['notifications_changed', 'match_ended'] },
+    meta: { isPersisted: true, invalidatedBy: ['notifications_changed', 'match_ended'] },
   });
   return data?.unreadCount ?? 0;
 }
@@ -46,7 +45,11 @@ export function useMarkNotificationsRead(): (newestId: string) => void {
   return useMutation({
     mutationFn: (newestId: string) =>
       api.PUT('/v1/notifications/read-marker', { body: { newestId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_QUERY_KEY }),
+    onSuccess: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY }),
+        queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_QUERY_KEY }),
+      ]),
     meta: { handledErrors: 'all' },
   }).mutate;
 }

@@ -14,7 +14,8 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
       case 'new_match':
       case 'new_message':
         if (matchId) {
-          navigation.navigate('Chat', { matchId });
+          // Without `pop`, a chat below a sheet would move above it, which the native stack cannot display.
+          navigation.navigate('Chat', { matchId }, { pop: true });
         }
         break;
       // In the chat, the plan's card can be far above the latest message.

@@ -1,13 +1,30 @@
-import type { ReactElement } from 'react';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useEffect, type ReactElement } from 'react';
+import { useCurrentUserQuery } from '../../session/use-current-user.ts';
 import { Button } from '../../ui/button.tsx';
-import { LoadingState } from '../../ui/empty-state.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatDate } from '../../ui/format-time.ts';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { QuoteCard } from '../../ui/quote-card.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useOpenLegalPage } from '../settings/use-open-legal-page.ts';
+import { AccountActions } from './account-actions.tsx';
 import { useAcknowledgeWarning, useActiveSanctions } from './use-sanctions.ts';
+
+/** The cached account still says `warned` after an acknowledgement on another phone. */
+function MissingWarningState(): ReactElement {
+  const { refetch, isFetching } = useCurrentUserQuery();
+  useEffect(() => void refetch(), [refetch]);
+  return (
+    <EmptyState
+      icon={CheckCheck}
+      title="No warning to read"
+      message="It's already been dealt with."
+      action={{ label: 'Continue', isLoading: isFetching, onPress: () => void refetch() }}
+    />
+  );
+}
 
 export function WarningScreen(): ReactElement {
   const sanctionsQuery = useActiveSanctions();
@@ -17,7 +34,8 @@ export function WarningScreen(): ReactElement {
   if (!warning) {
     return (
       <Screen header={null}>
-        <QueryContent query={sanctionsQuery}>{() => <LoadingState />}</QueryContent>
+        <QueryContent query={sanctionsQuery}>{() => <MissingWarningState />}</QueryContent>
+        {!sanctionsQuery.isPending && <AccountActions />}
       </Screen>
     );
   }

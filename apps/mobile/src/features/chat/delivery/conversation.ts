@@ -53,3 +53,7 @@ export function applyChange(
 export function compareByLatestActivity(first: MatchSummary, second: MatchSummary): number {
   return Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt);
 }
+
+export function isLikeComment(message: Message): boolean {
+  return message.kind === 'text' && message.quotedText !== null;
+}
