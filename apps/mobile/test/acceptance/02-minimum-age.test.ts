@@ -8,7 +8,7 @@ const server = setUpServer();
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
 /** Opens chapter 1 at noon on 10 May of `NEXT_YEAR`, in the time zone of this process. */
-async function launchOnTenthOfMay() {
+async function launchAtFixedDate() {
   await server.advanceTime(new Date(NEXT_YEAR, 4, 10, 12).getTime() - Date.now());
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const services = createFakeServices(server);
@@ -17,7 +17,7 @@ async function launchOnTenthOfMay() {
 }
 
 test('Next is blocked with an age message one day before the 18th birthday', async () => {
-  const phone = await launchOnTenthOfMay();
+  const phone = await launchAtFixedDate();
   await fillBasics(phone, { birthdate: `${NEXT_YEAR - 18}-05-11` });
 
   await phone.press('Next');
@@ -27,7 +27,7 @@ test('Next is blocked with an age message one day before the 18th birthday', asy
 });
 
 test('Next proceeds on the 18th birthday once the age is confirmed', async () => {
-  const phone = await launchOnTenthOfMay();
+  const phone = await launchAtFixedDate();
   await fillBasics(phone, { birthdate: `${NEXT_YEAR - 18}-05-10` });
 
   await phone.press('Next');

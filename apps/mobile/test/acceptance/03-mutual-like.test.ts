@@ -4,7 +4,7 @@ import { launchAppWithPush } from '../support/push.ts';
 
 const server = setUpServer();
 
-async function likeEachOther() {
+async function exchangeLikes() {
   const ana = await server.createMember({ name: 'Ana' });
   const ben = await server.createMember({ name: 'Ben' });
   const anaPhone = await launchAppWithPush(server, ana);
@@ -17,7 +17,7 @@ async function likeEachOther() {
 }
 
 test('a mutual like displays the match on both phones', async () => {
-  const { anaPhone, benPhone } = await likeEachOther();
+  const { anaPhone, benPhone } = await exchangeLikes();
 
   await benPhone.press('Keep browsing');
   await benPhone.press(/^Matches/);
@@ -28,7 +28,7 @@ test('a mutual like displays the match on both phones', async () => {
 });
 
 test('a mutual like sends one push to each phone', async () => {
-  const { anaPhone, benPhone } = await likeEachOther();
+  const { anaPhone, benPhone } = await exchangeLikes();
 
   await server.runDueJobs();
 

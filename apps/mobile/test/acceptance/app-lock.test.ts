@@ -23,7 +23,7 @@ async function launchWithAppLock() {
   return { ...pair, phone };
 }
 
-async function leaveAndReturn(phone: Phone) {
+async function suspendAndResumeApp(phone: Phone) {
   await phone.setAppState('background');
   await phone.setAppState('active');
 }
@@ -50,7 +50,7 @@ test('the lock covers an open sheet, which keeps its typed text', async () => {
   await openGameSetup(phone, 'Two Truths & a Lie');
   await phone.typeText('First statement', 'I sail');
 
-  await leaveAndReturn(phone);
+  await suspendAndResumeApp(phone);
   expect(phone.getByRole('button')).toHaveAccessibleName('Unlock');
 
   await unlockApp(phone);
@@ -59,7 +59,7 @@ test('the lock covers an open sheet, which keeps its typed text', async () => {
 
 test('a push that is tapped while locked opens its chat only after the unlock', async () => {
   const { phone, matchId } = await launchWithAppLock();
-  await leaveAndReturn(phone);
+  await suspendAndResumeApp(phone);
 
   await act(() => phone.services.push.tapPush({ type: 'new_message', matchId }));
   expect(phone.queryByLabelText('Back', INCLUDING_HIDDEN)).toBeNull();
@@ -101,7 +101,7 @@ test('an alert that is answered while locked is asked again after the unlock', a
   await phone.press('Delete my account and data');
   await phone.press('Delete my account');
   await phone.findDialog();
-  await leaveAndReturn(phone);
+  await suspendAndResumeApp(phone);
 
   await phone.pressDialogButton('Delete');
   await unlockApp(phone);

@@ -2,8 +2,11 @@ import { act, waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { createFakeServices } from '../harness/fake-services.ts';
 import { launchApp, type Phone } from '../harness/phone.tsx';
-import { DATE_TITLE, proposeDate } from '../support/dates.ts';
+import { openChat, sendMessageByApi } from '../support/chat.ts';
+import { DATE_TITLE, proposeDateByApi } from '../support/dates.ts';
+import { createServicesWithConfig } from '../support/network.ts';
 import { launchAppWithPush } from '../support/push.ts';
+import { readStorage } from '../support/storage.ts';
 
 const server = setUpServer();
 
@@ -55,7 +58,7 @@ test('a changed token replaces the registered one', async () => {
 test("tapping a proposal's push opens the proposal", async () => {
   const pair = await server.createMatchedPair();
   const phone = await launchAppWithPush(server, pair.partner);
-  await proposeDate(server, pair);
+  await proposeDateByApi(server, pair);
   await server.runDueJobs();
   const [push] = await server.listPushes();
 
@@ -76,7 +79,7 @@ test("a message's push opens its chat from a cold start", async () => {
 
 test('without push, the bell counts a notification until the list is opened', async () => {
   const pair = await server.createMatchedPair();
-  await proposeDate(server, pair);
+  await proposeDateByApi(server, pair);
   const phone = await launchApp(server, pair.partner);
   await phone.press('You');
 
@@ -96,23 +99,46 @@ test('turning on previews adds the name to a push', async () => {
   await waitFor(async () =>
     expect(await server.query('select from notification_preferences')).toHaveLength(1),
   );
-  await proposeDate(server, pair);
+  await proposeDateByApi(server, pair);
   await server.runDueJobs();
 
   expect(await server.listPushes()).toMatchObject([{ body: 'Ana suggested a time for a date.' }]);
 });
 
 test('the push settings are hidden when the server cannot push to the platform', async () => {
-  const services = createFakeServices(server);
-  const config = await (await fetch(`${server.url}/v1/config`)).json();
-  services.network.fetch = async (request, options) =>
-    request.url.endsWith('/v1/config')
-      ? Response.json({ ...config, pushPlatforms: [] })
-      : fetch(request, options);
+  const services = await createServicesWithConfig(server, { pushPlatforms: [] });
   const phone = await launchApp(server, await server.createMember(), services);
 
   await openNotificationSettings(phone);
 
   await phone.findByText('Updates stay in the app');
   expect(phone.queryByText('Show previews')).toBeNull();
+});
+
+test('the list is readable after an offline start', async () => {
+  const pair = await server.createMatchedPair();
+  await proposeDateByApi(server, pair);
+  const phone = await launchApp(server, pair.partner);
+  await waitFor(() => expect(readStorage(phone)).toContain('date_proposed'));
+
+  await phone.setOnline(false);
+  await phone.restartApp();
+  await phone.press('You');
+  await phone.press(/^Notifications/);
+
+  expect(await phone.findByText('Ana suggested a time for a date.')).toBeOnTheScreen();
+});
+
+test('a message in another chat displays a toast that opens it', async () => {
+  const { member } = await server.createMatchedPair();
+  const sender = await server.createMember({ name: 'Cleo' });
+  const matchId = await server.createMatch(member, sender);
+  const phone = await launchApp(server, member);
+  await openChat(phone, 'Ben');
+  await phone.findByText(/borrow one of these/);
+
+  await sendMessageByApi(server, sender, matchId, 'Hello');
+  await phone.press('Cleo sent you a message.');
+
+  expect(await phone.findByLabelText('Cleo: Hello')).toBeOnTheScreen();
 });

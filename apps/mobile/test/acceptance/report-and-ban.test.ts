@@ -1,29 +1,47 @@
-import { randomUUID } from 'node:crypto';
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
-import { launchApp } from '../harness/phone.tsx';
-import { decideFirstCase, fileReport, launchConsole } from '../support/moderation.ts';
+import { launchApp, type Phone } from '../harness/phone.tsx';
+import { openChat, sendMessageByApi } from '../support/chat.ts';
+import { decideFirstCase, launchConsole, sendReportByApi } from '../support/moderation.ts';
+import { submitAndDropResponse } from '../support/network.ts';
+import { openSetting } from '../support/privacy.ts';
 
 const server = setUpServer();
 
 const PRESET_REASON = 'You harassed or insulted another member.';
 const MESSAGE_TEXT = 'Why did you stop answering?';
 
-async function reportFromChat() {
+async function launchInChat() {
   const { member, partner, matchId } = await server.createMatchedPair();
-  await server.createApiClient(partner).POST('/v1/matches/{matchId}/messages', {
-    params: { path: { matchId } },
-    body: { clientId: randomUUID(), body: MESSAGE_TEXT, isWarningConfirmed: false },
-  });
+  await sendMessageByApi(server, partner, matchId, MESSAGE_TEXT);
   const phone = await launchApp(server, member);
-  await phone.press(/^Matches/);
-  await phone.press(/^Chat with Ben/);
+  await openChat(phone, 'Ben');
+  return { phone, partner };
+}
+
+async function openReport(phone: Phone) {
   await phone.press('More options');
   await phone.pressMenuItem('Report');
+}
+
+async function submitReport(phone: Phone) {
   await phone.press('Harassment or hate');
   await phone.press('Send report');
   await phone.findByText('Thanks for telling us');
+}
+
+async function reportFromChat() {
+  const { phone, partner } = await launchInChat();
+  await openReport(phone);
+  await submitReport(phone);
   return { phone, partner };
+}
+
+async function launchAsBannedMember() {
+  const member = await server.createMember({ name: 'Ben' });
+  await sendReportByApi(server, member);
+  await decideFirstCase(server, 'report', { action: 'ban', reason: PRESET_REASON });
+  return launchApp(server, member);
 }
 
 test('a report from a chat leads to a warning that its target must acknowledge', async () => {
@@ -43,20 +61,10 @@ test('a report from a chat leads to a warning that its target must acknowledge',
   expect(await partnerPhone.findByLabelText('Discover')).toBeSelected();
 });
 
-test('a report offers to block the member', async () => {
-  const { phone } = await reportFromChat();
-
-  await phone.press('Block Ben');
-  await phone.pressDialogButton('Block');
-
-  await phone.findByRole('heading', { name: 'Matches' });
-  await waitFor(() => expect(phone.queryByLabelText(/^Chat with Ben/)).toBeNull());
-});
-
 test('a third actioned report bans the member on their open phone', async () => {
   const member = await server.createMember({ name: 'Ben' });
   const phone = await launchApp(server, member);
-  await Promise.all([1, 2, 3].map(() => fileReport(server, member)));
+  await Promise.all([1, 2, 3].map(() => sendReportByApi(server, member)));
 
   for (let index = 0; index < 3; index++) {
     await decideFirstCase(server, 'report', { action: 'warn', reason: PRESET_REASON });
@@ -67,10 +75,7 @@ test('a third actioned report bans the member on their open phone', async () => 
 });
 
 test('a banned member appeals, and a moderator lifts the ban', async () => {
-  const member = await server.createMember({ name: 'Ben' });
-  await fileReport(server, member);
-  await decideFirstCase(server, 'report', { action: 'ban', reason: PRESET_REASON });
-  const phone = await launchApp(server, member);
+  const phone = await launchAsBannedMember();
   await phone.typeText('Your appeal', 'My phone was stolen.');
   await phone.press('Send appeal');
   await phone.findByText(/We have your appeal/);
@@ -88,8 +93,8 @@ test('a banned member appeals, and a moderator lifts the ban', async () => {
 });
 
 test('a case that another moderator decided gives way to the next one', async () => {
-  await fileReport(server, await server.createMember({ name: 'Ben' }));
-  await fileReport(server, await server.createMember({ name: 'Cleo' }));
+  await sendReportByApi(server, await server.createMember({ name: 'Ben' }));
+  await sendReportByApi(server, await server.createMember({ name: 'Cleo' }));
   const moderatorPhone = await launchConsole(server);
   await moderatorPhone.press('Review the next case');
   await moderatorPhone.press('Ban');
@@ -100,4 +105,89 @@ test('a case that another moderator decided gives way to the next one', async ()
 
   expect(await moderatorPhone.findByText(/your decision wasn't applied/)).toBeOnTheScreen();
   expect(await moderatorPhone.findByText(/^Cleo, \d+$/)).toBeOnTheScreen();
+});
+
+test('a report offers to block the member', async () => {
+  const { phone } = await reportFromChat();
+
+  await phone.press('Block Ben');
+  await phone.pressDialogButton('Block');
+
+  await phone.findByRole('heading', { name: 'Matches' });
+  await waitFor(() => expect(phone.queryByLabelText(/^Chat with Ben/)).toBeNull());
+});
+
+test('a member can be reported from their profile', async () => {
+  const target = await server.createMember({ name: 'Ben' });
+  const phone = await launchApp(server, await server.createMember());
+  await phone.press("View Ben's profile");
+
+  await openReport(phone);
+  await submitReport(phone);
+
+  expect(await server.query('select target_id from reports')).toEqual([{ target_id: target.id }]);
+});
+
+test('a report of a message marks it in the evidence', async () => {
+  const { phone } = await launchInChat();
+
+  await fireEvent(await phone.findByLabelText(`Ben: ${MESSAGE_TEXT}`), 'longPress');
+  await phone.pressMenuItem('Report message');
+  await submitReport(phone);
+
+  expect(await server.query('select text from report_messages where is_reported')).toEqual([
+    { text: MESSAGE_TEXT },
+  ]);
+});
+
+test('a former match can be reported after an unmatch', async () => {
+  const { phone, partner } = await launchInChat();
+  await phone.press('More options');
+  await phone.pressMenuItem('Unmatch');
+  await phone.pressDialogButton('Unmatch');
+
+  await openSetting(phone, 'Former matches');
+  await phone.press('Report Ben');
+  await submitReport(phone);
+
+  expect(await server.query('select target_id from reports')).toEqual([{ target_id: partner.id }]);
+});
+
+test('details that are added after a lost response reach the moderators', async () => {
+  const { phone } = await launchInChat();
+  await openReport(phone);
+  await phone.press('Harassment or hate');
+  await submitAndDropResponse(phone, 'Send report', '/reports');
+
+  await phone.typeText('Details (optional)', 'He came to my work.');
+  await submitReport(phone);
+
+  expect(await server.query('select note from reports')).toContainEqual({
+    note: 'He came to my work.',
+  });
+});
+
+test('a banned member can download their data', async () => {
+  const phone = await launchAsBannedMember();
+  const { openUrl } = phone.services.device;
+
+  await phone.findByLabelText('Your appeal');
+  await phone.press('Download my data');
+  await phone.press('Download');
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalled());
+  const response = await fetch(String(openUrl.mock.lastCall?.[0]));
+  expect(await response.json()).toMatchObject({ profiles: [{ name: 'Ben' }] });
+});
+
+test('a banned member can delete their account', async () => {
+  const phone = await launchAsBannedMember();
+
+  await phone.findByLabelText('Your appeal');
+  await phone.press('Delete my account and data');
+  await phone.press('Delete my account');
+  await phone.pressDialogButton('Delete');
+
+  await phone.findByText('Continue with email');
+  expect(await server.query("select from users where status = 'deleting'")).toHaveLength(1);
 });

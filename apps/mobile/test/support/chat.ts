@@ -17,7 +17,7 @@ export async function submitMessage(phone: Phone, body: string) {
 }
 
 /** Sends a message outside the screens. */
-export function postMessage(
+export function sendMessageByApi(
   server: AcceptanceServer,
   sender: { token: string },
   matchId: string,

@@ -18,7 +18,7 @@ export function buildSlot(dayOffset: number) {
 }
 
 /** `member` proposes to `partner` through the API. */
-export function proposeDate(
+export function proposeDateByApi(
   server: AcceptanceServer,
   { member, matchId }: MatchedPair,
   overrides: Partial<DatePlanProposal> = {},
@@ -39,7 +39,7 @@ export async function createConfirmedDate(
 ) {
   const pair = await server.createMatchedPair();
   const slot = buildSlot(2);
-  const { id: datePlanId } = await proposeDate(server, pair, { ...overrides, slots: [slot] });
+  const { id: datePlanId } = await proposeDateByApi(server, pair, { ...overrides, slots: [slot] });
   await server.createApiClient(pair.partner).POST('/v1/date-plans/{datePlanId}/accept', {
     params: { path: { datePlanId } },
     body: { revision: 0, slotIndex: 0 },

@@ -11,7 +11,7 @@ export async function launchConsole(server: AcceptanceServer) {
   return phone;
 }
 
-export async function fileReport(server: AcceptanceServer, target: { id: string }) {
+export async function sendReportByApi(server: AcceptanceServer, target: { id: string }) {
   await server.createApiClient(await server.createMember()).POST('/v1/reports', {
     body: { clientId: randomUUID(), targetId: target.id, reason: 'harassment', note: '' },
   });

@@ -4,13 +4,17 @@ import { launchApp } from '../harness/phone.tsx';
 
 type Member = { id: string; token: string };
 
-/** Launches the app and opens the screen of this row in Settings. */
-export async function launchInSetting(server: AcceptanceServer, member: Member, rowLabel: string) {
-  const phone = await launchApp(server, member);
+/** Opens the screen of this row in Settings, from any tab. */
+export async function openSetting(phone: Phone, rowLabel: string) {
   await phone.press('You');
   await phone.press('Settings');
   await phone.findByText('Blocked people');
   await phone.press(rowLabel);
+}
+
+export async function launchInSetting(server: AcceptanceServer, member: Member, rowLabel: string) {
+  const phone = await launchApp(server, member);
+  await openSetting(phone, rowLabel);
   return phone;
 }
 

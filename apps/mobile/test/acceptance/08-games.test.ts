@@ -2,9 +2,18 @@ import { getGamePrompt } from '@overlap/domain';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
 import { FLAGGED_MESSAGE, openChat } from '../support/chat.ts';
-import { openGameSetup, startGameByApi } from '../support/games.ts';
+import { openGameSetup, startGameByApi, typeStatements } from '../support/games.ts';
+import { submitAndDropResponse } from '../support/network.ts';
 
 const server = setUpServer();
+
+async function launchInTwoTruthsSetup() {
+  const { member, partner } = await server.createMatchedPair();
+  const phone = await launchApp(server, member);
+  await openChat(phone, 'Ben');
+  await openGameSetup(phone, 'Two Truths & a Lie');
+  return { phone, partner };
+}
 
 const ROULETTE_SETUP = {
   kind: 'roulette',
@@ -19,6 +28,48 @@ async function launchInChat(member: { id: string; token: string }, partnerName: 
   await openChat(phone, partnerName);
   return phone;
 }
+
+test("the partner's guess reveals the lie to both members", async () => {
+  const { phone, partner } = await launchInTwoTruthsSetup();
+  await typeStatements(phone, ['I sail', 'I juggle', 'I bake']);
+  await phone.press('Second');
+  await phone.press('Send game');
+  const partnerPhone = await launchApp(server, partner);
+  await openChat(partnerPhone, 'Ana');
+  await partnerPhone.press('I bake');
+  expect(partnerPhone.queryByText('The lie')).toBeNull();
+
+  await partnerPhone.press('Send my guess');
+
+  await partnerPhone.findByText('Ana fooled you!');
+  await phone.findByText('You fooled Ben!');
+  expect(partnerPhone.getByLabelText('I juggle: The lie')).toBeOnTheScreen();
+  expect(phone.getByLabelText('I juggle: The lie')).toBeOnTheScreen();
+});
+
+test('duplicate statements display an error', async () => {
+  const { phone } = await launchInTwoTruthsSetup();
+  await typeStatements(phone, ['I sail', 'i sail ', 'I bake']);
+  await phone.press('Third');
+
+  await phone.press('Send game');
+
+  expect(await phone.findByText('Make all three different.')).toBeOnTheScreen();
+});
+
+test('a draft that is sent again after a lost response creates one game', async () => {
+  const { phone } = await launchInTwoTruthsSetup();
+  await typeStatements(phone, ['I sail', 'I juggle', 'I bake']);
+  await phone.press('Second');
+  await submitAndDropResponse(phone, 'Send game', '/games');
+
+  await phone.navigateBack();
+  await openGameSetup(phone, 'Two Truths & a Lie');
+  await phone.press('Send game');
+
+  await phone.findByLabelText('Message');
+  expect(await server.query('select from game_sessions')).toHaveLength(1);
+});
 
 test('This or That reveals the same pick to the starter', async () => {
   const { member, partner } = await server.createMatchedPair();

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { readBody } from '../../src/api/api-client.ts';
 import { setUpServer } from '../harness/acceptance-server.ts';
-import { launchApp } from '../harness/phone.tsx';
+import { launchApp, signInWithEmail } from '../harness/phone.tsx';
 import {
   addGalleryPhoto,
   completeAbout,
@@ -15,6 +15,35 @@ const server = setUpServer();
 async function launchAtChapter(chapterNumber: number) {
   return launchApp(server, await server.createMember({ onboardingStep: chapterNumber - 1 }));
 }
+
+test('a restart after three chapters resumes at chapter 4 with the earlier answers', async () => {
+  const phone = await launchApp(server);
+  await signInWithEmail(server, phone, 'maya@example.com');
+  await completeBasics(phone);
+  await completePhotos(phone);
+  await completeAbout(phone);
+  await phone.findByText('Chapter 4 of 6 · Lifestyle');
+
+  await phone.restartApp();
+
+  expect(await phone.findByText('Chapter 4 of 6 · Lifestyle')).toBeOnTheScreen();
+  await phone.press('Previous chapter');
+  expect(await phone.findByLabelText('Bio')).toHaveDisplayValue('I love trekking and jazz.');
+  await phone.press('Previous chapter');
+  expect(await phone.findAllByLabelText(/^Photo \d, In review/)).toHaveLength(2);
+  await phone.press('Previous chapter');
+  expect(await phone.findByLabelText('First name')).toHaveDisplayValue('Maya');
+});
+
+test('an unsaved answer survives a restart without a connection', async () => {
+  const phone = await launchApp(server, await server.createMember({ onboardingStep: 2 }));
+  await phone.typeText('Bio', 'Half a thought');
+
+  await phone.setOnline(false);
+  await phone.restartApp();
+
+  expect(await phone.findByLabelText('Bio')).toHaveDisplayValue('Half a thought');
+});
 
 test('a new account completes all six chapters and reaches Discover', async () => {
   const member = await server.createMember({ onboardingStep: 0 });

@@ -1,8 +1,9 @@
-import { DAY_MS, formatDateSlot } from '@overlap/domain';
+import { addDuration, DAY_MS, formatDateSlot, HOUR_MS } from '@overlap/domain';
 import { waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { createFakeServices } from '../harness/fake-services.ts';
 import { launchApp } from '../harness/phone.tsx';
+import { openChat } from '../support/chat.ts';
 import {
   addSlot,
   buildSlot,
@@ -11,14 +12,43 @@ import {
   DATE_TITLE,
   launchDatesTab,
   openPlanner,
-  proposeDate,
+  proposeDateByApi,
 } from '../support/dates.ts';
+import { submitAndDropResponse } from '../support/network.ts';
+import { readStorage } from '../support/storage.ts';
 
 const server = setUpServer();
 
+test('accepting the second of two slots confirms the date and exports that slot', async () => {
+  const { member, partner } = await server.createMatchedPair();
+  const secondSlot = buildSlot(3);
+  const phone = await launchApp(server, member);
+  await openPlanner(phone);
+  await phone.typeText('What', DATE_TITLE);
+  await phone.typeText('Where', DATE_PLACE);
+  await addSlot(phone, buildSlot(2));
+  await addSlot(phone, secondSlot);
+  await phone.press('Suggest this date');
+
+  const partnerPhone = await launchApp(server, partner);
+  await openChat(partnerPhone, 'Ana');
+  await partnerPhone.press(formatDateSlot(secondSlot));
+  await partnerPhone.press('Accept');
+  await phone.findByText('Date confirmed');
+  await phone.press('Add to calendar');
+
+  await phone.findByText('Added to your calendar.');
+  expect(phone.services.calendar.openEventEditor).toHaveBeenCalledWith({
+    title: DATE_TITLE,
+    location: DATE_PLACE,
+    startTime: new Date(secondSlot),
+    endTime: addDuration(new Date(secondSlot), 2 * HOUR_MS),
+  });
+});
+
 test("a counter reaches the proposer's Dates tab and its badge", async () => {
   const pair = await server.createMatchedPair();
-  await proposeDate(server, pair);
+  await proposeDateByApi(server, pair);
   const newSlot = buildSlot(5);
   const phone = await launchDatesTab(server, pair.member);
   const partnerPhone = await launchDatesTab(server, pair.partner);
@@ -33,7 +63,7 @@ test("a counter reaches the proposer's Dates tab and its badge", async () => {
 
 test('the recipient declines a proposal', async () => {
   const pair = await server.createMatchedPair();
-  await proposeDate(server, pair);
+  await proposeDateByApi(server, pair);
   const phone = await launchDatesTab(server, pair.partner);
 
   await phone.press('Decline');
@@ -44,7 +74,7 @@ test('the recipient declines a proposal', async () => {
 
 test('a proposal whose slots have passed cannot be accepted', async () => {
   const pair = await server.createMatchedPair();
-  await proposeDate(server, pair);
+  await proposeDateByApi(server, pair);
   await server.advanceTime(3 * DAY_MS);
 
   const phone = await launchDatesTab(server, pair.partner);
@@ -103,14 +133,13 @@ test('the end of the match discards its draft', async () => {
   const phone = await launchApp(server, member);
   await openPlanner(phone);
   await phone.typeText('What', DATE_TITLE);
-  const readStorage = () => [...phone.services.storage.values.values()].join();
-  await waitFor(() => expect(readStorage()).toContain(DATE_TITLE));
+  await waitFor(() => expect(readStorage(phone)).toContain(DATE_TITLE));
 
   await server
     .createApiClient(partner)
     .DELETE('/v1/matches/{matchId}', { params: { path: { matchId } } });
 
-  await waitFor(() => expect(readStorage()).not.toContain(DATE_TITLE));
+  await waitFor(() => expect(readStorage(phone)).not.toContain(DATE_TITLE));
 });
 
 test('a proposal without a time is explained beside the field', async () => {
@@ -132,4 +161,31 @@ test('a build without maps offers no pin', async () => {
 
   await phone.findByLabelText('Where');
   expect(phone.queryByText('Add a map pin')).toBeNull();
+});
+
+test('a draft that is sent again after a lost response creates one plan', async () => {
+  const phone = await launchApp(server, (await server.createMatchedPair()).member);
+  await openPlanner(phone);
+  await phone.typeText('What', DATE_TITLE);
+  await phone.typeText('Where', DATE_PLACE);
+  await addSlot(phone, buildSlot(2));
+  await submitAndDropResponse(phone, 'Suggest this date', '/date-plans');
+
+  await phone.restartApp();
+  await openPlanner(phone);
+  await phone.press('Suggest this date');
+
+  await phone.findByLabelText('Message');
+  expect(await server.query('select from date_plans')).toHaveLength(1);
+});
+
+test('the place of a date is readable after an offline start, without an earlier visit to the tab', async () => {
+  const phone = await launchApp(server, (await createConfirmedDate(server)).member);
+  await waitFor(() => expect(readStorage(phone)).toContain(DATE_PLACE));
+
+  await phone.setOnline(false);
+  await phone.restartApp();
+  await phone.press(/^Dates/);
+
+  expect(await phone.findByText(DATE_PLACE)).toBeOnTheScreen();
 });
