@@ -5,7 +5,7 @@ import type { Scenario } from '../scenario.ts';
 
 async function captureSheet(app: PreviewPage): Promise<void> {
   await app.press('Play a game');
-  await app.capture('picker', 'What shall we play?');
+  await app.capture('game-picker', 'What shall we play?');
   await app.press('Two Truths & a Lie');
   await app.typeText('First statement', 'I have run a marathon');
   await app.typeText('Second statement', 'I was an extra in a film');
@@ -23,7 +23,7 @@ async function captureSheet(app: PreviewPage): Promise<void> {
   await app.page.getByRole('radio').last().click();
   await app.capture('choice-setup', 'Would you rather…');
   await app.press('Send game');
-  await app.capture('waiting-card', /^Maya's turn$/);
+  await app.capture('game-waiting', /^Maya's turn$/);
 }
 
 export async function captureScreens({

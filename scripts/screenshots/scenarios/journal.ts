@@ -19,19 +19,19 @@ export async function captureScreens({
   await app.press(/^Matches/);
   await app.press(/^Chat with Maya/);
   await app.press('Journal');
-  await app.capture('empty', 'No notes yet');
+  await app.capture('journal-empty', 'No notes yet');
   await app.press('New note');
   await app.typeText('Title', 'Before Saturday');
   await app.typeText('Note', 'She lived on a boat for two years.\nAsk about the pottery class.');
-  await app.capture('editor', 'Discard draft');
+  await app.capture('journal-editor', 'Discard draft');
   await app.press('Save');
-  await app.capture('match-notes', 'Only you can see your notes about Maya.');
+  await app.capture('journal-match-notes', 'Only you can see your notes about Maya.');
   await app.press(/^Before Saturday/);
-  await app.capture('saved-note', 'Delete note');
+  await app.capture('journal-saved-note', 'Delete note');
   await app.typeText('Title', 'Before Sunday');
 
   await app.page.reload();
   await app.press('You');
   await app.press('Journal');
-  await app.capture('all-notes', 'Notes about Jonas');
+  await app.capture('journal-all-notes', 'Notes about Jonas');
 }

@@ -1,13 +1,6 @@
-import { addAd } from '../../../apps/server/test/ads.ts';
 import type { Scenario } from '../scenario.ts';
 
-export async function captureScreens({
-  server,
-  createDemoMember,
-  openApp,
-}: Scenario): Promise<void> {
-  server.dependencies.settings.adFrequency = 2;
-  await addAd(server);
+export async function captureScreens({ createDemoMember, openApp }: Scenario): Promise<void> {
   const member = await createDemoMember();
   await Promise.all(Array.from({ length: 4 }, () => createDemoMember()));
   const app = await openApp(member);
@@ -19,8 +12,6 @@ export async function captureScreens({
   await app.page.reload();
   await app.press('Super Like');
   await app.press('Pass');
-  await app.capture('sponsored-card', 'Sponsored');
-  await app.press('Continue');
   await app.press('Super Like');
   await app.capture('paywall', 'Subscribe');
 

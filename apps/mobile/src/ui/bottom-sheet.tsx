@@ -1,6 +1,9 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button.tsx';
+import { layoutStyles, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { createStylesHook, RADII, SCREEN_PADDING } from './theme.ts';
 
@@ -19,13 +22,20 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       <View style={styles.scrim}>
         <Pressable
           role="button"
-          aria-label="Close"
+          aria-label="Close sheet"
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          {title ? (
+            <Row style={styles.header}>
+              <Text variant="subheading" numberOfLines={2} style={layoutStyles.fill}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </Row>
+          ) : null}
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {title ? <Text variant="subheading">{title}</Text> : null}
             {children}
           </ScrollView>
         </View>
@@ -38,9 +48,11 @@ const useStyles = createStylesHook((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     maxHeight: '90%',
+    paddingTop: 12,
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADII.largeCard,
     borderTopRightRadius: RADII.largeCard,
   },
-  content: { gap: 8, padding: SCREEN_PADDING, paddingTop: 24 },
+  header: { paddingLeft: SCREEN_PADDING, paddingRight: 8 },
+  content: { gap: 8, padding: SCREEN_PADDING, paddingTop: 4 },
 }));

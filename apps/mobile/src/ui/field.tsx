@@ -29,7 +29,7 @@ export interface FieldProps {
 export function Field({ label, valueText, hint, error, children }: FieldProps): ReactElement {
   return (
     <Column gap={8}>
-      <Row justify="space-between">
+      <Row justify="space-between" style={layoutStyles.wrap}>
         <Text variant="bodyStrong" style={layoutStyles.shrink}>
           {label}
         </Text>

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { Button } from './button.tsx';
 import { Icon } from './icon.tsx';
-import { Row } from './layout.tsx';
+import { layoutStyles, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { createStylesHook, RADII } from './theme.ts';
 
@@ -24,10 +24,12 @@ export function Notice({
   return (
     <Row gap={12} style={[styles.notice, styles[color]]}>
       <Icon icon={icon} size={20} color={color} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="text" isCompact {...action} />}
+      <Row gap={0} justify="flex-end" style={[layoutStyles.fill, layoutStyles.wrap]}>
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button variant="text" isCompact {...action} />}
+      </Row>
     </Row>
   );
 }
@@ -36,5 +38,6 @@ const useStyles = createStylesHook((colors) => ({
   notice: { paddingHorizontal: 12, borderRadius: RADII.field },
   primary: { backgroundColor: colors.primaryContainer },
   accent: { backgroundColor: colors.accentContainer },
-  message: { flex: 1, paddingVertical: 12 },
+  // Below this width, as with large text, the action moves to its own line.
+  message: { flexBasis: 150, flexGrow: 1, paddingVertical: 12 },
 }));

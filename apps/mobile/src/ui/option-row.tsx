@@ -1,10 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement, ReactNode } from 'react';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Column, layoutStyles } from './layout.tsx';
 import { Text } from './text.tsx';
 import { createStylesHook, RADII } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+
+const INDICATOR_SIZE = 20;
+const INDICATORS = {
+  radio: { selected: Check, unselected: undefined },
+  checkbox: { selected: SquareCheck, unselected: Square },
+};
 
 interface OptionRowProps {
   label: string;
@@ -13,14 +22,13 @@ interface OptionRowProps {
   /** Without it, the row is read-only. */
   onPress?: () => void;
   role?: 'radio' | 'checkbox';
-  /** Replaces the tick. */
-  accessory?: ReactNode;
 }
 
 /** A full-width choice: an answer, a time slot, a goal or a reason. */
 export function OptionRow(props: OptionRowProps): ReactElement {
-  const { label, description, isSelected, onPress, role = 'radio', accessory } = props;
+  const { label, description, isSelected, onPress, role = 'radio' } = props;
   const styles = useStyles();
+  const indicator = INDICATORS[role][isSelected ? 'selected' : 'unselected'];
   return (
     <Touchable
       label={label}
@@ -39,7 +47,16 @@ export function OptionRow(props: OptionRowProps): ReactElement {
           </Text>
         ) : null}
       </Column>
-      {accessory ?? (isSelected && <Icon icon={Check} size={20} color="primary" />)}
+      {/* The width is fixed, so that a selection does not wrap the label differently. */}
+      <View style={styles.indicator}>
+        {indicator && (
+          <Icon
+            icon={indicator}
+            size={INDICATOR_SIZE}
+            color={isSelected ? 'primary' : 'textMuted'}
+          />
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -55,5 +72,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.field,
     borderWidth: 1,
   },
+  indicator: { width: INDICATOR_SIZE },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
 }));

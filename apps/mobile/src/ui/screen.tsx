@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -13,6 +13,8 @@ import { createStylesHook, SCREEN_PADDING } from './theme.ts';
 
 // Leaves room for the focused field's error message.
 const FOCUSED_FIELD_MARGIN = 48;
+// With large text, a footer could otherwise leave no room for the content.
+const MAX_FOOTER_HEIGHT_RATIO = 0.5;
 
 interface ScreenProps {
   children: ReactNode;
@@ -32,6 +34,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const maxFooterHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_RATIO;
   const paddingTop = header === undefined ? 0 : insets.top;
   const paddingBottom = hasBottomInset ? insets.bottom : 0;
 
@@ -54,12 +57,15 @@ export function Screen(props: ScreenProps): ReactElement {
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: paddingBottom }}>
-          <View
-            style={styles.footer}
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            style={{ maxHeight: maxFooterHeight }}
+            contentContainerStyle={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </ScrollView>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -11,6 +11,7 @@ import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { useShowMenu } from '../../ui/menu.tsx';
 import { Avatar } from '../../ui/photo-image.tsx';
 import { Text } from '../../ui/text.tsx';
+import { createStylesHook } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useBlockMember } from '../matches/use-block-member.ts';
 import { useUnmatch } from '../matches/use-unmatch.ts';
@@ -19,6 +20,7 @@ import { useIsPartnerTyping } from './use-typing.ts';
 
 function PartnerButton({ match: { id, partner } }: { match: MatchSummary }): ReactElement {
   const navigation = useRootNavigation();
+  const styles = useStyles();
   const isTyping = useIsPartnerTyping(id);
   return (
     <Touchable
@@ -48,6 +50,7 @@ function PartnerButton({ match: { id, partner } }: { match: MatchSummary }): Rea
 /** `match` is undefined while the chat loads and after the match has ended. */
 export function ChatHeader({ match }: { match: MatchSummary | undefined }): ReactElement {
   const navigation = useRootNavigation();
+  const styles = useStyles();
   const showMenu = useShowMenu();
   const blockMember = useBlockMember();
   const unmatch = useUnmatch();
@@ -97,7 +100,12 @@ export function ChatHeader({ match }: { match: MatchSummary | undefined }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: 4 },
+const useStyles = createStylesHook((colors) => ({
+  header: {
+    minHeight: 56,
+    paddingHorizontal: 4,
+    borderBottomColor: colors.border,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   partner: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-});
+}));

@@ -53,8 +53,8 @@ export function MessageList(props: MessageListProps): ReactElement {
   );
   const olderPage = useMutation({ mutationFn: () => chatClient.loadOlderMessages(match.id) });
 
-  const scrollToNewest = (): void =>
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  // After an insertion, FlashList ignores the scroll event of `scrollToOffset` and keeps a stale offset.
+  const scrollToNewest = (): void => void listRef.current?.scrollToIndex({ index: 0 });
   const handleNewItem = useEffectEvent(() => {
     const [item] = items;
     if (!isScrolledBack || item?.type === 'unsent' || item?.layout.isOwn) {

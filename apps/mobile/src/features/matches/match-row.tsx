@@ -60,13 +60,7 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps): ReactEleme
           <Text variant="small" color="textMuted">
             ·&nbsp;{totalScore}%
           </Text>
-          <Text
-            variant="caption"
-            color="textMuted"
-            align="right"
-            numberOfLines={1}
-            style={layoutStyles.fill}
-          >
+          <Text variant="caption" color="textMuted" style={styles.time}>
             {formatRecentTime(match.lastActivityAt, currentTime)}
           </Text>
         </Row>
@@ -87,4 +81,5 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  time: { marginLeft: 'auto', paddingLeft: 4 },
 });

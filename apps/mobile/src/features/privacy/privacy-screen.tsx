@@ -21,7 +21,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
         <AppLockSwitch />
         <ListRow
           label="Signed-in devices"
-          description="Sign out a phone you lost or don't recognise."
+          description="Sign out a phone you lost or don't know."
           onPress={() => navigation.navigate('Devices')}
         />
       </ListSection>

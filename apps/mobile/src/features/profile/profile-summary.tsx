@@ -17,10 +17,10 @@ export function ProfileSummary(): ReactNode {
   const { isVerified } = useCurrentUser();
   const currentDate = useCurrentDate();
   return (
-    <Row gap={16}>
+    <Row gap={16} style={layoutStyles.wrap}>
       <Avatar photo={firstPhoto} size={80} />
       {basics && goals && (
-        <Column style={layoutStyles.fill}>
+        <Column style={layoutStyles.shrink}>
           <Row>
             <Text variant="heading" style={layoutStyles.shrink}>
               {`${basics.name}, ${computeAge(basics.birthdate, currentDate)}`}

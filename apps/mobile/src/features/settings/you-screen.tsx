@@ -15,7 +15,6 @@ import { NotificationsButton } from '../notifications/notifications-button.tsx';
 import { useHasStore } from '../premium/use-has-store.ts';
 import { ProfileSummary } from '../profile/profile-summary.tsx';
 import { VisibilityNotice } from '../profile/visibility-notice.tsx';
-import { TrustBadge } from '../trust/trust-badge.tsx';
 
 export function YouScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -50,8 +49,8 @@ export function YouScreen(): ReactElement {
         />
         <ListRow
           label="Trust score"
+          description={`${trustScore} out of 100`}
           icon={ShieldCheck}
-          accessory={<TrustBadge trustScore={trustScore} />}
           onPress={() => navigation.navigate('Trust')}
         />
       </ListSection>
