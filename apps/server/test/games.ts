@@ -3,7 +3,7 @@ import type { GameMove, GameSetup, GameView } from '@overlap/domain';
 import type { LightMyRequestResponse } from 'fastify';
 import type { HttpClient } from './http-client.ts';
 
-export { buildStoryMove, MOVES, SETUPS } from '../../../packages/domain/test/game-factory.ts';
+export { buildStoryMove, MOVES, SETUPS } from '../../../packages/domain/test/game-factories.ts';
 
 export function sendGameSetup(
   member: HttpClient,

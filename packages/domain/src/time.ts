@@ -6,3 +6,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export function addDuration(time: Date, durationMs: number): Date {
   return new Date(time.getTime() + durationMs);
 }
+
+/** Formats `time` as `YYYY-MM-DD`. */
+export function formatUtcDate(time: Date): string {
+  return time.toISOString().slice(0, 10);
+}

@@ -1,4 +1,4 @@
-import { extractInterests, MAX_INTEREST_COUNT, type Gender } from '@overlap/domain';
+import { extractInterests, MAX_INTEREST_COUNT, MIN_AGE, type Gender } from '@overlap/domain';
 import { getNameGroup } from './content/name-groups.ts';
 import {
   generateAge,
@@ -34,7 +34,7 @@ const MAX_DISTANCES_KM = [25, 40, 50, 60, 80, 100];
 function generateAgeRange(random: SeededRandom, age: number): { minAge: number; maxAge: number } {
   const baseMargin = Math.round(age / 6);
   return {
-    minAge: Math.max(18, age - baseMargin - random.generateInteger(0, 3)),
+    minAge: Math.max(MIN_AGE, age - baseMargin - random.generateInteger(0, 3)),
     maxAge: age + baseMargin + random.generateInteger(1, 7),
   };
 }

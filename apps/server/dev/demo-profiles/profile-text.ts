@@ -1,4 +1,4 @@
-import { PROFILE_PROMPTS, type ProfilePromptId } from '@overlap/domain';
+import { PROFILE_PROMPTS, type PromptAnswer } from '@overlap/domain';
 import { ACTIVE_HOBBIES } from './content/active-hobbies.ts';
 import { CULTURE_HOBBIES } from './content/culture-hobbies.ts';
 import { GENERAL_ANSWERS, GENERAL_PLEASURES } from './content/general-answers.ts';
@@ -9,11 +9,6 @@ import { PERSONALITY_TOPICS } from './content/personality-topics.ts';
 import type { AnswersByPrompt, Hobby, Topic } from './content/topic.ts';
 import type { SeededRandom } from './seeded-random.ts';
 import type { Traits } from './traits.ts';
-
-interface PromptAnswer {
-  promptId: ProfilePromptId;
-  answer: string;
-}
 
 export interface ProfileText {
   bio: string;
@@ -34,12 +29,12 @@ function composeBio(
   random: SeededRandom,
   age: number,
   hobbies: Hobby[],
-  closingTopics: Topic[],
+  lastParagraphTopics: Topic[],
 ): string {
   const pickSentence = (topic: Topic): string => random.pickItem(topic.bioSentences);
   const paragraphs = [
     [random.pickItem(getOccupationSentences(age)), ...hobbies.map(pickSentence)],
-    closingTopics.map(pickSentence),
+    lastParagraphTopics.map(pickSentence),
   ];
   return paragraphs
     .map((sentences) => sentences.join(' '))
@@ -107,15 +102,16 @@ export function generateProfileText(random: SeededRandom, traits: Traits): Profi
   );
   const personalityTopics = filterTopics(PERSONALITY_TOPICS, traits);
   const goalTopics = filterTopics(GOAL_TOPICS, traits);
-  const closingTopics = [random.pickItem(personalityTopics), random.pickItem(goalTopics)].filter(
-    () => random.generateBoolean(0.6),
-  );
+  const lastParagraphTopics = [
+    random.pickItem(personalityTopics),
+    random.pickItem(goalTopics),
+  ].filter(() => random.generateBoolean(0.6));
   // An answer about a topic in the bio would repeat it or contradict its details.
   const remainingTopics = [...personalityTopics, ...goalTopics].filter(
-    (topic) => !closingTopics.includes(topic),
+    (topic) => !lastParagraphTopics.includes(topic),
   );
   return {
-    bio: composeBio(random, traits.age, hobbies.slice(0, BIO_HOBBY_COUNT), closingTopics),
+    bio: composeBio(random, traits.age, hobbies.slice(0, BIO_HOBBY_COUNT), lastParagraphTopics),
     prompts: composePrompts(random, hobbies.slice(BIO_HOBBY_COUNT), remainingTopics),
   };
 }

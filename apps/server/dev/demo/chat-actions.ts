@@ -21,7 +21,7 @@ export async function readChat(reader: ApiClient, matchId: string): Promise<Mess
   return items;
 }
 
-function chooseMove(game: GameView): GameMove {
+function generateMove(game: GameView): GameMove {
   switch (game.kind) {
     case 'two_truths':
       return { kind: game.kind, guessIndex: randomInt(TWO_TRUTHS_STATEMENT_COUNT) };
@@ -41,7 +41,7 @@ export async function playOpenGames(player: ApiClient, messages: MessageView[]):
   for (const message of messages) {
     if (message.kind === 'game' && message.game.nextPlayer === 'viewer') {
       await player.post(`/v1/matches/${message.matchId}/games/${message.game.id}/moves`, {
-        move: chooseMove(message.game),
+        move: generateMove(message.game),
       });
     }
   }

@@ -2,9 +2,9 @@ import { CASE_KINDS, DAY_MS, GAME_KINDS } from '@overlap/domain';
 import { findUserByIdentifier } from '../../src/features/auth/index.ts';
 import { listStoredBodies, sendText } from '../../test/chat.ts';
 import { buildProposal } from '../../test/date-plans.ts';
+import { listCardIds, listCards, sendSwipe } from '../../test/discovery.ts';
 import { createMember, getCityId, type MemberOverrides } from '../../test/factories.ts';
 import { createGame, SETUPS } from '../../test/games.ts';
-import type { HttpClient } from '../../test/http-client.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { connectSocket } from '../../test/test-socket.ts';
 import { waitUntil } from '../../test/wait-until.ts';
@@ -35,24 +35,19 @@ async function restartDemoApp() {
   server.app = await startDemoApp();
 }
 
-async function signInAs(identifier: string) {
+async function createSignedInClient(identifier: string) {
   const user = await findUserByIdentifier(server.database, { kind: 'email', value: identifier });
   return createApiClient(server.app, user?.id ?? '');
 }
 
-function createNewcomer(overrides?: MemberOverrides) {
+function createUnapprovedMember(overrides?: MemberOverrides) {
   return createMember(server, { photoStates: ['pending', 'pending'], ...overrides });
 }
 
-async function listCards(member: HttpClient) {
-  const response = await member.get('/v1/discovery/cards');
-  return response.json<{ cards: { id: string; photos: { url: string }[] }[] }>().cards;
-}
-
 async function createDemoMatch() {
-  const member = await createNewcomer({ cityId: getCityId('Lisbon') });
+  const member = await createUnapprovedMember({ cityId: getCityId('Lisbon') });
   for (const card of await listCards(member)) {
-    const { matchId } = (await member.put(`/v1/swipes/${card.id}`, { kind: 'like' })).json();
+    const { matchId } = (await sendSwipe(member, card, 'like')).json();
     if (matchId) {
       return { member, matchId };
     }
@@ -80,14 +75,14 @@ const ACCOUNT_LISTS = [DEMO_ACCOUNT_IDENTIFIERS.member, DEMO_ACCOUNT_IDENTIFIERS
 test.each(ACCOUNT_LISTS)(
   'seeds $path of $identifier',
   async ({ identifier, path, expectedCount }) => {
-    const account = await signInAs(identifier);
+    const account = await createSignedInClient(identifier);
 
     expect(await account.get(path)).toHaveProperty('items.length', expectedCount);
   },
 );
 
 test.each(CASE_KINDS)('seeds the %s queue', async (caseKind) => {
-  const moderator = await signInAs(DEMO_ACCOUNT_IDENTIFIERS.moderator);
+  const moderator = await createSignedInClient(DEMO_ACCOUNT_IDENTIFIERS.moderator);
 
   const { items } = await moderator.get<{ items: unknown[] }>(`/v1/moderation/cases/${caseKind}`);
 
@@ -95,7 +90,7 @@ test.each(CASE_KINDS)('seeds the %s queue', async (caseKind) => {
 });
 
 test('renders a portrait whose file is missing', async () => {
-  const [card] = await listCards(await createNewcomer());
+  const [card] = await listCards(await createUnapprovedMember());
 
   const response = await server.app.inject(card?.photos[0]?.url ?? '');
 
@@ -103,7 +98,7 @@ test('renders a portrait whose file is missing', async () => {
 });
 
 test('adds profiles that fit narrow preferences in any city', async () => {
-  const member = await createNewcomer({
+  const member = await createUnapprovedMember({
     cityId: getCityId('Nuuk'),
     gender: 'non_binary',
     seeking: ['man'],
@@ -118,7 +113,7 @@ test('adds profiles that fit narrow preferences in any city', async () => {
 });
 
 test('adds profiles in the city that a member moves to', async () => {
-  const member = await createNewcomer();
+  const member = await createUnapprovedMember();
   await listCards(member);
   const { goals } = (await member.get('/v1/me/profile')).json();
 
@@ -132,7 +127,7 @@ test('a dissimilar real member is among the first cards in the seeded city', asy
   const other = await createMember(server, { goals: ['casual'], interests: [] });
   await listCards(other);
 
-  expect((await listCards(member)).map(({ id }) => id)).toContain(other.id);
+  expect(await listCardIds(member)).toContain(other.id);
 });
 
 test('a demo match types, and then replies', async () => {
@@ -173,21 +168,21 @@ test('a demo match answers "Did you meet?" with yes', async () => {
 });
 
 test('a restart keeps the demo accounts', async () => {
-  const { userId } = await signInAs(DEMO_ACCOUNT_IDENTIFIERS.member);
+  const { userId } = await createSignedInClient(DEMO_ACCOUNT_IDENTIFIERS.member);
 
   await restartDemoApp();
 
-  expect(await signInAs(DEMO_ACCOUNT_IDENTIFIERS.member)).toMatchObject({ userId });
+  expect(await createSignedInClient(DEMO_ACCOUNT_IDENTIFIERS.member)).toMatchObject({ userId });
 });
 
 test('demo profiles are still discoverable after 100 days', async () => {
-  const member = await createNewcomer({ cityId: getCityId('Quito') });
+  const member = await createUnapprovedMember({ cityId: getCityId('Quito') });
   await listCards(member);
   server.clock.advanceTime(100 * DAY_MS);
 
   await restartDemoApp();
 
-  const client = await signInAs(member.identifier);
+  const client = await createSignedInClient(member.identifier);
   expect(await client.get('/v1/discovery/cards')).toHaveProperty(
     'cards.length',
     NEARBY_PROFILE_COUNT,
@@ -200,6 +195,6 @@ test('a restart completes a seed that was interrupted before its last step', asy
 
   await restartDemoApp();
 
-  const account = await signInAs(DEMO_ACCOUNT_IDENTIFIERS.member);
+  const account = await createSignedInClient(DEMO_ACCOUNT_IDENTIFIERS.member);
   expect(await account.get('/v1/matches')).toHaveProperty('items.length', 6);
 });

@@ -1,4 +1,10 @@
-import { computeAge, MIN_PHOTO_COUNT, TRUST_RULES, type Gender } from '@overlap/domain';
+import {
+  computeAge,
+  formatUtcDate,
+  MIN_PHOTO_COUNT,
+  TRUST_RULES,
+  type Gender,
+} from '@overlap/domain';
 import { generateDemoProfile } from '../demo-profiles/index.ts';
 import { SeededRandom } from '../demo-profiles/seeded-random.ts';
 import type { MemberFixture } from '../insert-member.ts';
@@ -14,14 +20,6 @@ export interface DemoFixture extends Omit<MemberFixture, 'identifier' | 'cityId'
   age: number;
 }
 
-export function computeAgeAt(birthdate: string, currentTime: Date): number {
-  return computeAge(birthdate, formatUtcDate(currentTime));
-}
-
-function formatUtcDate(time: Date): string {
-  return time.toISOString().slice(0, 10);
-}
-
 /** Builds a demo profile with its portraits, verification and trust score. */
 export function buildDemoFixture(
   seed: number,
@@ -30,11 +28,9 @@ export function buildDemoFixture(
 ): DemoFixture {
   // With `seed` itself, the first draw would decide both the gender and the verification.
   const random = new SeededRandom(seed + 1);
-  const profile = generateDemoProfile(seed, {
-    ...options,
-    currentDate: formatUtcDate(currentTime),
-  });
-  const age = computeAgeAt(profile.birthdate, currentTime);
+  const currentDate = formatUtcDate(currentTime);
+  const profile = generateDemoProfile(seed, { ...options, currentDate });
+  const age = computeAge(profile.birthdate, currentDate);
   const isVerified = random.generateBoolean(VERIFIED_PROBABILITY);
   const photoCount = random.generateInteger(MIN_PHOTO_COUNT, MAX_PORTRAIT_COUNT);
   return {

@@ -1,4 +1,6 @@
 import {
+  computeAge,
+  formatUtcDate,
   getPromptQuestion,
   MAX_AGE_PREFERENCE,
   MIN_AGE,
@@ -13,10 +15,10 @@ import { getRequestSession } from '../../src/http/request-context.ts';
 import type { App } from '../../src/http/route-types.ts';
 import { SeededRandom } from '../demo-profiles/seeded-random.ts';
 import { insertMember } from '../insert-member.ts';
-import { buildDemoFixture, computeAgeAt, type DemoFixture } from './demo-fixture.ts';
+import { buildDemoFixture, type DemoFixture } from './demo-fixture.ts';
 import { DEMO_PROFILE_SUFFIX, selectDemoMemberIds, selectDemoProfileIds } from './identifiers.ts';
 
-/** Enough to reach a sponsored card, and few enough to leave room in the first 20 cards. */
+/** Above `adFrequency`, so that an ad appears, and below 20, so that real members do too. */
 export const NEARBY_PROFILE_COUNT = 12;
 const LIKER_COUNT = 7;
 const MAX_AGE_DIFFERENCE = 6;
@@ -59,7 +61,7 @@ function generateEligibleFixture(
   currentTime: Date,
 ): DemoFixture {
   const similarAge =
-    computeAgeAt(viewer.birthdate, currentTime) +
+    computeAge(viewer.birthdate, formatUtcDate(currentTime)) +
     random.generateInteger(-MAX_AGE_DIFFERENCE, MAX_AGE_DIFFERENCE);
   const isPreferredAge = similarAge >= viewer.minAge && similarAge <= viewer.maxAge;
   const fixture = buildDemoFixture(random.generateInteger(0, MAX_SEED), currentTime, {

@@ -1,4 +1,5 @@
-import { findInterests, type Interest } from '../interests/interests.ts';
+import { listSharedItems } from '../arrays.ts';
+import { listKnownInterests, type Interest } from '../interests/interests.ts';
 import {
   LIFESTYLE_DIMENSIONS,
   type Goal,
@@ -7,7 +8,6 @@ import {
 } from '../profile/vocabulary.ts';
 import type { AxisScores } from './axes.ts';
 import type { ComparableProfile } from './compute-compatibility.ts';
-import { findSharedItems } from './shared-items.ts';
 
 /** Lifestyle levels that are at least this far apart are described as a difference. */
 export const MIN_NOTABLE_LEVEL_DIFFERENCE = 2;
@@ -41,7 +41,7 @@ function partitionItems<Item>(
   otherItems: readonly Item[],
 ): Partition<Item> {
   return {
-    shared: findSharedItems(viewerItems, otherItems),
+    shared: listSharedItems(viewerItems, otherItems),
     viewerOnly: viewerItems.filter((item) => !otherItems.includes(item)),
     otherOnly: otherItems.filter((item) => !viewerItems.includes(item)),
   };
@@ -70,10 +70,10 @@ export function partitionGoals({ viewer, other }: ProfilePair): Partition<Goal> 
 }
 
 export function partitionInterests({ viewer, other }: ProfilePair): Partition<Interest> {
-  return partitionItems(findInterests(viewer.interests), findInterests(other.interests));
+  return partitionItems(listKnownInterests(viewer.interests), listKnownInterests(other.interests));
 }
 
-export function measureLevelDifference(
+export function computeLevelDifference(
   { viewer, other }: ProfilePair,
   dimension: LifestyleDimension,
 ): LevelDifference {
@@ -82,10 +82,10 @@ export function measureLevelDifference(
 }
 
 export function listLevelDifferences(pair: ProfilePair): LevelDifference[] {
-  return LIFESTYLE_DIMENSIONS.map((dimension) => measureLevelDifference(pair, dimension));
+  return LIFESTYLE_DIMENSIONS.map((dimension) => computeLevelDifference(pair, dimension));
 }
 
-export function findLargestLevelDifference(pair: ProfilePair): LevelDifference {
+export function getLargestLevelDifference(pair: ProfilePair): LevelDifference {
   return listLevelDifferences(pair).reduce((largest, difference) =>
     difference.levelCount > largest.levelCount ? difference : largest,
   );

@@ -18,29 +18,35 @@ function sumNumbers(numbers: number[]) {
   return numbers.reduce((sum, number) => sum + number, 0);
 }
 
-function countShared(itemsA: readonly string[], itemsB: readonly string[]) {
+function countSharedItems(itemsA: readonly string[], itemsB: readonly string[]) {
   return itemsA.filter((item) => itemsB.includes(item)).length;
 }
 
 /** Evaluates the formula over fractions of integers, with no encoding and no floating point. */
-function computeExactTotal(a: CompatibilityProfile, b: CompatibilityProfile, distanceKm: number) {
+function computeExactTotal(
+  profileA: CompatibilityProfile,
+  profileB: CompatibilityProfile,
+  distanceKm: number,
+) {
   const levelSum = sumNumbers(
-    LIFESTYLE_DIMENSIONS.map((key) => Math.abs(a.lifestyle[key] - b.lifestyle[key])),
+    LIFESTYLE_DIMENSIONS.map((key) => Math.abs(profileA.lifestyle[key] - profileB.lifestyle[key])),
   );
   const squaredRankSum = sumNumbers(
-    a.valueRanking.map((value, rank) => (rank - b.valueRanking.indexOf(value)) ** 2),
+    profileA.valueRanking.map((value, rank) => (rank - profileB.valueRanking.indexOf(value)) ** 2),
   );
-  const scoredGoals = [...new Set([...a.goals, ...b.goals])].filter(
-    (goal) => goal !== 'social_protection' || (a.goals.includes(goal) && b.goals.includes(goal)),
+  const scoredGoals = [...new Set([...profileA.goals, ...profileB.goals])].filter(
+    (goal) =>
+      goal !== 'social_protection' ||
+      (profileA.goals.includes(goal) && profileB.goals.includes(goal)),
   );
-  const limitKm = Math.min(a.maxDistanceKm, b.maxDistanceKm);
+  const limitKm = Math.min(profileA.maxDistanceKm, profileB.maxDistanceKm);
   const weightedFractions = [
     [20 - levelSum, 1],
-    [25 * countShared(a.topValues, b.topValues), 4],
+    [25 * countSharedItems(profileA.topValues, profileB.topValues), 4],
     [25 * (168 - squaredRankSum), 4 * 168],
-    [25 * countShared(a.goals, b.goals), Math.max(1, scoredGoals.length)],
+    [25 * countSharedItems(profileA.goals, profileB.goals), Math.max(1, scoredGoals.length)],
     [15 * Math.max(0, limitKm - distanceKm), limitKm],
-    [Math.min(15, 3 * countShared(a.interests, b.interests)), 1],
+    [Math.min(15, 3 * countSharedItems(profileA.interests, profileB.interests)), 1],
   ] as const;
 
   let [numerator, denominator] = [1n, 2n];
@@ -51,7 +57,7 @@ function computeExactTotal(a: CompatibilityProfile, b: CompatibilityProfile, dis
   return Number(numerator / denominator);
 }
 
-function scoreGoals(goalsA: Goal[], goalsB: Goal[]) {
+function getGoalsScore(goalsA: Goal[], goalsB: Goal[]) {
   return computeCompatibility(buildProfile({ goals: goalsA }), buildProfile({ goals: goalsB }), 0)
     .axisScores.goals;
 }
@@ -96,15 +102,15 @@ test('scores reversed rankings with disjoint top values 0', () => {
 });
 
 test('scores two empty goal sets 0', () => {
-  expect(scoreGoals([], [])).toBe(0);
+  expect(getGoalsScore([], [])).toBe(0);
 });
 
 test('ignores social protection when only one profile carries it', () => {
-  expect(scoreGoals(['marriage', 'social_protection'], ['marriage'])).toBe(100);
+  expect(getGoalsScore(['marriage', 'social_protection'], ['marriage'])).toBe(100);
 });
 
 test('scores social protection when both profiles carry it', () => {
-  expect(scoreGoals(['marriage', 'social_protection'], ['social_protection'])).toBe(50);
+  expect(getGoalsScore(['marriage', 'social_protection'], ['social_protection'])).toBe(50);
 });
 
 test('counts a repeated interest once', () => {

@@ -1,10 +1,10 @@
+import { listSharedItems } from '../arrays.ts';
 import type { Goal, Lifestyle, PersonalValue } from '../profile/vocabulary.ts';
 import type { AxisScores } from './axes.ts';
 import { computeGoalsScore, encodeGoals } from './goals-score.ts';
 import { computeInterestsScore } from './interests-score.ts';
 import { computeLifestyleScore, encodeLifestyle } from './lifestyle-score.ts';
 import { computeProximityScore } from './proximity-score.ts';
-import { findSharedItems } from './shared-items.ts';
 import { computeValuesScore, encodeTopValues, encodeValueRanking } from './values-score.ts';
 
 // An exact total of x.5 can evaluate up to 1e-13 lower, which Math.round alone rounds down.
@@ -71,7 +71,7 @@ export function computeCompatibility(
     profileB.maxDistanceKm,
   );
   const interests = computeInterestsScore(
-    findSharedItems(profileA.interests, profileB.interests).length,
+    listSharedItems(profileA.interests, profileB.interests).length,
   );
   return {
     totalScore: computeTotalScore(lifestyle, values, goals, proximity, interests),

@@ -1,6 +1,6 @@
 import type { CompatibilityAxis } from './axes.ts';
 import {
-  findLargestLevelDifference,
+  getLargestLevelDifference,
   listLevelDifferences,
   MIN_NOTABLE_LEVEL_DIFFERENCE,
   partitionGoals,
@@ -69,7 +69,7 @@ function explainGoals(comparison: Comparison): string {
 }
 
 function explainLifestyle(comparison: Comparison): string {
-  const { dimension, levelCount } = findLargestLevelDifference(comparison);
+  const { dimension, levelCount } = getLargestLevelDifference(comparison);
   if (levelCount === 0) {
     return 'You gave the same answer to every lifestyle question.';
   }

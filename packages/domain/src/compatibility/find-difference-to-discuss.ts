@@ -2,9 +2,9 @@ import { LIFESTYLE_DIMENSION_LABELS, PERSONAL_VALUE_LABELS } from '../profile/la
 import type { PersonalValue } from '../profile/vocabulary.ts';
 import { COMPATIBILITY_AXIS_LABELS } from './axes.ts';
 import {
-  findLargestLevelDifference,
+  computeLevelDifference,
+  getLargestLevelDifference,
   listRankedTopValues,
-  measureLevelDifference,
   MIN_NOTABLE_LEVEL_DIFFERENCE,
   partitionGoals,
   type Comparison,
@@ -77,9 +77,9 @@ function describeOpposedValue({
 /** Returns the most consequential difference between the pair, if any is large enough. */
 export function findDifferenceToDiscuss(comparison: Comparison): DifferenceToDiscuss | undefined {
   return (
-    describeLevelDifference(comparison, measureLevelDifference(comparison, 'childrenPreference')) ??
+    describeLevelDifference(comparison, computeLevelDifference(comparison, 'childrenPreference')) ??
     describeDisjointGoals(comparison) ??
-    describeLevelDifference(comparison, findLargestLevelDifference(comparison)) ??
+    describeLevelDifference(comparison, getLargestLevelDifference(comparison)) ??
     describeOpposedValue(comparison)
   );
 }

@@ -1,5 +1,5 @@
 import {
-  findLargestLevelDifference,
+  getLargestLevelDifference,
   MIN_NOTABLE_LEVEL_DIFFERENCE,
   omitSocialProtection,
   partitionGoals,
@@ -49,7 +49,7 @@ export function summarizeCompatibility(comparison: Comparison): string {
   if (bestReason.itemCount > 0) {
     return bestReason.text;
   }
-  if (findLargestLevelDifference(comparison).levelCount < MIN_NOTABLE_LEVEL_DIFFERENCE) {
+  if (getLargestLevelDifference(comparison).levelCount < MIN_NOTABLE_LEVEL_DIFFERENCE) {
     return 'Your everyday lives look a lot alike.';
   }
   return comparison.distanceKm === 0

@@ -1,5 +1,5 @@
 import type { DatePlanErrorCode } from './date-plan-error.ts';
-import { findSlotViolation, getConfirmedPhase } from './date-plan-timing.ts';
+import { findConfirmedPhase, findSlotViolation } from './date-plan-timing.ts';
 import type { DatePlanView } from './date-plan-view.ts';
 import { isOpenProposal } from './date-plan.ts';
 
@@ -62,7 +62,7 @@ function findExpiredSlotsViolation(
 }
 
 function findUpcomingViolation(view: DatePlanView, currentTime: Date): DatePlanErrorCode | null {
-  return getConfirmedPhase(view, currentTime) === 'upcoming' ? null : 'date_plan_not_upcoming';
+  return findConfirmedPhase(view, currentTime) === 'upcoming' ? null : 'date_plan_not_upcoming';
 }
 
 function findCancelViolation(view: DatePlanView, currentTime: Date): DatePlanErrorCode | null {
@@ -79,5 +79,5 @@ function findMeetingAnswerViolation(
   if (view.viewerMeetingAnswer !== null) {
     return 'meeting_prompt_already_answered';
   }
-  return getConfirmedPhase(view, currentTime) === 'prompt_open' ? null : 'meeting_prompt_not_open';
+  return findConfirmedPhase(view, currentTime) === 'prompt_open' ? null : 'meeting_prompt_not_open';
 }

@@ -3,7 +3,7 @@ import { datePlanProposalSchema } from './date-plan-input.ts';
 const PROPOSAL = { title: 'Tea', place: 'Lakeside Park', slots: ['2027-03-06T11:00:00Z'] };
 const DUPLICATE_MESSAGE = 'Two of these times are the same. Change or remove one.';
 
-function listMessages(overrides: object) {
+function listErrorMessages(overrides: object) {
   const result = datePlanProposalSchema.safeParse({ ...PROPOSAL, ...overrides });
   return result.error?.issues.map((issue) => issue.message) ?? [];
 }
@@ -15,7 +15,7 @@ test('normalizes whitespace in the title and the place', () => {
 });
 
 test.each([undefined, null, { latitude: 0, longitude: -180 }])('accepts the pin %j', (pin) => {
-  expect(listMessages({ pin })).toEqual([]);
+  expect(listErrorMessages({ pin })).toEqual([]);
 });
 
 test.each([
@@ -31,15 +31,15 @@ test.each([
   [{ slots: ['2027-03-06T11:00:00Z', '2027-03-06T12:00:00+01:00'] }, DUPLICATE_MESSAGE],
   [{ slots: ['2027-03-06T11:00:00Z', '2027-03-06T11:00:42Z'] }, DUPLICATE_MESSAGE],
 ])('rejects %j', (overrides, expectedMessage) => {
-  expect(listMessages(overrides)).toEqual([expectedMessage]);
+  expect(listErrorMessages(overrides)).toEqual([expectedMessage]);
 });
 
 test('does not report empty slots as duplicates', () => {
-  expect(listMessages({ slots: ['', ''] })).not.toContain(DUPLICATE_MESSAGE);
+  expect(listErrorMessages({ slots: ['', ''] })).not.toContain(DUPLICATE_MESSAGE);
 });
 
 test('accepts both occurrences of a local time that daylight saving repeats', () => {
   const slots = ['2027-11-07T01:30:00-04:00', '2027-11-07T01:30:00-05:00'];
 
-  expect(listMessages({ slots })).toEqual([]);
+  expect(listErrorMessages({ slots })).toEqual([]);
 });

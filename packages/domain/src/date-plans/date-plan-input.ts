@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasDistinctItems } from '../arrays.ts';
 import { createTextSchema } from '../text/user-text.ts';
 import { MINUTE_MS } from '../time.ts';
 import { datePlanPinSchema } from './date-plan.ts';
@@ -12,7 +13,7 @@ function hasDistinctMinutes(slots: string[]): boolean {
   const epochMinutes = slots
     .map((slot) => Math.floor(Date.parse(slot) / MINUTE_MS))
     .filter(Number.isFinite);
-  return new Set(epochMinutes).size === epochMinutes.length;
+  return hasDistinctItems(epochMinutes);
 }
 
 const slotsSchema = z

@@ -1,15 +1,15 @@
 import {
+  buildDatePlan,
   CHOSEN_SLOT,
   CURRENT_TIME,
-  DEADLINE,
+  PROMPT_DEADLINE,
   PROMPT_TIME,
   PROPOSER_ID,
   RECIPIENT_ID,
-  addMilliseconds,
-  buildDatePlan,
-} from '../../test/date-plan-factory.ts';
+} from '../../test/date-plan-factories.ts';
 import { NON_PARTICIPANT_ID } from '../../test/match-ids.ts';
 import { captureViolationCode } from '../../test/rule-violation.ts';
+import { addDuration } from '../time.ts';
 import { DATE_PLAN_STATES } from './date-plan.ts';
 import {
   answerMeetingPrompt,
@@ -92,7 +92,7 @@ const STATE_TABLE = [
   {
     name: 'confirmed before the prompt',
     datePlan: buildDatePlan('confirmed'),
-    time: addMilliseconds(PROMPT_TIME, -1),
+    time: addDuration(PROMPT_TIME, -1),
     outcomes: {
       ...ACCEPTED_OUTCOMES,
       cancel: ['cancelled', 'cancelled'],
@@ -108,7 +108,7 @@ const STATE_TABLE = [
   {
     name: 'confirmed at the deadline',
     datePlan: buildDatePlan('confirmed'),
-    time: DEADLINE,
+    time: PROMPT_DEADLINE,
     outcomes: { ...ACCEPTED_OUTCOMES, resolve: 'not_met' },
   },
   {
@@ -132,13 +132,13 @@ const STATE_TABLE = [
   {
     name: 'met',
     datePlan: buildDatePlan('met'),
-    time: DEADLINE,
+    time: PROMPT_DEADLINE,
     outcomes: { ...ACCEPTED_OUTCOMES, answer_meeting_prompt: ['unchanged', 'unchanged'] },
   },
   {
     name: 'not_met',
     datePlan: buildDatePlan('not_met'),
-    time: DEADLINE,
+    time: PROMPT_DEADLINE,
     outcomes: ACCEPTED_OUTCOMES,
   },
 ];

@@ -1,12 +1,12 @@
 import {
+  buildDatePlan,
   CHOSEN_SLOT,
   CURRENT_TIME,
-  DEADLINE,
+  PROMPT_DEADLINE,
   PROMPT_TIME,
   PROPOSER_ID,
   RECIPIENT_ID,
-  buildDatePlan,
-} from '../../test/date-plan-factory.ts';
+} from '../../test/date-plan-factories.ts';
 import { describeDatePlanStatus, formatDateSlot } from './date-plan-status.ts';
 import { buildDatePlanView } from './date-plan-view.ts';
 
@@ -33,7 +33,7 @@ test.each<[string, Record<string, boolean>, Date]>([
   ['Did you meet Maya?', {}, PROMPT_TIME],
   ['Waiting for Maya to confirm you met', { [PROPOSER_ID]: true }, PROMPT_TIME],
   ["You didn't meet", { [PROPOSER_ID]: false }, PROMPT_TIME],
-  ['Meeting not confirmed', { [PROPOSER_ID]: true }, DEADLINE],
+  ['Meeting not confirmed', { [PROPOSER_ID]: true }, PROMPT_DEADLINE],
 ])('describes a past date as "%s"', (expectedStatus, meetingAnswers, time) => {
   const view = buildDatePlanView(buildDatePlan('confirmed', { meetingAnswers }), PROPOSER_ID, time);
 

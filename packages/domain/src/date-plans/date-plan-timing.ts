@@ -18,7 +18,7 @@ export function getMeetingPromptDeadline(chosenSlot: Date): Date {
 }
 
 /** Returns the phase of a confirmed plan or view at `currentTime`, or null in any other state. */
-export function getConfirmedPhase(
+export function findConfirmedPhase(
   datePlan: { state: DatePlanState; chosenSlot: Date | string | null },
   currentTime: Date,
 ): 'upcoming' | 'prompt_open' | 'expired' | null {

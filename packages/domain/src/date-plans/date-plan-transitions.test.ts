@@ -1,16 +1,16 @@
 import {
+  buildDatePlan,
   CHOSEN_SLOT,
   CURRENT_TIME,
   DATE_PLAN_IDS,
-  DEADLINE,
   FIRST_SLOT,
+  PROMPT_DEADLINE,
   PROMPT_TIME,
   PROPOSER_ID,
   RECIPIENT_ID,
-  addMilliseconds,
-  buildDatePlan,
-} from '../../test/date-plan-factory.ts';
+} from '../../test/date-plan-factories.ts';
 import { captureViolationCode } from '../../test/rule-violation.ts';
+import { addDuration } from '../time.ts';
 import {
   answerMeetingPrompt,
   assertDatePlanRevision,
@@ -96,7 +96,7 @@ test('a counter replaces the slots under the next revision', () => {
 
 test('rejects a counter with a past slot', () => {
   const sendCounter = () =>
-    counterDatePlan(buildDatePlan('proposed'), RECIPIENT_ID, COUNTER, DEADLINE);
+    counterDatePlan(buildDatePlan('proposed'), RECIPIENT_ID, COUNTER, PROMPT_DEADLINE);
 
   expect(captureViolationCode(sendCounter)).toBe('date_slot_in_past');
 });
@@ -158,10 +158,10 @@ test.each([
     datePlan,
     RECIPIENT_ID,
     secondAnswer,
-    addMilliseconds(DEADLINE, -1),
+    addDuration(PROMPT_DEADLINE, -1),
   );
 
-  expect(resolveDatePlan(datePlan, DEADLINE).state).toBe(expectedState);
+  expect(resolveDatePlan(datePlan, PROMPT_DEADLINE).state).toBe(expectedState);
 });
 
 test('a "no" does not change the stored state', () => {

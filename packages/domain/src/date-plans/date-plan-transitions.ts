@@ -5,7 +5,7 @@ import { RuleViolationError } from '../rule-violation-error.ts';
 import { findActionViolation, type DatePlanAction } from './date-plan-actions.ts';
 import type { DatePlanErrorCode } from './date-plan-error.ts';
 import type { DatePlanCounter, DatePlanProposal } from './date-plan-input.ts';
-import { findSlotViolation, getConfirmedPhase } from './date-plan-timing.ts';
+import { findConfirmedPhase, findSlotViolation } from './date-plan-timing.ts';
 import { buildDatePlanView } from './date-plan-view.ts';
 import { isOpenProposal, isParticipant, type DatePlan } from './date-plan.ts';
 
@@ -104,7 +104,7 @@ export function cancelDatePlan(datePlan: DatePlan, userId: string, currentTime: 
  */
 export function cancelDatePlanAsSystem(datePlan: DatePlan, currentTime: Date): DatePlan {
   const isCancellable =
-    isOpenProposal(datePlan.state) || getConfirmedPhase(datePlan, currentTime) === 'upcoming';
+    isOpenProposal(datePlan.state) || findConfirmedPhase(datePlan, currentTime) === 'upcoming';
   return isCancellable ? { ...datePlan, state: 'cancelled' } : datePlan;
 }
 
@@ -129,7 +129,7 @@ export function answerMeetingPrompt(
 
 /** Ends a confirmed plan as `not_met` at its deadline. Returns any other plan unchanged. */
 export function resolveDatePlan(datePlan: DatePlan, currentTime: Date): DatePlan {
-  const isExpired = getConfirmedPhase(datePlan, currentTime) === 'expired';
+  const isExpired = findConfirmedPhase(datePlan, currentTime) === 'expired';
   return isExpired ? { ...datePlan, state: 'not_met' } : datePlan;
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { RuleViolationError } from '../rule-violation-error.ts';
 import type { DatePlanErrorCode } from './date-plan-error.ts';
-import { getConfirmedPhase } from './date-plan-timing.ts';
+import { findConfirmedPhase } from './date-plan-timing.ts';
 import { DATE_PLAN_STATES, datePlanPinSchema, isParticipant, type DatePlan } from './date-plan.ts';
 
 export const datePlanViewSchema = z.object({
@@ -33,7 +33,7 @@ export function buildDatePlanView(
       'The user id is neither proposerId nor recipientId',
     );
   }
-  const phase = getConfirmedPhase(datePlan, currentTime);
+  const phase = findConfirmedPhase(datePlan, currentTime);
   const viewerMeetingAnswer = datePlan.meetingAnswers[viewerId] ?? null;
   // In both cases the stored state remains `confirmed` until `resolveDatePlan` runs.
   const isNotMet = viewerMeetingAnswer === false || phase === 'expired';

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { readField } from '../compatibility/bit-fields.ts';
-import { goalsChapterSchema } from '../profile/chapter-schemas.ts';
+import {
+  goalsChapterSchema,
+  INVERTED_AGE_RANGE_MESSAGE,
+  lifestyleLevelSchema,
+} from '../profile/chapter-schemas.ts';
 import {
   GOALS,
   LIFESTYLE_DIMENSIONS,
@@ -8,9 +12,8 @@ import {
   PERSONAL_VALUES,
 } from '../profile/vocabulary.ts';
 
-const levelSchema = z.int().min(0).max(MAX_LIFESTYLE_LEVEL);
 const levelRangeSchema = z
-  .object({ min: levelSchema, max: levelSchema })
+  .object({ min: lifestyleLevelSchema, max: lifestyleLevelSchema })
   .refine(({ min, max }) => min <= max, 'Start the range at or below where it ends.');
 
 /** These apply only while the member has premium. */
@@ -40,7 +43,7 @@ export const discoveryFiltersSchema = z
   })
   .refine(({ minAge, maxAge }) => minAge <= maxAge, {
     path: ['maxAge'],
-    error: "The oldest age can't be below the youngest.",
+    error: INVERTED_AGE_RANGE_MESSAGE,
   });
 export type DiscoveryFilters = z.infer<typeof discoveryFiltersSchema>;
 

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { countEmoji, hasOnlyEmojiAndSpaces } from './emoji.ts';
+import { countEmoji } from '../index.ts';
+import { hasOnlyEmojiAndSpaces } from './emoji.ts';
 
 const SINGLE_EMOJI = {
   'a face': '😀',

@@ -1,7 +1,7 @@
-import { MOVES, SETUPS, buildStoryMove } from '../../test/game-factory.ts';
+import { buildStoryMove, MOVES, SETUPS } from '../../test/game-factories.ts';
 import { gameMoveSchema, gameSetupSchema, listGameTexts } from './game-input.ts';
 
-function listSetupMessages(setup: unknown) {
+function listErrorMessages(setup: unknown) {
   return gameSetupSchema.safeParse(setup).error?.issues.map((issue) => issue.message) ?? [];
 }
 
@@ -16,11 +16,11 @@ test.each(Object.values(MOVES))('accepts a $kind move', (move) => {
 test('rejects statements that differ only in case and spacing', () => {
   const setup = { ...SETUPS.two_truths, statements: ['I sail', ' i  SAIL', 'I bake'] };
 
-  expect(listSetupMessages(setup)).toEqual(['Make all three different.']);
+  expect(listErrorMessages(setup)).toEqual(['Make all three different.']);
 });
 
 test('does not report empty statements as duplicates', () => {
-  expect(listSetupMessages({ ...SETUPS.two_truths, statements: ['I sail', '', ' '] })).toEqual([
+  expect(listErrorMessages({ ...SETUPS.two_truths, statements: ['I sail', '', ' '] })).toEqual([
     'Write something about yourself.',
     'Write something about yourself.',
   ]);
@@ -34,11 +34,11 @@ test.each([
   ['Pick one of the two.', { ...SETUPS.this_or_that, optionIndex: -1 }],
   ['Write your answer.', { ...SETUPS.roulette, answer: ' \n' }],
 ])('reports "%s" for %j', (expectedMessage, setup) => {
-  expect(listSetupMessages(setup)).toEqual([expectedMessage]);
+  expect(listErrorMessages(setup)).toEqual([expectedMessage]);
 });
 
 test.each(['🚀', ' 🚀  🌕\u00A0👽 ', '👩🏻‍❤️‍💋‍👩🏿 '.repeat(5)])('accepts the story turn %j', (emoji) => {
-  expect(listSetupMessages({ kind: 'emoji_story', emoji })).toEqual([]);
+  expect(listErrorMessages({ kind: 'emoji_story', emoji })).toEqual([]);
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
   ['🚀 go', 'Use only emoji, with no letters, numbers or punctuation.'],
   ['1#*', 'Use only emoji, with no letters, numbers or punctuation.'],
 ])('rejects the story turn %j', (emoji, expectedMessage) => {
-  expect(listSetupMessages({ kind: 'emoji_story', emoji })).toEqual([expectedMessage]);
+  expect(listErrorMessages({ kind: 'emoji_story', emoji })).toEqual([expectedMessage]);
 });
 
 test.each([

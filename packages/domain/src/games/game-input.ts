@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasDistinctItems } from '../arrays.ts';
 import { createTextSchema } from '../text/user-text.ts';
 import { countEmoji, hasOnlyEmojiAndSpaces } from './emoji.ts';
 import { CHOICE_GAME_KINDS } from './game-kinds.ts';
@@ -15,7 +16,7 @@ const MAX_EMOJI_TURN_LENGTH = 100;
 function hasDistinctStatements(statements: string[]): boolean {
   // Empty statements have their own message and would otherwise also be reported as duplicates.
   const keys = statements.filter((text) => text !== '').map((text) => text.toLowerCase());
-  return new Set(keys).size === keys.length;
+  return hasDistinctItems(keys);
 }
 
 const statementsSchema = z

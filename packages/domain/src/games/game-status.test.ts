@@ -1,11 +1,11 @@
 import {
-  RESPONDER_ID,
-  SETUPS,
-  STARTER_ID,
   buildAnsweredSession,
   buildCompletedStory,
   buildSession,
-} from '../../test/game-factory.ts';
+  RESPONDER_ID,
+  SETUPS,
+  STARTER_ID,
+} from '../../test/game-factories.ts';
 import { describeGameStatus } from './game-status.ts';
 import { applyGameMove } from './game-transitions.ts';
 import { buildGameView } from './game-view.ts';

@@ -1,13 +1,13 @@
 import {
-  MOVES,
-  RESPONDER_ID,
-  SETUPS,
-  STARTER_ID,
   buildAnsweredSession,
   buildCompletedStory,
   buildSession,
   buildStoryMove,
-} from '../../test/game-factory.ts';
+  MOVES,
+  RESPONDER_ID,
+  SETUPS,
+  STARTER_ID,
+} from '../../test/game-factories.ts';
 import { NON_PARTICIPANT_ID } from '../../test/match-ids.ts';
 import { captureViolationCode } from '../../test/rule-violation.ts';
 import type { GameMove } from './game-input.ts';

@@ -1,5 +1,4 @@
 export { countEmoji, listEmoji } from './emoji.ts';
-export type { GameErrorCode } from './game-error.ts';
 export * from './game-input.ts';
 export {
   GAME_DESCRIPTIONS,
@@ -14,12 +13,7 @@ export {
   type BankGameKind,
   type PromptUseCounts,
 } from './game-prompts.ts';
-export {
-  gameSessionSchema,
-  type ChoicePrompt,
-  type GameSession,
-  type RoulettePrompt,
-} from './game-session.ts';
+export { gameSessionSchema, type GameSession } from './game-session.ts';
 export * from './game-status.ts';
 export * from './game-transitions.ts';
 export * from './game-view.ts';

@@ -2,7 +2,7 @@ import { tokenizeText, type Token } from './tokenize-text.ts';
 import { LEADING_CONTEXT_WORDS, TRAILING_CONTEXT_WORDS } from './word-senses.ts';
 import { parsePhraseList } from './words.ts';
 
-const LIST_FILLER_WORDS = new Set(
+const LIST_STOP_WORDS = new Set(
   parsePhraseList('a, the, any, even, either, especially, doing, going, playing, watching, to'),
 );
 
@@ -20,9 +20,9 @@ function splitTokens(tokens: readonly Token[], delimiterKind: Token['kind']): To
   return [...groups, group].filter(({ length }) => length > 0);
 }
 
-/** True for "playing golf", which continues a list; false for "golf is fun", which starts anew. */
-function isBareListItem(item: readonly Token[]): boolean {
-  return item.every((token) => token.kind === 'interest' || LIST_FILLER_WORDS.has(token.text));
+/** True for "playing golf", which continues a list; false for "golf is fun", a new clause. */
+function isListContinuation(item: readonly Token[]): boolean {
+  return item.every((token) => token.kind === 'interest' || LIST_STOP_WORDS.has(token.text));
 }
 
 function hasInterestContext(item: readonly Token[], tokenIndex: number): boolean {
@@ -54,7 +54,7 @@ function hasRejection(item: readonly Token[]): boolean {
 
 /** Removes "golf is boring", and both items of a clause that starts "golf and chess are boring". */
 function removeRejectedItems(items: readonly Token[][]): Token[][] {
-  const predicateIndex = items.findIndex((item) => !isBareListItem(item));
+  const predicateIndex = items.findIndex((item) => !isListContinuation(item));
   const startIndex = hasRejection(items[predicateIndex] ?? []) ? predicateIndex : 0;
   return items.slice(startIndex).filter((item) => !hasRejection(item));
 }
@@ -63,7 +63,7 @@ function extractClauseInterests(clause: readonly Token[]): string[] {
   const interestIds: string[] = [];
   let isNegated = false;
   for (const item of removeRejectedItems(splitTokens(clause, 'separator'))) {
-    isNegated &&= isBareListItem(item);
+    isNegated &&= isListContinuation(item);
     for (const [tokenIndex, token] of item.entries()) {
       isNegated = isNegatedAfter(token, isNegated);
       if (token.kind !== 'interest' || isNegated) {

@@ -36,6 +36,6 @@ export function getInterestLabel(id: string): string {
 }
 
 /** Returns the interests with the given `ids`, in that order, omitting unknown ids. */
-export function findInterests(ids: readonly string[]): Interest[] {
+export function listKnownInterests(ids: readonly string[]): Interest[] {
   return ids.flatMap((id) => INTERESTS_BY_ID.get(id) ?? []);
 }

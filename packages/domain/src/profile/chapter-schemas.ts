@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasDistinctItems } from '../arrays.ts';
 import { isInterestId, MAX_INTEREST_COUNT } from '../interests/interests.ts';
 import { isProfilePromptId } from '../prompts/prompt-lookup.ts';
 import { createTextSchema } from '../text/user-text.ts';
@@ -23,10 +24,6 @@ import {
   PERSONAL_VALUES,
   TOP_VALUE_COUNT,
 } from './vocabulary.ts';
-
-function hasDistinctItems(items: unknown[]): boolean {
-  return new Set(items).size === items.length;
-}
 
 function createSelectionSchema<Item extends z.ZodType>(itemSchema: Item): z.ZodArray<Item> {
   return z.array(itemSchema).refine(hasDistinctItems, 'Choose each one only once.');
@@ -78,7 +75,7 @@ export const aboutChapterSchema = z.object({
 });
 export type AboutChapter = z.infer<typeof aboutChapterSchema>;
 
-const lifestyleLevelSchema = z.int().min(0).max(MAX_LIFESTYLE_LEVEL);
+export const lifestyleLevelSchema = z.int().min(0).max(MAX_LIFESTYLE_LEVEL);
 
 export const lifestyleChapterSchema = z.object({
   drinking: lifestyleLevelSchema,
@@ -97,6 +94,8 @@ export const valuesChapterSchema = z.object({
 });
 export type ValuesChapter = z.infer<typeof valuesChapterSchema>;
 
+export const INVERTED_AGE_RANGE_MESSAGE = "The oldest age can't be below the youngest.";
+
 const agePreferenceSchema = z.int().min(MIN_AGE).max(MAX_AGE_PREFERENCE);
 
 export const goalsChapterSchema = z
@@ -111,7 +110,7 @@ export const goalsChapterSchema = z
   })
   .refine(({ minAge, maxAge }) => minAge <= maxAge, {
     path: ['maxAge'],
-    error: "The oldest age can't be below the youngest.",
+    error: INVERTED_AGE_RANGE_MESSAGE,
   })
   .refine(
     ({ goals, isSocialProtectionDiscoverable }) =>

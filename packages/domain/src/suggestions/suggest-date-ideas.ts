@@ -1,5 +1,5 @@
+import { listSharedItems } from '../arrays.ts';
 import type { ProfilePair } from '../compatibility/index.ts';
-import { findSharedItems } from '../compatibility/shared-items.ts';
 import { ALCOHOL_IDEAS } from './date-ideas/alcohol-ideas.ts';
 import { CULTURE_IDEAS } from './date-ideas/culture-ideas.ts';
 import type { DateIdea, InterestDateIdea } from './date-ideas/date-idea.ts';
@@ -11,24 +11,24 @@ import {
 } from './date-ideas/general-ideas.ts';
 import { LEISURE_IDEAS } from './date-ideas/leisure-ideas.ts';
 import { STRENUOUS_IDEAS } from './date-ideas/strenuous-ideas.ts';
-import { getLowerLevel, MAX_LOW_LEVEL, MIN_HIGH_LEVEL } from './lifestyle-levels.ts';
+import { getMinLevel, MAX_LOW_LEVEL, MIN_HIGH_LEVEL } from './lifestyle-levels.ts';
 
 const DATE_IDEA_COUNT = 4;
 
 function listEligibleIdeas(pair: ProfilePair): InterestDateIdea[] {
   return [
-    ...(getLowerLevel(pair, 'activity') > MAX_LOW_LEVEL ? STRENUOUS_IDEAS : []),
+    ...(getMinLevel(pair, 'activity') > MAX_LOW_LEVEL ? STRENUOUS_IDEAS : []),
     ...FOOD_IDEAS,
     ...CULTURE_IDEAS,
     ...LEISURE_IDEAS,
-    ...(getLowerLevel(pair, 'drinking') > 0 ? ALCOHOL_IDEAS : []),
+    ...(getMinLevel(pair, 'drinking') > 0 ? ALCOHOL_IDEAS : []),
   ];
 }
 
 function rankInterestIdeas(pair: ProfilePair): DateIdea[] {
-  const sharedIds = findSharedItems(pair.viewer.interests, pair.other.interests);
+  const sharedIds = listSharedItems(pair.viewer.interests, pair.other.interests);
   return listEligibleIdeas(pair)
-    .map((idea) => ({ idea, sharedCount: findSharedItems(idea.interestIds, sharedIds).length }))
+    .map((idea) => ({ idea, sharedCount: listSharedItems(idea.interestIds, sharedIds).length }))
     .filter(({ sharedCount }) => sharedCount > 0)
     .sort((first, second) => second.sharedCount - first.sharedCount)
     .map(({ idea }) => idea);
@@ -36,8 +36,8 @@ function rankInterestIdeas(pair: ProfilePair): DateIdea[] {
 
 function listLifestyleIdeas(pair: ProfilePair): DateIdea[] {
   return [
-    ...(getLowerLevel(pair, 'activity') >= MIN_HIGH_LEVEL ? [HIGH_ACTIVITY_IDEA] : []),
-    ...(getLowerLevel(pair, 'socialEnergy') >= MIN_HIGH_LEVEL ? [HIGH_SOCIAL_ENERGY_IDEA] : []),
+    ...(getMinLevel(pair, 'activity') >= MIN_HIGH_LEVEL ? [HIGH_ACTIVITY_IDEA] : []),
+    ...(getMinLevel(pair, 'socialEnergy') >= MIN_HIGH_LEVEL ? [HIGH_SOCIAL_ENERGY_IDEA] : []),
   ];
 }
 

@@ -6,7 +6,7 @@ import {
 import { formatValues } from '../compatibility/phrases.ts';
 import type { GameKind } from '../games/index.ts';
 import type { InterestCategory } from '../interests/index.ts';
-import { getLowerLevel, MAX_LOW_LEVEL } from './lifestyle-levels.ts';
+import { getMinLevel, MAX_LOW_LEVEL } from './lifestyle-levels.ts';
 
 const CREATIVE_CATEGORIES: readonly InterestCategory[] = ['arts', 'performance', 'entertainment'];
 const EXPLORATION_CATEGORIES: readonly InterestCategory[] = ['outdoors', 'travel'];
@@ -48,7 +48,7 @@ export function suggestGame(pair: ProfilePair): GameSuggestion {
     };
   }
 
-  return getLowerLevel(pair, 'socialEnergy') <= MAX_LOW_LEVEL
+  return getMinLevel(pair, 'socialEnergy') <= MAX_LOW_LEVEL
     ? { kind: 'this_or_that', reason: 'One tap each is an easy way to find common ground.' }
     : { kind: 'two_truths', reason: 'There’s plenty your profiles don’t say. Start with a guess.' };
 }

@@ -12,7 +12,7 @@ import {
   INTEREST_QUESTIONS,
   VALUE_QUESTIONS,
 } from './opener-questions.ts';
-import { rotateBySeed } from './rotate-by-seed.ts';
+import { rotateItems } from './rotate-items.ts';
 
 const OPENER_COUNT = 3;
 
@@ -31,20 +31,20 @@ function getInterestQuestion(interest: Interest): string {
   return INTEREST_QUESTIONS[interest.id] ?? CATEGORY_QUESTIONS[interest.category];
 }
 
-function createSharedInterestOpener(interest: Interest): string {
+function buildSharedInterestOpener(interest: Interest): string {
   return `We’re both into ${interest.name}! ${getInterestQuestion(interest)}`;
 }
 
-function createProfileInterestOpener(interest: Interest): string {
+function buildProfileInterestOpener(interest: Interest): string {
   return `I spotted ${interest.name} on your profile. ${getInterestQuestion(interest)}`;
 }
 
-function createValueOpener(value: PersonalValue): string {
+function buildValueOpener(value: PersonalValue): string {
   return `I like that we both picked ${formatValues([value])}. ${VALUE_QUESTIONS[value]}`;
 }
 
 // Quoting `answer` could repeat a private goal, or get the sender flagged for the other's words.
-function createPromptOpener(
+function buildPromptOpener(
   { question, answer }: AnsweredPrompt,
   interests: readonly Interest[],
 ): string {
@@ -59,22 +59,22 @@ function createPromptOpener(
 export function suggestOpeners(input: OpenerInput): string[] {
   const { otherPrompts, seed } = input;
   const { shared, otherOnly } = partitionInterests(input);
-  const [sharedInterest, ...remainingShared] = rotateBySeed(shared, seed);
-  const [sharedValue] = rotateBySeed(partitionTopValues(input).shared, seed);
-  const [prompt] = rotateBySeed(otherPrompts, seed);
+  const [sharedInterest, ...remainingSharedInterests] = rotateItems(shared, seed);
+  const [sharedValue] = rotateItems(partitionTopValues(input).shared, seed);
+  const [prompt] = rotateItems(otherPrompts, seed);
 
-  const remainingInterests = [...remainingShared, ...rotateBySeed(otherOnly, seed)];
+  const remainingInterests = [...remainingSharedInterests, ...rotateItems(otherOnly, seed)];
   // Two interests of one category can have the same question.
   const secondInterest = remainingInterests.find(
     ({ category }) => category !== sharedInterest?.category,
   );
 
   return [
-    sharedInterest && createSharedInterestOpener(sharedInterest),
-    prompt && createPromptOpener(prompt, remainingInterests),
-    sharedValue && createValueOpener(sharedValue),
-    secondInterest && createProfileInterestOpener(secondInterest),
-    ...rotateBySeed(FALLBACK_OPENERS, seed),
+    sharedInterest && buildSharedInterestOpener(sharedInterest),
+    prompt && buildPromptOpener(prompt, remainingInterests),
+    sharedValue && buildValueOpener(sharedValue),
+    secondInterest && buildProfileInterestOpener(secondInterest),
+    ...rotateItems(FALLBACK_OPENERS, seed),
   ]
     .filter((opener) => opener !== undefined)
     .slice(0, OPENER_COUNT);

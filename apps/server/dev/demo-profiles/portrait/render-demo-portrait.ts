@@ -42,7 +42,7 @@ const PORTRAIT_STYLE: Style<openPeeps.Options> = {
 };
 
 /** Returns a single-element array, because DiceBear picks at random from a longer one. */
-function selectOption<Value>(values: readonly Value[], photoIndex: number): Value[] {
+function getPhotoOption<Value>(values: readonly Value[], photoIndex: number): Value[] {
   const index = photoIndex % values.length;
   return values.slice(index, index + 1);
 }
@@ -61,9 +61,9 @@ export function renderDemoPortrait(
   const backgroundColors = random.sampleItems(BACKGROUND_COLORS, BACKGROUND_COLORS.length);
   const svg = createAvatar(PORTRAIT_STYLE, {
     ...appearance,
-    face: selectOption(EXPRESSIONS, photoIndex),
-    clothingColor: selectOption(clothingColors, photoIndex),
-    backgroundColor: selectOption(backgroundColors, photoIndex),
+    face: getPhotoOption(EXPRESSIONS, photoIndex),
+    clothingColor: getPhotoOption(clothingColors, photoIndex),
+    backgroundColor: getPhotoOption(backgroundColors, photoIndex),
     flip: photoIndex % 2 === 1,
     clip: false,
   }).toString();

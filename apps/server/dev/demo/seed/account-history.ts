@@ -18,9 +18,9 @@ async function seedConversation(
   { app, clock }: SeedApp,
   account: ApiClient,
   partnerId: string,
-  { startHoursAgo, messages }: Conversation,
+  { startOffsetHours, messages }: Conversation,
 ): Promise<void> {
-  clock.setTimeAgo(startHoursAgo * HOUR_MS);
+  clock.setPastOffset(startOffsetHours * HOUR_MS);
   const partner = await createApiClient(app, partnerId);
   await partner.put(`/v1/swipes/${account.userId}`, { kind: 'like' });
   const { matchId } = await account.put<{ matchId: string }>(`/v1/swipes/${partnerId}`, {
@@ -28,7 +28,7 @@ async function seedConversation(
   });
 
   for (const [index, [senderName, message]] of messages.entries()) {
-    clock.setTimeAgo(startHoursAgo * HOUR_MS - (index + 1) * MESSAGE_INTERVAL_MS);
+    clock.setPastOffset(startOffsetHours * HOUR_MS - (index + 1) * MESSAGE_INTERVAL_MS);
     const sender = senderName === 'account' ? account : partner;
     await playOpenGames(sender, await readChat(sender, matchId));
     await answerDatePlans(sender, matchId, clock.getCurrentTime());
@@ -43,7 +43,7 @@ async function seedReceivedLikes(
   promptIds: string[],
 ): Promise<void> {
   for (const [index, { id }] of likerCards.entries()) {
-    clock.setTimeAgo((index + 1) * HOUR_MS);
+    clock.setPastOffset((index + 1) * HOUR_MS);
     const liker = await createApiClient(app, id);
     const text = LIKE_COMMENTS[index];
     await liker.put(`/v1/swipes/${accountId}`, {

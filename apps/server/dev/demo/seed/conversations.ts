@@ -1,7 +1,7 @@
 import type { DemoMessage } from '../demo-messages.ts';
 
 export interface Conversation {
-  startHoursAgo: number;
+  startOffsetHours: number;
   /**
    * A game or a date proposal is answered only if another message follows it. The partner sends
    * the last message, or the responder would add a reply at the first start.
@@ -10,7 +10,7 @@ export interface Conversation {
 }
 
 const FINISHED_DATE: Conversation = {
-  startHoursAgo: 120,
+  startOffsetHours: 120,
   messages: [
     ['partner', 'Our radar is nearly a full circle. Should we be suspicious?'],
     ['account', 'Very. I think we need to investigate in person.'],
@@ -21,7 +21,7 @@ const FINISHED_DATE: Conversation = {
 };
 
 const CONFIRMED_DATE: Conversation = {
-  startHoursAgo: 50,
+  startOffsetHours: 50,
   messages: [
     ['account', 'Hi! One important question before we go any further.'],
     ['account', { kind: 'this_or_that', promptId: 'this_or_that_8', optionIndex: 0 }],
@@ -32,7 +32,7 @@ const CONFIRMED_DATE: Conversation = {
 };
 
 const DATE_PROPOSAL: Conversation = {
-  startHoursAgo: 22,
+  startOffsetHours: 22,
   messages: [
     ['partner', 'What is your favourite view in the city?'],
     ['account', 'Bernal Heights, just before the fog rolls in. Yours?'],
@@ -42,7 +42,7 @@ const DATE_PROPOSAL: Conversation = {
 };
 
 const OPEN_GAME: Conversation = {
-  startHoursAgo: 6,
+  startOffsetHours: 6,
   messages: [
     ['account', 'I am terrible at first messages, so: hello!'],
     ['partner', 'A classic for a reason. Let me make it easier.'],
@@ -58,7 +58,7 @@ const OPEN_GAME: Conversation = {
 };
 
 const UNREAD_TEXT: Conversation = {
-  startHoursAgo: 2,
+  startOffsetHours: 2,
   messages: [
     ['partner', 'Hello! What was the best part of your week?'],
     ['account', 'A long dinner with friends I had not seen in a year. And yours?'],
@@ -67,7 +67,7 @@ const UNREAD_TEXT: Conversation = {
   ],
 };
 
-const NEW_MATCH: Conversation = { startHoursAgo: 1, messages: [] };
+const NEW_MATCH: Conversation = { startOffsetHours: 1, messages: [] };
 
 export const CONVERSATIONS = [
   FINISHED_DATE,

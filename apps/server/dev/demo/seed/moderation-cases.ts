@@ -12,14 +12,14 @@ const UPLOADER_COUNT = 2;
 const NEW_PHOTO_INDEX = 4;
 const SELFIE_INDEX = 5;
 
-interface Incident {
+interface ReportScenario {
   messageBody: string;
   report: { reason: ReportReason; note: string };
   /** If defined, the moderator has banned the sender, who has appealed. */
   ban?: { reason: string; appealText: string };
 }
 
-const INCIDENTS: Incident[] = [
+const REPORT_SCENARIOS: ReportScenario[] = [
   {
     messageBody: 'My card is blocked. Can you send me $500 in gift cards today?',
     report: { reason: 'scam', note: 'Asked for money on the first day.' },
@@ -63,37 +63,37 @@ async function uploadPhoto(app: App, { id, seed, gender, age }: SeedMember): Pro
 async function seedAppealedBan(
   app: App,
   moderatorId: string,
-  offender: ApiClient,
-  { reason, appealText }: NonNullable<Incident['ban']>,
+  reportedMember: ApiClient,
+  { reason, appealText }: NonNullable<ReportScenario['ban']>,
 ): Promise<void> {
   const report = await app.dependencies.database
     .selectFrom('reports')
     .select('id')
-    .where('targetId', '=', offender.userId)
+    .where('targetId', '=', reportedMember.userId)
     .executeTakeFirstOrThrow();
   const moderator = await createApiClient(app, moderatorId);
   await moderator.put(`/v1/moderation/cases/report/${report.id}/decision`, {
     action: 'ban',
     reason,
   });
-  const { ban } = await offender.get<{ ban: { id: string } }>('/v1/sanctions/active');
-  await offender.put(`/v1/bans/${ban.id}/appeal`, { text: appealText });
+  const { ban } = await reportedMember.get<{ ban: { id: string } }>('/v1/sanctions/active');
+  await reportedMember.put(`/v1/bans/${ban.id}/appeal`, { text: appealText });
 }
 
-async function seedIncident(
+async function seedReportScenario(
   app: App,
   moderatorId: string,
   [sender, recipient]: SeedMember[],
-  { messageBody, report, ban }: Incident,
+  { messageBody, report, ban }: ReportScenario,
 ): Promise<void> {
   if (!sender || !recipient) {
-    throw new Error(`the incident with reason ${report.reason} needs 2 profiles`);
+    throw new Error(`the scenario with reason ${report.reason} needs 2 profiles`);
   }
   const match = await runSystemTransaction(app.dependencies, (context) =>
     insertMatch(context, [sender.id, recipient.id], computeCompatibility(sender, recipient, 0)),
   );
-  const offender = await createApiClient(app, sender.id);
-  const message = await offender.post<{ id: string }>(`/v1/matches/${match.id}/messages`, {
+  const reportedMember = await createApiClient(app, sender.id);
+  const message = await reportedMember.post<{ id: string }>(`/v1/matches/${match.id}/messages`, {
     clientId: randomUUID(),
     body: messageBody,
     isWarningConfirmed: true,
@@ -106,7 +106,7 @@ async function seedIncident(
     messageId: message.id,
   });
   if (ban) {
-    await seedAppealedBan(app, moderatorId, offender, ban);
+    await seedAppealedBan(app, moderatorId, reportedMember, ban);
   }
 }
 
@@ -128,9 +128,9 @@ export async function seedModerationCases(
   profiles: SeedMember[],
 ): Promise<void> {
   const unusedProfiles = [...profiles];
-  for (const [index, incident] of INCIDENTS.entries()) {
-    clock.setTimeAgo((INCIDENTS.length - index) * HOUR_MS);
-    await seedIncident(app, moderatorId, unusedProfiles.splice(0, 2), incident);
+  for (const [index, scenario] of REPORT_SCENARIOS.entries()) {
+    clock.setPastOffset((REPORT_SCENARIOS.length - index) * HOUR_MS);
+    await seedReportScenario(app, moderatorId, unusedProfiles.splice(0, 2), scenario);
   }
   const uploaders = unusedProfiles.filter(({ isVerified }) => !isVerified).slice(0, UPLOADER_COUNT);
   await Promise.all(uploaders.map((profile) => submitSelfie(app, profile)));

@@ -6,7 +6,7 @@ import type { App } from '../../../src/http/route-types.ts';
 
 interface SeedClock extends Clock {
   /** Sets the clock to `durationMs` before the present. */
-  setTimeAgo: (durationMs: number) => void;
+  setPastOffset: (durationMs: number) => void;
 }
 
 export interface SeedApp {
@@ -19,7 +19,7 @@ export async function createSeedApp(dependencies: Dependencies): Promise<SeedApp
   let offsetMs = 0;
   const clock: SeedClock = {
     getCurrentTime: () => addDuration(dependencies.clock.getCurrentTime(), offsetMs),
-    setTimeAgo(durationMs) {
+    setPastOffset(durationMs) {
       offsetMs = -durationMs;
     },
   };

@@ -1,9 +1,9 @@
 import type { AdReportReason } from '@overlap/domain';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
-import type { DB } from '../../database/schema.generated.ts';
+import type { AdImpressions, AdReports, Ads } from '../../database/schema.generated.ts';
 
-type AdRow = Selectable<DB['ads']>;
+type AdRow = Selectable<Ads>;
 
 interface AdStatistics extends AdRow {
   impressionCount: number;
@@ -11,7 +11,7 @@ interface AdStatistics extends AdRow {
   reportCounts: Partial<Record<AdReportReason, number>>;
 }
 
-export async function insertAd(database: Database, ad: Insertable<DB['ads']>): Promise<void> {
+export async function insertAd(database: Database, ad: Insertable<Ads>): Promise<void> {
   await database.insertInto('ads').values(ad).execute();
 }
 
@@ -41,8 +41,8 @@ export function findLeastRecentlySeenAd(
     .selectFrom('ads')
     .selectAll()
     .where('retiredAt', 'is', null)
-    .where('id', 'not in', (builder) =>
-      builder.selectFrom('adReports').select('adId').where('userId', '=', userId),
+    .where('id', 'not in', (expression) =>
+      expression.selectFrom('adReports').select('adId').where('userId', '=', userId),
     )
     .orderBy(
       sql`(select max(created_at) from ad_impressions where user_id = ${userId} and ad_id = ads.id)`,
@@ -55,7 +55,7 @@ export function findLeastRecentlySeenAd(
 
 export async function upsertImpression(
   transaction: Transaction,
-  impression: Insertable<DB['adImpressions']>,
+  impression: Insertable<AdImpressions>,
 ): Promise<void> {
   await transaction
     .insertInto('adImpressions')
@@ -71,7 +71,7 @@ export async function upsertImpression(
 
 export async function insertAdReport(
   transaction: Transaction,
-  report: Insertable<DB['adReports']>,
+  report: Insertable<AdReports>,
 ): Promise<void> {
   await transaction
     .insertInto('adReports')

@@ -7,7 +7,7 @@ import { findAd, findLeastRecentlySeenAd, insertAdReport, upsertImpression } fro
 import type { Ad } from './schemas.ts';
 
 /** Accepts a retired ad, which a phone can still be displaying. */
-async function requireAd(context: RequestContext, adId: string): Promise<void> {
+async function assertAdExists(context: RequestContext, adId: string): Promise<void> {
   if (!(await findAd(context.transaction, adId))) {
     throw new NotFoundError('adId', adId);
   }
@@ -35,7 +35,7 @@ export async function recordImpression(
   context: RequestContext,
   impression: { adId: string; idempotencyKey: string; isTapped: boolean },
 ): Promise<void> {
-  await requireAd(context, impression.adId);
+  await assertAdExists(context, impression.adId);
   const { transaction, userId, currentTime } = context;
   await upsertImpression(transaction, { ...impression, userId, createdAt: currentTime });
 }
@@ -45,7 +45,7 @@ export async function reportAd(
   adId: string,
   reason: AdReportReason,
 ): Promise<void> {
-  await requireAd(context, adId);
+  await assertAdExists(context, adId);
   const { transaction, userId, currentTime } = context;
   await insertAdReport(transaction, { adId, userId, reason, createdAt: currentTime });
 }

@@ -88,7 +88,7 @@ export async function redeemCode<Result>(
     return { result: await operation(context) };
   });
   if (!outcome) {
-    throw new ApiError(401, 'invalid_code', 'code is wrong, expired or out of attempts');
+    throw new ApiError(401, 'invalid_code', 'code is invalid, expired or past its attempt limit');
   }
   return outcome.result;
 }

@@ -5,6 +5,7 @@ export { registerRoleCommands } from './commands.ts';
 export { hashIdentifier, requireIdentifier } from './identifiers.ts';
 export { authJobHandlers } from './jobs.ts';
 export { CODE_ATTEMPT_RATE_LIMIT, CODE_REQUEST_RATE_LIMIT, registerAuthRoutes } from './routes.ts';
+export { codeInputSchema } from './schemas.ts';
 export {
   createSession,
   findOrCreateUser,

@@ -1,4 +1,4 @@
-import { createTextSchema, identifierInputSchema, signInCodeSchema } from '@overlap/domain';
+import { identifierInputSchema } from '@overlap/domain';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
@@ -7,7 +7,12 @@ import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.
 import { issueCode, redeemCode } from './code-service.ts';
 import { saveIdentifier } from './identifier-service.ts';
 import { requireIdentifier } from './identifiers.ts';
-import { deviceSessionSchema, identifierSchema } from './schemas.ts';
+import {
+  codeInputSchema,
+  deviceSessionSchema,
+  identifierSchema,
+  signInInputSchema,
+} from './schemas.ts';
 import {
   createSession,
   findOrCreateUser,
@@ -48,10 +53,7 @@ export function registerAuthRoutes(app: App): void {
     {
       config: { access: 'public', rateLimit: CODE_ATTEMPT_RATE_LIMIT },
       schema: {
-        body: identifierInputSchema.extend({
-          code: signInCodeSchema,
-          deviceName: createTextSchema({ maxLength: 200 }).optional(),
-        }),
+        body: signInInputSchema,
         response: { 200: z.object({ token: z.string(), userId: z.uuid() }) },
       },
     },
@@ -104,7 +106,7 @@ export function registerAuthRoutes(app: App): void {
     {
       config: { rateLimit: IDENTIFIER_CHANGE_RATE_LIMIT },
       schema: {
-        body: identifierInputSchema.extend({ code: signInCodeSchema }),
+        body: codeInputSchema,
         response: NO_CONTENT_RESPONSE,
       },
     },

@@ -1,5 +1,18 @@
-import { IDENTIFIER_KINDS } from '@overlap/domain';
+import {
+  createTextSchema,
+  IDENTIFIER_KINDS,
+  identifierInputSchema,
+  signInCodeSchema,
+} from '@overlap/domain';
 import { z } from 'zod';
+
+const MAX_DEVICE_NAME_LENGTH = 200;
+
+export const codeInputSchema = identifierInputSchema.extend({ code: signInCodeSchema });
+
+export const signInInputSchema = codeInputSchema.extend({
+  deviceName: createTextSchema({ maxLength: MAX_DEVICE_NAME_LENGTH }).optional(),
+});
 
 export const deviceSessionSchema = z
   .object({

@@ -1,8 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import type { DB } from '../../database/schema.generated.ts';
+import type { Entitlements } from '../../database/schema.generated.ts';
 
-export type Entitlement = Selectable<DB['entitlements']>;
+export type Entitlement = Selectable<Entitlements>;
 
 export function findEntitlement(
   transaction: Transaction,
@@ -45,8 +45,8 @@ export async function updateBoostExpiry(
     .updateTable('entitlements')
     .set({ boostExpiresAt })
     .where('userId', '=', userId)
-    .where((builder) =>
-      builder('boostExpiresAt', 'is', null).or('boostExpiresAt', '<=', maxPreviousExpiry),
+    .where((expression) =>
+      expression('boostExpiresAt', 'is', null).or('boostExpiresAt', '<=', maxPreviousExpiry),
     )
     .execute();
 }

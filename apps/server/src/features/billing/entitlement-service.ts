@@ -4,7 +4,7 @@ import type { RequestContext } from '../../http/request-context.ts';
 import { findEntitlement, updateBoostExpiry, type Entitlement } from './entitlement-repository.ts';
 import type { BillingStatus } from './schemas.ts';
 
-function grantsAccess(entitlement: Entitlement | undefined, currentTime: Date): boolean {
+function isEntitlementActive(entitlement: Entitlement | undefined, currentTime: Date): boolean {
   return entitlement?.premiumExpiresAt ? entitlement.premiumExpiresAt > currentTime : false;
 }
 
@@ -13,8 +13,8 @@ function buildSubscriptionStatus(
   currentTime: Date,
 ): BillingStatus['subscription'] {
   // The stored state stays `active` until the store's notification arrives.
-  const hasLapsed = expiresAt !== null && expiresAt <= currentTime;
-  return { plan, storePlatform, state: hasLapsed ? 'expired' : state, expiresAt, willRenew };
+  const hasExpired = expiresAt !== null && expiresAt <= currentTime;
+  return { plan, storePlatform, state: hasExpired ? 'expired' : state, expiresAt, willRenew };
 }
 
 function buildBoostStatus(boostExpiresAt: Date | null, currentTime: Date): BillingStatus['boost'] {
@@ -30,10 +30,10 @@ function buildBoostStatus(boostExpiresAt: Date | null, currentTime: Date): Billi
 
 export async function hasPremium(context: RequestContext): Promise<boolean> {
   const entitlement = await findEntitlement(context.transaction, context.userId);
-  return grantsAccess(entitlement, context.currentTime);
+  return isEntitlementActive(entitlement, context.currentTime);
 }
 
-export async function requirePremium(context: RequestContext): Promise<void> {
+export async function assertPremium(context: RequestContext): Promise<void> {
   if (!(await hasPremium(context))) {
     throw new ApiError(402, 'premium_required', `userId ${context.userId} has no entitlement`);
   }
@@ -43,7 +43,7 @@ export async function getBillingStatus(context: RequestContext): Promise<Billing
   const { transaction, userId, currentTime } = context;
   const entitlement = await findEntitlement(transaction, userId);
   return {
-    isPremium: grantsAccess(entitlement, currentTime),
+    isPremium: isEntitlementActive(entitlement, currentTime),
     subscription: entitlement ? buildSubscriptionStatus(entitlement, currentTime) : null,
     boost: buildBoostStatus(entitlement?.boostExpiresAt ?? null, currentTime),
   };
@@ -51,7 +51,7 @@ export async function getBillingStatus(context: RequestContext): Promise<Billing
 
 /** A request during a running boost returns that boost, so a retry succeeds. */
 export async function startBoost(context: RequestContext): Promise<BillingStatus> {
-  await requirePremium(context);
+  await assertPremium(context);
   const boostExpiresAt = addDuration(context.currentTime, BOOST_DURATION_MS);
   await updateBoostExpiry(context.transaction, context.userId, {
     boostExpiresAt,

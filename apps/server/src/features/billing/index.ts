@@ -1,3 +1,3 @@
-export { hasPremium, requirePremium } from './entitlement-service.ts';
+export { hasPremium, assertPremium } from './entitlement-service.ts';
 export { billingJobHandlers } from './jobs.ts';
 export { registerBillingRoutes } from './routes.ts';

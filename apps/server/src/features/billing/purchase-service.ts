@@ -8,10 +8,13 @@ import {
   StoreVerificationError,
   type SubscriptionStore,
 } from '../../providers/stores/subscription-store.ts';
-import { saveSubscription } from './save-subscription.ts';
 import type { PurchaseInput } from './schemas.ts';
+import { saveSubscription } from './subscription-service.ts';
 
-function getStore({ providers }: Dependencies, storePlatform: DevicePlatform): SubscriptionStore {
+function getConfiguredStore(
+  { providers }: Dependencies,
+  storePlatform: DevicePlatform,
+): SubscriptionStore {
   const store = providers.stores[storePlatform];
   if (!store) {
     throw new ApiError(404, 'store_not_configured', `storePlatform ${storePlatform} has no store`);
@@ -38,7 +41,7 @@ export async function submitPurchase(
   userId: string,
   { storePlatform, purchaseToken }: PurchaseInput,
 ): Promise<void> {
-  const store = getStore(dependencies, storePlatform);
+  const store = getConfiguredStore(dependencies, storePlatform);
   const subscription = await store.verifyPurchase(purchaseToken).catch(throwAsApiError);
   const plan = findPlan(dependencies.settings, subscription.productId);
   if (!plan) {
@@ -61,7 +64,7 @@ export async function processStoreNotification(
   storePlatform: DevicePlatform,
   { body, headers }: { body: unknown; headers: IncomingHttpHeaders },
 ): Promise<void> {
-  const store = getStore(dependencies, storePlatform);
+  const store = getConfiguredStore(dependencies, storePlatform);
   const { notificationId, subscription } = await store
     .verifyNotification(body, headers)
     .catch(throwAsApiError);

@@ -1,5 +1,6 @@
 import { DEVICE_PLATFORMS, SUBSCRIPTION_PLANS } from '@overlap/domain';
 import { z } from 'zod';
+import { SUBSCRIPTION_STATES } from '../../providers/stores/subscription-store.ts';
 
 // An App Store token is a JWS with three certificates, about 6 KB.
 const MAX_PURCHASE_TOKEN_LENGTH = 32_768;
@@ -18,7 +19,7 @@ export const billingStatusSchema = z
       .object({
         plan: z.enum(SUBSCRIPTION_PLANS),
         storePlatform: z.enum(DEVICE_PLATFORMS).nullable(),
-        state: z.enum(['pending', 'active', 'grace_period', 'billing_retry', 'paused', 'expired']),
+        state: z.enum(SUBSCRIPTION_STATES),
         expiresAt: z.date().nullable(),
         willRenew: z.boolean(),
       })

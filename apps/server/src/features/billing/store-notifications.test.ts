@@ -9,7 +9,7 @@ import { createMember } from '../../../test/factories.ts';
 import type { SubscriptionEvent } from '../../../test/stores/loopback-store.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
-import { saveSubscription } from './save-subscription.ts';
+import { saveSubscription } from './subscription-service.ts';
 
 const { server, appStore, googlePlay } = await setUpBillingServer();
 const stores = [appStore, googlePlay];

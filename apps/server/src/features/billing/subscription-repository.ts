@@ -1,13 +1,13 @@
 import type { DevicePlatform } from '@overlap/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import type { DB, UserStatus } from '../../database/schema.generated.ts';
+import type { StoreSubscriptions, UserStatus } from '../../database/schema.generated.ts';
 
-type SubscriptionRow = Selectable<DB['storeSubscriptions']>;
+type SubscriptionRow = Selectable<StoreSubscriptions>;
 
 /**
- * Serializes every subscription write. Row locks would not do: a new subscription has no row, and
- * one write can change the entitlements of several members.
+ * Serializes every subscription write. Row locks are insufficient: a new subscription has no row,
+ * and one write can change the entitlements of several members.
  */
 export async function lockSubscriptions(transaction: Transaction): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended('store_subscriptions', 0))`.execute(
@@ -22,7 +22,7 @@ export function findSubscriptionRow(
   return transaction
     .selectFrom('storeSubscriptions')
     .selectAll()
-    .where((builder) => builder.and(key))
+    .where((expression) => expression.and(key))
     .executeTakeFirst();
 }
 

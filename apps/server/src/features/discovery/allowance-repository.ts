@@ -31,12 +31,3 @@ export async function upsertLikeCounts(
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(counts))
     .execute();
 }
-
-export async function getTimeZone(transaction: Transaction, userId: string): Promise<string> {
-  const { timeZone } = await transaction
-    .selectFrom('users')
-    .select('timeZone')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return timeZone;
-}

@@ -2,9 +2,9 @@ import { DAILY_LIKE_LIMITS, type LikeKind } from '@overlap/domain';
 import { Temporal } from 'temporal-polyfill';
 import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
+import { computeLocalDate, getTimeZone } from '../profiles/index.ts';
 import {
   findLikeCounts,
-  getTimeZone,
   lockLikeCounts,
   upsertLikeCounts,
   type LikeCounts,
@@ -22,9 +22,7 @@ async function getCurrentCounts(context: RequestContext): Promise<LikeCounts> {
   }
 
   const timeZone = await getTimeZone(transaction, userId);
-  let localDate = Temporal.Instant.fromEpochMilliseconds(currentTime.getTime())
-    .toZonedDateTimeISO(timeZone)
-    .toPlainDate();
+  let localDate = computeLocalDate(currentTime, timeZone);
   // Each date has one allowance, or moving one zone west every hour would reset it every hour.
   if (storedCounts && localDate.toString() <= storedCounts.localDate) {
     localDate = Temporal.PlainDate.from(storedCounts.localDate).add({ days: 1 });
@@ -46,7 +44,7 @@ export async function getLikeAllowance(
 }
 
 /** Throws `like_limit_reached` or `super_like_limit_reached` when none of `kind` remains. */
-export async function spendLikeAllowance(context: RequestContext, kind: LikeKind): Promise<void> {
+export async function consumeLikeAllowance(context: RequestContext, kind: LikeKind): Promise<void> {
   await lockLikeCounts(context.transaction, context.userId);
   const counts = await getCurrentCounts(context);
   const column = COUNT_COLUMNS[kind];

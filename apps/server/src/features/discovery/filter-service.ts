@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DEFAULT_ADVANCED_FILTERS, type DiscoveryFilters } from '@overlap/domain';
 import type { RequestContext } from '../../http/request-context.ts';
-import { requirePremium } from '../billing/index.ts';
+import { assertPremium } from '../billing/index.ts';
 import { getCardFilters, upsertFilters } from './filter-repository.ts';
 import { getOwnAttributes } from './member-access.ts';
 
@@ -21,7 +21,7 @@ export async function saveFilters(
     !isDeepStrictEqual(filters.advanced, savedFilters.advanced) &&
     !isDeepStrictEqual(filters.advanced, DEFAULT_ADVANCED_FILTERS)
   ) {
-    await requirePremium(context);
+    await assertPremium(context);
   }
   await upsertFilters(context.transaction, context.userId, filters);
   return filters;

@@ -50,7 +50,7 @@ async function canViewUnmatchedMember(
   const isEligible = createEligibilityPredicate(viewer);
   const distanceKm = computePairDistanceKm(viewer.attributes, attributes);
   const location = context.store.findMember(userKey);
-  if (location && isEligible(location.partition, location.row, distanceKm)) {
+  if (location && isEligible(location.partition, location.rowIndex, distanceKm)) {
     return true;
   }
   return (

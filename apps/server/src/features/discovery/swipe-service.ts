@@ -1,8 +1,8 @@
 import { NotFoundError } from '../../http/api-error.ts';
 import { hasPremium } from '../billing/index.ts';
 import { createMatch, lockPair } from '../matches/index.ts';
-import { getLikeAllowance, spendLikeAllowance } from './allowance-service.ts';
-import { postComments, prepareComment } from './like-comments.ts';
+import { consumeLikeAllowance, getLikeAllowance } from './allowance-service.ts';
+import { appendLikeComments, prepareLikeComment } from './like-comment-service.ts';
 import { getMemberAccess, type DiscoveryContext, type MemberAccess } from './member-access.ts';
 import { computePairCompatibility } from './member-profile.ts';
 import type { SwipeInput, SwipeResult } from './schemas.ts';
@@ -15,7 +15,7 @@ import {
 } from './swipe-repository.ts';
 
 /** Creates the match of a reciprocated like, and returns its id. */
-async function completeMatch(
+async function createMutualMatch(
   context: DiscoveryContext,
   { viewer, other }: MemberAccess,
   sentLike: Like,
@@ -26,7 +26,7 @@ async function completeMatch(
   const compatibility = computePairCompatibility(viewer.attributes, other.attributes);
   const match = await createMatch(context, [context.userId, other.id], compatibility);
   const receivedLike = await getReceivedLike(context.transaction, other.userKey);
-  await postComments(context, match, [receivedLike, sentLike]);
+  await appendLikeComments(context, match, [receivedLike, sentLike]);
   return match.id;
 }
 
@@ -48,18 +48,20 @@ export async function recordSwipe(
   }
 
   if (kind !== 'pass' && !isPremium) {
-    await spendLikeAllowance(context, kind);
+    await consumeLikeAllowance(context, kind);
   }
   const swipe = await upsertSwipe(transaction, {
     swiperKey,
     targetKey: other.userKey,
     kind,
     createdAt: currentTime,
-    ...(comment && (await prepareComment(context, other, comment, isWarningConfirmed))),
+    ...(comment && (await prepareLikeComment(context, other, comment, isWarningConfirmed))),
   });
   const isMutual = kind !== 'pass' && viewer.likerKeys.has(other.userKey);
   return {
-    matchId: isMutual ? await completeMatch(context, access, { ...swipe, senderId: userId }) : null,
+    matchId: isMutual
+      ? await createMutualMatch(context, access, { ...swipe, senderId: userId })
+      : null,
     allowance: await getLikeAllowance(context, isPremium),
   };
 }

@@ -1,5 +1,5 @@
 import formBody from '@fastify/formbody';
-import { identifierInputSchema, signInCodeSchema } from '@overlap/domain';
+import { identifierInputSchema } from '@overlap/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../../http/route-types.ts';
@@ -7,6 +7,7 @@ import { requestDeletion } from '../accounts/index.ts';
 import {
   CODE_ATTEMPT_RATE_LIMIT,
   CODE_REQUEST_RATE_LIMIT,
+  codeInputSchema,
   findUserByIdentifier,
   issueCode,
   redeemCode,
@@ -14,8 +15,8 @@ import {
 } from '../auth/index.ts';
 import { sendPage } from './pages.ts';
 
-const TITLE = 'Delete your account';
-const START_PATH = '/delete-account';
+const PAGE_TITLE = 'Delete your account';
+const IDENTIFIER_FORM_PATH = '/delete-account';
 const CONFIRMATION_PATH = '/delete-account/confirmation';
 const FORM_MEDIA_TYPES = ['application/x-www-form-urlencoded'];
 
@@ -49,7 +50,7 @@ function sendFormError(
     : INVALID_IDENTIFIER_MESSAGE;
   const errorMessage = error.validation ? validationMessage : ERROR_MESSAGES[error.code];
   return sendPage(reply.code(statusCode), isCodeForm ? 'deletionCode' : 'deletionIdentifier', {
-    title: TITLE,
+    title: PAGE_TITLE,
     identifier,
     errorMessage: errorMessage ?? DEFAULT_ERROR_MESSAGE,
   });
@@ -60,12 +61,12 @@ export async function registerDeletionPageRoutes(app: App): Promise<void> {
   await app.register(formBody);
   app.setErrorHandler(sendFormError);
 
-  app.get(START_PATH, { config: { access: 'public' } }, (_request, reply) =>
-    sendPage(reply, 'deletionIdentifier', { title: TITLE }),
+  app.get(IDENTIFIER_FORM_PATH, { config: { access: 'public' } }, (_request, reply) =>
+    sendPage(reply, 'deletionIdentifier', { title: PAGE_TITLE }),
   );
 
   app.post(
-    START_PATH,
+    IDENTIFIER_FORM_PATH,
     {
       config: { access: 'public', rateLimit: CODE_REQUEST_RATE_LIMIT },
       schema: { consumes: FORM_MEDIA_TYPES, body: identifierInputSchema },
@@ -73,7 +74,7 @@ export async function registerDeletionPageRoutes(app: App): Promise<void> {
     async ({ body }, reply) => {
       const identifier = requireIdentifier(body);
       await issueCode(app.dependencies, identifier);
-      return sendPage(reply, 'deletionCode', { title: TITLE, identifier: identifier.value });
+      return sendPage(reply, 'deletionCode', { title: PAGE_TITLE, identifier: identifier.value });
     },
   );
 
@@ -83,10 +84,7 @@ export async function registerDeletionPageRoutes(app: App): Promise<void> {
       config: { access: 'public', rateLimit: CODE_ATTEMPT_RATE_LIMIT },
       schema: {
         consumes: FORM_MEDIA_TYPES,
-        body: identifierInputSchema.extend({
-          code: signInCodeSchema,
-          confirmation: z.literal('on'),
-        }),
+        body: codeInputSchema.extend({ confirmation: z.literal('on') }),
       },
     },
     async ({ body }, reply) => {
@@ -97,7 +95,7 @@ export async function registerDeletionPageRoutes(app: App): Promise<void> {
           await requestDeletion(context, user.id);
         }
       });
-      return sendPage(reply, 'deletionResult', { title: TITLE, identifier: identifier.value });
+      return sendPage(reply, 'deletionResult', { title: PAGE_TITLE, identifier: identifier.value });
     },
   );
 }

@@ -1,12 +1,6 @@
 export { registerPhotoRoutes } from './routes.ts';
 export { deleteFileJob, photoJobHandlers } from './jobs.ts';
-export {
-  buildPhoto,
-  getPhotoFileKey,
-  getUserDirectoryKey,
-  photoSchema,
-  type Photo,
-} from './photo-files.ts';
+export { buildPhoto, getPhotoFileKey, getUserDirectoryKey, photoSchema } from './photo-files.ts';
 export { acceptImageUploads, imageBodySchema } from './image-uploads.ts';
 export { normalizeImage } from './normalize-image.ts';
 export { approvePhoto, rejectPhoto } from './review-service.ts';

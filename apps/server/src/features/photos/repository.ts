@@ -9,7 +9,7 @@ export interface PhotoRow {
   state: PhotoState;
 }
 
-export function selectPhotos(transaction: Transaction, userId: string): Promise<PhotoRow[]> {
+export function listPhotos(transaction: Transaction, userId: string): Promise<PhotoRow[]> {
   return transaction
     .selectFrom('photos')
     .select(['id', 'idempotencyKey', 'position', 'state'])
@@ -18,14 +18,14 @@ export function selectPhotos(transaction: Transaction, userId: string): Promise<
     .execute();
 }
 
-export async function selectPhotosForUpdate(
+export async function listPhotosForUpdate(
   transaction: Transaction,
   userId: string,
 ): Promise<PhotoRow[]> {
   // Row locks would not cover the rows that concurrent uploads are about to insert.
   const lockName = `photos:${userId}`;
   await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
-  return selectPhotos(transaction, userId);
+  return listPhotos(transaction, userId);
 }
 
 export function insertPhoto(

@@ -8,8 +8,8 @@ import { buildPhoto, getPhotoFileKey } from './photo-files.ts';
 import {
   deletePhotoRow,
   insertPhoto,
-  selectPhotos,
-  selectPhotosForUpdate,
+  listPhotos,
+  listPhotosForUpdate,
   updatePhotoPositions,
   type PhotoRow,
 } from './repository.ts';
@@ -20,7 +20,7 @@ function buildOwnPhoto(context: RequestContext, { id, state }: PhotoRow): OwnPho
 }
 
 export async function listOwnPhotos(context: RequestContext): Promise<OwnPhoto[]> {
-  const photos = await selectPhotos(context.transaction, context.userId);
+  const photos = await listPhotos(context.transaction, context.userId);
   return photos.map((photo) => buildOwnPhoto(context, photo));
 }
 
@@ -31,7 +31,7 @@ export async function addPhoto(
   normalizedImage: Uint8Array,
 ): Promise<OwnPhoto> {
   const { transaction, userId, providers } = context;
-  const photos = await selectPhotosForUpdate(transaction, userId);
+  const photos = await listPhotosForUpdate(transaction, userId);
   const existingPhoto = photos.find((photo) => photo.idempotencyKey === idempotencyKey);
   if (existingPhoto) {
     return buildOwnPhoto(context, existingPhoto);
@@ -58,7 +58,7 @@ export async function reorderPhotos(
   { transaction, userId }: RequestContext,
   photoIds: string[],
 ): Promise<string[]> {
-  const photos = await selectPhotosForUpdate(transaction, userId);
+  const photos = await listPhotosForUpdate(transaction, userId);
   const ownIds = photos.map((photo) => photo.id);
   const orderedIds = [...new Set([...photoIds, ...ownIds])].filter((id) => ownIds.includes(id));
   await updatePhotoPositions(transaction, orderedIds);
@@ -81,7 +81,7 @@ export async function deletePhoto(
 
 /** Succeeds if the member has no such photo, so that a retry does too. */
 export async function deleteOwnPhoto(context: RequestContext, photoId: string): Promise<void> {
-  const photos = await selectPhotosForUpdate(context.transaction, context.userId);
+  const photos = await listPhotosForUpdate(context.transaction, context.userId);
   if (photos.some((photo) => photo.id === photoId)) {
     await deletePhoto(context, photoId);
   }

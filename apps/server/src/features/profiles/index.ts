@@ -1,6 +1,3 @@
 export { registerProfileRoutes } from './routes.ts';
-export {
-  loadMemberSummaries,
-  memberSummarySchema,
-  type MemberSummary,
-} from './member-summaries.ts';
+export { loadMemberSummaries, memberSummarySchema } from './member-summaries.ts';
+export { computeLocalDate, getTimeZone } from './time-zone.ts';

@@ -12,10 +12,7 @@ import type { OwnProfile, VisibilityChange } from './schemas.ts';
 type ChapterTable =
   'profiles' | 'profileDescriptions' | 'profileLifestyles' | 'profileValues' | 'profilePreferences';
 
-export async function selectOwnProfile(
-  transaction: Transaction,
-  userId: string,
-): Promise<OwnProfile> {
+export async function getOwnProfile(transaction: Transaction, userId: string): Promise<OwnProfile> {
   const profile = await transaction
     .selectFrom('profiles')
     .selectAll()
@@ -68,7 +65,7 @@ export async function upsertChapterRow<Table extends ChapterTable>(
     .execute();
 }
 
-export async function selectOnboardingStepForUpdate(
+export async function getOnboardingStepForUpdate(
   transaction: Transaction,
   userId: string,
 ): Promise<number> {

@@ -4,10 +4,10 @@ import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
 import { NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
 import { registerCurrentUserRoutes } from './current-user-routes.ts';
-import { selectOwnProfile } from './repository.ts';
+import { getOwnProfile } from './repository.ts';
 import { ownProfileSchema, visibilityChangeSchema } from './schemas.ts';
 import { changeVisibility, saveChapter } from './service.ts';
-import { setTimeZone, timeZoneNameSchema } from './time-zone.ts';
+import { timeZoneNameSchema, updateTimeZone } from './time-zone.ts';
 
 const CHAPTER_SAVE_RATE_LIMIT: RateLimit = {
   name: 'chapter_save',
@@ -19,9 +19,7 @@ export function registerProfileRoutes(app: App): void {
   registerCurrentUserRoutes(app);
 
   app.get('/v1/me/profile', { schema: { response: { 200: ownProfileSchema } } }, (request) =>
-    runRequestTransaction(request, ({ transaction, userId }) =>
-      selectOwnProfile(transaction, userId),
-    ),
+    runRequestTransaction(request, ({ transaction, userId }) => getOwnProfile(transaction, userId)),
   );
 
   for (const chapter of PROFILE_CHAPTERS) {
@@ -47,6 +45,6 @@ export function registerProfileRoutes(app: App): void {
     '/v1/me/time-zone',
     { schema: { body: z.object({ timeZone: timeZoneNameSchema }), response: NO_CONTENT_RESPONSE } },
     (request) =>
-      runRequestTransaction(request, (context) => setTimeZone(context, request.body.timeZone)),
+      runRequestTransaction(request, (context) => updateTimeZone(context, request.body.timeZone)),
   );
 }

@@ -20,21 +20,21 @@ import { reorderPhotos } from '../photos/index.ts';
 import { screenProfileText } from '../screening/index.ts';
 import {
   advanceOnboardingStep,
-  selectOnboardingStepForUpdate,
-  selectOwnProfile,
+  getOnboardingStepForUpdate,
+  getOwnProfile,
   updateVisibility,
   upsertChapterRow,
 } from './repository.ts';
 import type { OwnProfile, VisibilityChange } from './schemas.ts';
-import { getLocalDate } from './time-zone.ts';
+import { computeLocalDate, getTimeZone } from './time-zone.ts';
 
 const BIRTHDATE_ERROR_MESSAGES: Record<BirthdateViolation, string> = {
   under_age: `birthdate gives an age below ${MIN_AGE}`,
   implausible_birthdate: 'birthdate is in the future or too far in the past',
 };
 
-async function requireOnboardingStep(context: RequestContext, minStep: number): Promise<void> {
-  const onboardingStep = await selectOnboardingStepForUpdate(context.transaction, context.userId);
+async function assertOnboardingStep(context: RequestContext, minStep: number): Promise<void> {
+  const onboardingStep = await getOnboardingStepForUpdate(context.transaction, context.userId);
   if (onboardingStep < minStep) {
     throw new ApiError(
       409,
@@ -51,7 +51,9 @@ async function screenProfileTexts(context: RequestContext, texts: string[]): Pro
 }
 
 async function writeBasics(context: RequestContext, basics: BasicsChapter): Promise<void> {
-  const violation = findBirthdateViolation(basics.birthdate, await getLocalDate(context));
+  const timeZone = await getTimeZone(context.transaction, context.userId);
+  const localDate = computeLocalDate(context.currentTime, timeZone);
+  const violation = findBirthdateViolation(basics.birthdate, localDate.toString());
   if (violation) {
     throw new ApiError(422, violation, BIRTHDATE_ERROR_MESSAGES[violation]);
   }
@@ -60,7 +62,8 @@ async function writeBasics(context: RequestContext, basics: BasicsChapter): Prom
 }
 
 async function writePhotos(context: RequestContext, { photoIds }: PhotosChapter): Promise<void> {
-  const { length: photoCount } = await reorderPhotos(context, photoIds);
+  const ownPhotoIds = await reorderPhotos(context, photoIds);
+  const photoCount = ownPhotoIds.length;
   if (photoCount < MIN_PHOTO_COUNT) {
     throw new ApiError(
       409,
@@ -124,19 +127,19 @@ export async function saveChapter<Chapter extends ProfileChapter>(
   answers: ChapterAnswers[Chapter],
 ): Promise<OwnProfile> {
   const chapterIndex = PROFILE_CHAPTERS.indexOf(chapter);
-  await requireOnboardingStep(context, chapterIndex);
+  await assertOnboardingStep(context, chapterIndex);
   await CHAPTER_WRITERS[chapter](context, answers);
   await advanceOnboardingStep(context.transaction, context.userId, chapterIndex + 1);
   context.queueSignal(context.userId, { type: 'account_changed' });
-  return selectOwnProfile(context.transaction, context.userId);
+  return getOwnProfile(context.transaction, context.userId);
 }
 
 export async function changeVisibility(
   context: RequestContext,
   change: VisibilityChange,
 ): Promise<OwnProfile> {
-  await requireOnboardingStep(context, 1);
+  await assertOnboardingStep(context, 1);
   await updateVisibility(context.transaction, context.userId, change);
   context.queueSignal(context.userId, { type: 'account_changed' });
-  return selectOwnProfile(context.transaction, context.userId);
+  return getOwnProfile(context.transaction, context.userId);
 }

@@ -1,5 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
+import type { Transaction } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 
@@ -17,7 +18,7 @@ function normalizeTimeZone(timeZone: string): string {
   }
 }
 
-export async function setTimeZone(context: RequestContext, timeZone: string): Promise<void> {
+export async function updateTimeZone(context: RequestContext, timeZone: string): Promise<void> {
   await context.transaction
     .updateTable('users')
     .set({ timeZone: normalizeTimeZone(timeZone) })
@@ -25,15 +26,17 @@ export async function setTimeZone(context: RequestContext, timeZone: string): Pr
     .execute();
 }
 
-/** Returns the current `YYYY-MM-DD` date in the member's time zone. */
-export async function getLocalDate(context: RequestContext): Promise<string> {
-  const { timeZone } = await context.transaction
+export async function getTimeZone(transaction: Transaction, userId: string): Promise<string> {
+  const { timeZone } = await transaction
     .selectFrom('users')
     .select('timeZone')
-    .where('id', '=', context.userId)
+    .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return Temporal.Instant.fromEpochMilliseconds(context.currentTime.getTime())
+  return timeZone;
+}
+
+export function computeLocalDate(time: Date, timeZone: string): Temporal.PlainDate {
+  return Temporal.Instant.fromEpochMilliseconds(time.getTime())
     .toZonedDateTimeISO(timeZone)
-    .toPlainDate()
-    .toString();
+    .toPlainDate();
 }

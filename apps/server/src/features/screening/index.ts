@@ -1,1 +1,1 @@
-export { screenProfileText, screenText } from './screen-text.ts';
+export { screenProfileText, screenText } from './service.ts';

@@ -1,5 +1,6 @@
 import { APP_NAME } from '@overlap/domain';
 import { createTransport } from 'nodemailer';
+import { waitWithTimeout } from '../wait-with-timeout.ts';
 import { buildCodeMessage } from './code-message.ts';
 import type { CodeSender } from './code-sender.ts';
 import { createDeliveryError } from './delivery-error.ts';
@@ -46,16 +47,4 @@ export function createSmtpCodeSender({
       }
     },
   };
-}
-
-async function waitWithTimeout(operation: Promise<unknown>, timeoutMs: number): Promise<void> {
-  const timeout = Promise.withResolvers<never>();
-  const timer = setTimeout(() => {
-    timeout.reject(new DOMException(`timeoutMs ${timeoutMs} elapsed`, 'TimeoutError'));
-  }, timeoutMs);
-  try {
-    await Promise.race([operation, timeout.promise]);
-  } finally {
-    clearTimeout(timer);
-  }
 }

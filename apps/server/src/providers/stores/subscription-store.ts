@@ -5,8 +5,19 @@ import type { IncomingHttpHeaders } from 'node:http';
  * `billing_retry` is Google Play's account hold. `expired` includes refunded and revoked.
  * Only Google Play reports `pending` (payment not yet received) and `paused`.
  */
-export type SubscriptionState =
-  'pending' | 'active' | 'grace_period' | 'billing_retry' | 'paused' | 'expired';
+export const SUBSCRIPTION_STATES = [
+  'pending',
+  'active',
+  'grace_period',
+  'billing_retry',
+  'paused',
+  'expired',
+] as const;
+export type SubscriptionState = (typeof SUBSCRIPTION_STATES)[number];
+
+export function grantsAccess(state: SubscriptionState): boolean {
+  return state === 'active' || state === 'grace_period';
+}
 
 /** The state of one subscription, as the store's API reported it. */
 export interface StoreSubscription {
@@ -28,7 +39,7 @@ export interface StoreSubscription {
   needsAcknowledgement: boolean;
   /**
    * When the API request started. The caller discards a state older than the stored one. The
-   * response time would not do: a delayed response would overwrite a newer state.
+   * response time is unsuitable: a delayed response would overwrite a newer state.
    */
   observedAt: Date;
 }

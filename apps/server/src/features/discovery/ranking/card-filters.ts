@@ -17,14 +17,14 @@ export type CardFilters = Pick<DiscoveryFilters, 'goals' | 'advanced'>;
 export function createFilterPredicate(
   viewer: MemberAttributes,
   filters: CardFilters,
-): (partition: Partition, row: number) => boolean {
+): (partition: Partition, rowIndex: number) => boolean {
   const { lifestyleRanges, isVerifiedOnly, minTrustScore } = filters.advanced;
   const goals = encodeGoals(filterGoals(filters.goals, hasDiscoverableSocialProtection(viewer)));
   const values = encodeTopValues(filters.advanced.values);
-  return (partition, row) =>
-    (goals === 0 || (goals & partition.readValue(COLUMNS.goals, row)) !== 0) &&
-    (values === 0 || (values & partition.readValue(COLUMNS.topValues, row)) !== 0) &&
-    (!isVerifiedOnly || partition.readValue(COLUMNS.isVerified, row) === 1) &&
-    partition.readValue(COLUMNS.trustScore, row) >= minTrustScore &&
-    isLifestyleInRanges(partition.readValue(COLUMNS.lifestyle, row), lifestyleRanges);
+  return (partition, rowIndex) =>
+    (goals === 0 || (goals & partition.readValue(COLUMNS.goals, rowIndex)) !== 0) &&
+    (values === 0 || (values & partition.readValue(COLUMNS.topValues, rowIndex)) !== 0) &&
+    (!isVerifiedOnly || partition.readValue(COLUMNS.isVerified, rowIndex) === 1) &&
+    partition.readValue(COLUMNS.trustScore, rowIndex) >= minTrustScore &&
+    isLifestyleInRanges(partition.readValue(COLUMNS.lifestyle, rowIndex), lifestyleRanges);
 }

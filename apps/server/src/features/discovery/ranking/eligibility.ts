@@ -1,20 +1,16 @@
 import {
   DAY_MS,
   encodeGoals,
+  formatUtcDate,
   MAX_AGE_PREFERENCE,
   MIN_AGE,
   MIN_PHOTO_COUNT,
   MIN_VISIBLE_TRUST_SCORE,
   MINUTE_MS,
 } from '@overlap/domain';
-import {
-  computeMemberAge,
-  formatUtcDate,
-  listScoredGoals,
-  type MemberAttributes,
-} from './member-attributes.ts';
+import { computeMemberAge, listScoredGoals, type MemberAttributes } from './member-attributes.ts';
 import type { MemberStore } from './member-store.ts';
-import { COLUMNS, encodeDate, ENCODED_YEAR, encodeGenders, type Partition } from './partition.ts';
+import { COLUMNS, ENCODED_YEAR, encodeDate, encodeGenders, type Partition } from './partition.ts';
 
 const INACTIVITY_TIMEOUT_MS = 90 * DAY_MS;
 const SOCIAL_PROTECTION_MASK = encodeGoals(['social_protection']);
@@ -58,17 +54,19 @@ function satisfiesSocialProtection(goalsA: number, goalsB: number): boolean {
 }
 
 /** Tests whether the viewer may know that a member exists. No preference affects it. */
-function createVisibilityPredicate(viewer: Viewer): (partition: Partition, row: number) => boolean {
+function createVisibilityPredicate(
+  viewer: Viewer,
+): (partition: Partition, rowIndex: number) => boolean {
   const { attributes, currentTime, excludedKeys, likerKeys } = viewer;
-  const inactiveMinute = (currentTime.getTime() - INACTIVITY_TIMEOUT_MS) / MINUTE_MS;
+  const inactivityCutoffMinute = (currentTime.getTime() - INACTIVITY_TIMEOUT_MS) / MINUTE_MS;
   const goals = encodeGoals(listScoredGoals(attributes));
-  return (partition, row) => {
-    const userKey = partition.readValue(COLUMNS.userKey, row);
+  return (partition, rowIndex) => {
+    const userKey = partition.readValue(COLUMNS.userKey, rowIndex);
     return (
       userKey !== attributes.userKey &&
-      partition.readValue(COLUMNS.lastActiveMinute, row) > inactiveMinute &&
-      satisfiesSocialProtection(goals, partition.readValue(COLUMNS.goals, row)) &&
-      (partition.readValue(COLUMNS.isIncognito, row) === 0 || likerKeys.has(userKey)) &&
+      partition.readValue(COLUMNS.lastActiveMinute, rowIndex) > inactivityCutoffMinute &&
+      satisfiesSocialProtection(goals, partition.readValue(COLUMNS.goals, rowIndex)) &&
+      (partition.readValue(COLUMNS.isIncognito, rowIndex) === 0 || likerKeys.has(userKey)) &&
       !excludedKeys.has(userKey)
     );
   };
@@ -79,14 +77,14 @@ export function listVisibleLikerKeys(store: MemberStore, viewer: Viewer): number
   const isVisible = createVisibilityPredicate(viewer);
   return [...viewer.likerKeys].filter((userKey) => {
     const location = store.findMember(userKey);
-    return location && isVisible(location.partition, location.row);
+    return location && isVisible(location.partition, location.rowIndex);
   });
 }
 
 /** Tests whether a member is visible, and both fit each other's gender, age and distance. */
 export function createEligibilityPredicate(
   viewer: Viewer,
-): (partition: Partition, row: number, distanceKm: number) => boolean {
+): (partition: Partition, rowIndex: number, distanceKm: number) => boolean {
   const { attributes, currentTime } = viewer;
   const { minAge, maxAge, maxDistanceKm } = attributes;
   const isVisible = createVisibilityPredicate(viewer);
@@ -98,13 +96,13 @@ export function createEligibilityPredicate(
   const minBirthdate =
     maxAge < MAX_AGE_PREFERENCE ? currentDate - (maxAge + 1) * ENCODED_YEAR + 1 : 0;
 
-  return (partition, row, distanceKm) =>
-    partition.readValue(COLUMNS.birthdate, row) >= minBirthdate &&
-    partition.readValue(COLUMNS.birthdate, row) <= maxBirthdate &&
-    age >= partition.readValue(COLUMNS.minAge, row) &&
-    age <= partition.readValue(COLUMNS.maxAge, row) &&
-    (gender & partition.readValue(COLUMNS.seeking, row)) !== 0 &&
+  return (partition, rowIndex, distanceKm) =>
+    partition.readValue(COLUMNS.birthdate, rowIndex) >= minBirthdate &&
+    partition.readValue(COLUMNS.birthdate, rowIndex) <= maxBirthdate &&
+    age >= partition.readValue(COLUMNS.minAge, rowIndex) &&
+    age <= partition.readValue(COLUMNS.maxAge, rowIndex) &&
+    (gender & partition.readValue(COLUMNS.seeking, rowIndex)) !== 0 &&
     (seeking & partition.encodedGender) !== 0 &&
-    distanceKm <= Math.min(maxDistanceKm, partition.readValue(COLUMNS.maxDistanceKm, row)) &&
-    isVisible(partition, row);
+    distanceKm <= Math.min(maxDistanceKm, partition.readValue(COLUMNS.maxDistanceKm, rowIndex)) &&
+    isVisible(partition, rowIndex);
 }

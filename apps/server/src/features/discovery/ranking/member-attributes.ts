@@ -1,5 +1,6 @@
 import {
   computeAge,
+  formatUtcDate,
   MIN_AGE,
   type Gender,
   type Goal,
@@ -46,10 +47,6 @@ export function listScoredGoals(member: MemberAttributes): Goal[] {
 
 export function hasDiscoverableSocialProtection(member: MemberAttributes): boolean {
   return listScoredGoals(member).includes('social_protection');
-}
-
-export function formatUtcDate(time: Date): string {
-  return time.toISOString().slice(0, 10);
 }
 
 /** Ages follow the UTC date, by which a member who signs up on turning 18 can still be 17. */

@@ -20,7 +20,7 @@ import { COLUMNS, type Partition } from './partition.ts';
 /** Returns the total score or, as soon as one is below `minScore`, an upper bound of it. */
 type MemberScorer = (
   partition: Partition,
-  row: number,
+  rowIndex: number,
   distanceKm: number,
   minScore: number,
 ) => number;
@@ -32,35 +32,41 @@ export function createMemberScorer(viewer: MemberAttributes): MemberScorer {
   const viewerLifestyle = encodeLifestyle(viewer.lifestyle);
   const interestFlags = createInterestFlags(viewer.interests);
 
-  return (partition, row, distanceKm, minScore) => {
-    const goals = computeGoalsScore(viewerGoals, partition.readValue(COLUMNS.goals, row));
+  return (partition, rowIndex, distanceKm, minScore) => {
+    const goals = computeGoalsScore(viewerGoals, partition.readValue(COLUMNS.goals, rowIndex));
     const proximity = computeProximityScore(
       distanceKm,
       viewer.maxDistanceKm,
-      partition.readValue(COLUMNS.maxDistanceKm, row),
+      partition.readValue(COLUMNS.maxDistanceKm, rowIndex),
     );
-    let bound = computeTotalScore(MAX_AXIS_SCORE, MAX_AXIS_SCORE, goals, proximity, MAX_AXIS_SCORE);
-    if (bound < minScore) {
-      return bound;
+    let upperBound = computeTotalScore(
+      MAX_AXIS_SCORE,
+      MAX_AXIS_SCORE,
+      goals,
+      proximity,
+      MAX_AXIS_SCORE,
+    );
+    if (upperBound < minScore) {
+      return upperBound;
     }
 
     const values = computeValuesScore(
       viewerRanking,
-      partition.readValue(COLUMNS.valueRanking, row),
+      partition.readValue(COLUMNS.valueRanking, rowIndex),
       viewerTopValues,
-      partition.readValue(COLUMNS.topValues, row),
+      partition.readValue(COLUMNS.topValues, rowIndex),
     );
     const lifestyle = computeLifestyleScore(
       viewerLifestyle,
-      partition.readValue(COLUMNS.lifestyle, row),
+      partition.readValue(COLUMNS.lifestyle, rowIndex),
     );
-    bound = computeTotalScore(lifestyle, values, goals, proximity, MAX_AXIS_SCORE);
-    if (bound < minScore) {
-      return bound;
+    upperBound = computeTotalScore(lifestyle, values, goals, proximity, MAX_AXIS_SCORE);
+    if (upperBound < minScore) {
+      return upperBound;
     }
 
     const interests = computeInterestsScore(
-      countSharedInterests(interestFlags, partition.interests, row * MAX_INTEREST_COUNT),
+      countSharedInterests(interestFlags, partition.interests, rowIndex * MAX_INTEREST_COUNT),
     );
     return computeTotalScore(lifestyle, values, goals, proximity, interests);
   };

@@ -7,7 +7,7 @@ const NO_PARTITION_ID = 0;
 
 export interface MemberLocation {
   partition: Partition;
-  row: number;
+  rowIndex: number;
 }
 
 function getPartitionId(cityId: number, gender: Gender): number {
@@ -25,7 +25,7 @@ export class MemberStore {
   readonly #partitions = new Map<number, Partition>();
   readonly #boostExpiryTimesMs = new Map<number, number>();
   #partitionIdsByUserKey = new Int32Array();
-  #rowsByUserKey = new Int32Array();
+  #rowIndexesByUserKey = new Int32Array();
 
   findPartition(cityId: number, gender: Gender): Partition | undefined {
     return this.#partitions.get(getPartitionId(cityId, gender));
@@ -34,7 +34,7 @@ export class MemberStore {
   /** The result is valid until the next write. */
   findMember(userKey: number): MemberLocation | undefined {
     const partition = this.#partitions.get(this.#partitionIdsByUserKey[userKey] ?? NO_PARTITION_ID);
-    return partition && { partition, row: this.#rowsByUserKey[userKey] ?? 0 };
+    return partition && { partition, rowIndex: this.#rowIndexesByUserKey[userKey] ?? 0 };
   }
 
   /** Also evicts the expired boosts, so that the next call does not iterate over them. */
@@ -50,18 +50,18 @@ export class MemberStore {
   /** `member` must not be in the store. */
   addMember(member: MemberAttributes): void {
     const { userKey, cityId, gender, boostExpiryTimeMs } = member;
-    if (userKey >= this.#rowsByUserKey.length) {
+    if (userKey >= this.#rowIndexesByUserKey.length) {
       const length = Math.ceil((userKey + 1) * GROWTH_FACTOR);
       this.#partitionIdsByUserKey = resizeArray(this.#partitionIdsByUserKey, length);
-      this.#rowsByUserKey = resizeArray(this.#rowsByUserKey, length);
+      this.#rowIndexesByUserKey = resizeArray(this.#rowIndexesByUserKey, length);
     }
     const partitionId = getPartitionId(cityId, gender);
     const partition = this.#partitions.get(partitionId) ?? new Partition(cityId, gender);
-    const row = partition.appendRow();
+    const rowIndex = partition.appendRow();
     this.#partitions.set(partitionId, partition);
     this.#partitionIdsByUserKey[userKey] = partitionId;
-    this.#rowsByUserKey[userKey] = row;
-    partition.writeRow(row, member);
+    this.#rowIndexesByUserKey[userKey] = rowIndex;
+    partition.writeRow(rowIndex, member);
     if (boostExpiryTimeMs) {
       this.#boostExpiryTimesMs.set(userKey, boostExpiryTimeMs);
     }
@@ -72,10 +72,10 @@ export class MemberStore {
     if (!location) {
       return;
     }
-    const { partition, row } = location;
+    const { partition, rowIndex } = location;
     const movedKey = partition.readValue(COLUMNS.userKey, partition.rowCount - 1);
-    partition.removeRow(row);
-    this.#rowsByUserKey[movedKey] = row;
+    partition.removeRow(rowIndex);
+    this.#rowIndexesByUserKey[movedKey] = rowIndex;
     this.#partitionIdsByUserKey[userKey] = NO_PARTITION_ID;
     this.#boostExpiryTimesMs.delete(userKey);
   }

@@ -61,8 +61,8 @@ export class Partition {
     this.encodedGender = encodeGenders([gender]);
   }
 
-  readValue(column: number, row: number): number {
-    return this.#columns[column * this.#capacity + row] ?? 0;
+  readValue(columnIndex: number, rowIndex: number): number {
+    return this.#columns[columnIndex * this.#capacity + rowIndex] ?? 0;
   }
 
   /** Returns the index of the new row. */
@@ -73,44 +73,45 @@ export class Partition {
     return this.rowCount++;
   }
 
-  writeRow(row: number, member: MemberAttributes): void {
+  writeRow(rowIndex: number, member: MemberAttributes): void {
     const lastActiveMinute = Math.floor(member.lastActiveTimeMs / MINUTE_MS);
-    this.#writeValue(COLUMNS.userKey, row, member.userKey);
-    this.#writeValue(COLUMNS.birthdate, row, encodeDate(member.birthdate));
-    this.#writeValue(COLUMNS.minAge, row, member.minAge);
-    this.#writeValue(COLUMNS.maxAge, row, member.maxAge);
-    this.#writeValue(COLUMNS.seeking, row, encodeGenders(member.seeking));
-    this.#writeValue(COLUMNS.maxDistanceKm, row, member.maxDistanceKm);
-    this.#writeValue(COLUMNS.lastActiveMinute, row, lastActiveMinute);
-    this.#writeValue(COLUMNS.isIncognito, row, Number(member.isIncognito));
-    this.#writeValue(COLUMNS.goals, row, encodeGoals(listScoredGoals(member)));
-    this.#writeValue(COLUMNS.valueRanking, row, encodeValueRanking(member.valueRanking));
-    this.#writeValue(COLUMNS.topValues, row, encodeTopValues(member.topValues));
-    this.#writeValue(COLUMNS.lifestyle, row, encodeLifestyle(member.lifestyle));
-    this.#writeValue(COLUMNS.isVerified, row, Number(member.isVerified));
-    this.#writeValue(COLUMNS.trustScore, row, member.trustScore);
-    this.interests.set(encodeInterests(member.interests), row * MAX_INTEREST_COUNT);
+    this.#writeValue(COLUMNS.userKey, rowIndex, member.userKey);
+    this.#writeValue(COLUMNS.birthdate, rowIndex, encodeDate(member.birthdate));
+    this.#writeValue(COLUMNS.minAge, rowIndex, member.minAge);
+    this.#writeValue(COLUMNS.maxAge, rowIndex, member.maxAge);
+    this.#writeValue(COLUMNS.seeking, rowIndex, encodeGenders(member.seeking));
+    this.#writeValue(COLUMNS.maxDistanceKm, rowIndex, member.maxDistanceKm);
+    this.#writeValue(COLUMNS.lastActiveMinute, rowIndex, lastActiveMinute);
+    this.#writeValue(COLUMNS.isIncognito, rowIndex, Number(member.isIncognito));
+    this.#writeValue(COLUMNS.goals, rowIndex, encodeGoals(listScoredGoals(member)));
+    this.#writeValue(COLUMNS.valueRanking, rowIndex, encodeValueRanking(member.valueRanking));
+    this.#writeValue(COLUMNS.topValues, rowIndex, encodeTopValues(member.topValues));
+    this.#writeValue(COLUMNS.lifestyle, rowIndex, encodeLifestyle(member.lifestyle));
+    this.#writeValue(COLUMNS.isVerified, rowIndex, Number(member.isVerified));
+    this.#writeValue(COLUMNS.trustScore, rowIndex, member.trustScore);
+    this.interests.set(encodeInterests(member.interests), rowIndex * MAX_INTEREST_COUNT);
   }
 
-  /** Moves the last row into the gap. */
-  removeRow(row: number): void {
-    const lastRow = --this.rowCount;
-    for (let column = 0; column < COLUMN_COUNT; column++) {
-      this.#writeValue(column, row, this.readValue(column, lastRow));
+  /** Overwrites the row at `rowIndex` with the last row. */
+  removeRow(rowIndex: number): void {
+    this.rowCount -= 1;
+    const lastRowIndex = this.rowCount;
+    for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
+      this.#writeValue(columnIndex, rowIndex, this.readValue(columnIndex, lastRowIndex));
     }
-    const offset = lastRow * MAX_INTEREST_COUNT;
-    this.interests.copyWithin(row * MAX_INTEREST_COUNT, offset, offset + MAX_INTEREST_COUNT);
+    const offset = lastRowIndex * MAX_INTEREST_COUNT;
+    this.interests.copyWithin(rowIndex * MAX_INTEREST_COUNT, offset, offset + MAX_INTEREST_COUNT);
   }
 
-  #writeValue(column: number, row: number, value: number): void {
-    this.#columns[column * this.#capacity + row] = value;
+  #writeValue(columnIndex: number, rowIndex: number, value: number): void {
+    this.#columns[columnIndex * this.#capacity + rowIndex] = value;
   }
 
   #growColumns(capacity: number): void {
     const columns = new Int32Array(capacity * COLUMN_COUNT);
-    for (let column = 0; column < COLUMN_COUNT; column++) {
-      for (let row = 0; row < this.rowCount; row++) {
-        columns[column * capacity + row] = this.readValue(column, row);
+    for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
+      for (let rowIndex = 0; rowIndex < this.rowCount; rowIndex++) {
+        columns[columnIndex * capacity + rowIndex] = this.readValue(columnIndex, rowIndex);
       }
     }
     const interests = new Uint16Array(capacity * MAX_INTEREST_COUNT);

@@ -6,11 +6,11 @@ import type { MemberLocation, MemberStore } from './member-store.ts';
 import { COLUMNS, type Partition } from './partition.ts';
 import { TopCandidates } from './top-candidates.ts';
 
-const CARD_COUNT = 20;
+export const CARD_COUNT = 20;
 const BOOST_PRIORITY = 2;
 const SUPER_LIKE_PRIORITY = 1;
 
-/** Returns the keys of the best eligible members who pass `filters` and are not in `swipedKeys`. */
+/** Returns the keys of the best eligible members who match `filters`, except `swipedKeys`. */
 export function rankMembers(
   store: MemberStore,
   viewer: Viewer,
@@ -19,7 +19,7 @@ export function rankMembers(
 ): number[] {
   const { attributes, superLikerKeys } = viewer;
   const isEligible = createEligibilityPredicate(viewer);
-  const passesFilters = createFilterPredicate(attributes, filters);
+  const matchesFilters = createFilterPredicate(attributes, filters);
   const scoreMember = createMemberScorer(attributes);
   const cities = findCitiesWithinDistance(attributes.cityId, attributes.maxDistanceKm);
   const distancesKm = new Map(cities.map(({ cityId, distanceKm }) => [cityId, distanceKm]));
@@ -27,31 +27,31 @@ export function rankMembers(
   const boostedKeys = new Set(store.listBoostedKeys(viewer.currentTime));
   const priorityKeys = boostedKeys.union(superLikerKeys);
 
-  function rankPriorityMember(userKey: number, { partition, row }: MemberLocation): void {
+  function rankPriorityMember(userKey: number, { partition, rowIndex }: MemberLocation): void {
     const distanceKm = distancesKm.get(partition.cityId) ?? Infinity;
     if (
-      isEligible(partition, row, distanceKm) &&
-      passesFilters(partition, row) &&
+      isEligible(partition, rowIndex, distanceKm) &&
+      matchesFilters(partition, rowIndex) &&
       !swipedKeys.has(userKey)
     ) {
       const priority =
         (boostedKeys.has(userKey) ? BOOST_PRIORITY : 0) +
         (superLikerKeys.has(userKey) ? SUPER_LIKE_PRIORITY : 0);
-      const totalScore = scoreMember(partition, row, distanceKm, 0);
+      const totalScore = scoreMember(partition, rowIndex, distanceKm, 0);
       topCandidates.addCandidate({ userKey, priority, totalScore });
     }
   }
 
   function scanPartition(partition: Partition, distanceKm: number): void {
-    for (let row = 0; row < partition.rowCount; row++) {
-      if (!isEligible(partition, row, distanceKm)) {
+    for (let rowIndex = 0; rowIndex < partition.rowCount; rowIndex++) {
+      if (!isEligible(partition, rowIndex, distanceKm)) {
         continue;
       }
-      const userKey = partition.readValue(COLUMNS.userKey, row);
-      const totalScore = scoreMember(partition, row, distanceKm, topCandidates.minScore);
+      const userKey = partition.readValue(COLUMNS.userKey, rowIndex);
+      const totalScore = scoreMember(partition, rowIndex, distanceKm, topCandidates.minScore);
       if (
         totalScore >= topCandidates.minScore &&
-        passesFilters(partition, row) &&
+        matchesFilters(partition, rowIndex) &&
         !swipedKeys.has(userKey) &&
         !priorityKeys.has(userKey)
       ) {

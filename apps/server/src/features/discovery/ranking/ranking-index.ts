@@ -48,8 +48,9 @@ export function startRankingIndex({
     async function reloadBatches(): Promise<void> {
       while (offset < changes.userKeys.length) {
         closeController.signal.throwIfAborted();
+        const batchKeys = changes.userKeys.slice(offset, offset + BATCH_SIZE);
         offset += BATCH_SIZE;
-        await reloadMembers(changes.userKeys.slice(offset - BATCH_SIZE, offset));
+        await reloadMembers(batchKeys);
       }
     }
     const workers = Array.from({ length: CONCURRENT_BATCH_COUNT }, reloadBatches);

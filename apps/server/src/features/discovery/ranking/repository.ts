@@ -9,7 +9,10 @@ interface MemberKeys {
   userKeys: number[];
 }
 
-function selectKeys(database: Database, keyQuery: RawBuilder<unknown>): Promise<MemberKeys> {
+function getKeysWithSnapshot(
+  database: Database,
+  keyQuery: RawBuilder<unknown>,
+): Promise<MemberKeys> {
   return database
     .selectNoFrom([
       sql<string>`pg_current_snapshot()`.as('snapshot'),
@@ -26,7 +29,7 @@ export function listAllKeys(database: Database): Promise<MemberKeys> {
   return database.transaction().execute(async (transaction) => {
     // The duration grows with the member count, so a timeout would fail every retry.
     await sql`set local statement_timeout = 0`.execute(transaction);
-    return selectKeys(transaction, keyQuery);
+    return getKeysWithSnapshot(transaction, keyQuery);
   });
 }
 
@@ -44,7 +47,7 @@ export function listChangedKeys(database: Database, snapshot: string): Promise<M
     select user_key from member_changes
     where transaction_id = any (array(select pg_snapshot_xip(${snapshot})))
   `;
-  return selectKeys(database, keyQuery);
+  return getKeysWithSnapshot(database, keyQuery);
 }
 
 /** Omits the members who are deleted or not onboarded. */

@@ -24,7 +24,7 @@ export class AppStoreApiClient extends AppStoreServerAPIClient {
   }
 
   /** Every failure is retryable, 404 too: `originalTransactionId` comes from data Apple signed. */
-  async getLastTransaction(
+  async findLastTransaction(
     originalTransactionId: string,
   ): Promise<LastTransactionsItem | undefined> {
     try {

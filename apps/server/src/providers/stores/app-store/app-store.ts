@@ -87,7 +87,7 @@ async function fetchSubscription(
   originalTransactionId: string,
 ): Promise<StoreSubscription> {
   const observedAt = new Date();
-  const item = await apiClient.getLastTransaction(originalTransactionId);
+  const item = await apiClient.findLastTransaction(originalTransactionId);
   if (!item?.status || !item.signedTransactionInfo || !item.signedRenewalInfo) {
     throw new StoreUnavailableError('App Store status response lacks the requested subscription');
   }

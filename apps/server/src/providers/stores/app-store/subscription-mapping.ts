@@ -5,6 +5,7 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import {
+  grantsAccess,
   StoreUnavailableError,
   type StoreSubscription,
   type SubscriptionState,
@@ -40,7 +41,7 @@ export function mapAppStoreSubscription(
       'App Store status lacks originalTransactionId, productId or an expiry date',
     );
   }
-  const hasAccess = state === 'active' || state === 'grace_period';
+  const hasAccess = grantsAccess(state);
   return {
     subscriptionId: originalTransactionId,
     // Swift formats a UUID in upper case, PostgreSQL in lower case.

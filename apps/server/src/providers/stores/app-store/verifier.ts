@@ -4,6 +4,7 @@ import {
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
+import { waitWithTimeout } from '../../wait-with-timeout.ts';
 import type { AppStoreOptions, SignedEnvironment } from './options.ts';
 
 /** Verifies signatures and certificate chains, including revocation through OCSP. */
@@ -23,12 +24,8 @@ export class AppStoreVerifier extends SignedDataVerifier {
     certificate: X509Certificate,
     issuer: X509Certificate,
   ): Promise<void> {
-    const timeout = Promise.withResolvers<never>();
-    const timer = setTimeout(() => {
-      timeout.reject(new Error(`OCSP request exceeded timeoutMs ${this.#timeoutMs}`));
-    }, this.#timeoutMs);
     try {
-      await Promise.race([super.checkOCSPStatus(certificate, issuer), timeout.promise]);
+      await waitWithTimeout(super.checkOCSPStatus(certificate, issuer), this.#timeoutMs);
     } catch (error) {
       if (error instanceof VerificationException) {
         throw error;
@@ -37,8 +34,6 @@ export class AppStoreVerifier extends SignedDataVerifier {
         VerificationStatus.RETRYABLE_VERIFICATION_FAILURE,
         new Error('OCSP response is missing or unparsable', { cause: error }),
       );
-    } finally {
-      clearTimeout(timer);
     }
   }
 }

@@ -39,7 +39,7 @@ export function createGooglePlayApiClient(options: GooglePlayOptions): GooglePla
         const response = await purchases.subscriptionsv2.get({ packageName, token });
         return response.data;
       } catch (error) {
-        const status = getHttpStatus(error);
+        const status = findHttpStatus(error);
         if (status && INVALID_TOKEN_STATUSES.has(status)) {
           return undefined;
         }
@@ -61,13 +61,13 @@ export function createGooglePlayApiClient(options: GooglePlayOptions): GooglePla
   };
 }
 
-function getHttpStatus(error: unknown): number | undefined {
+function findHttpStatus(error: unknown): number | undefined {
   return error instanceof gaxios.GaxiosError ? error.status : undefined;
 }
 
 // `error` is not attached as the cause: its request URL contains the purchase token.
 function createUnavailableError(requestName: string, error: unknown): StoreUnavailableError {
-  const status = getHttpStatus(error);
+  const status = findHttpStatus(error);
   const reason = status ? `HTTP ${status}` : String(error);
   return new StoreUnavailableError(`Google Play ${requestName} request failed: ${reason}`);
 }

@@ -5,8 +5,8 @@ import {
 } from '../subscription-store.ts';
 import { createGooglePlayApiClient } from './api-client.ts';
 import type { GooglePlayOptions } from './options.ts';
+import { parsePubSubMessage } from './pubsub-message.ts';
 import { createPushAuthenticator } from './push-authenticator.ts';
-import { parsePushMessage } from './push-message.ts';
 import { mapGooglePlaySubscription } from './subscription-mapping.ts';
 
 // Printable ASCII. The token is a URL path segment, so the minimum length excludes `.` and `..`.
@@ -49,7 +49,7 @@ export function createGooglePlay(options: GooglePlayOptions): SubscriptionStore 
 
     async verifyNotification(body, headers) {
       await authenticatePush(headers.authorization);
-      const { messageId, packageName, purchaseToken } = parsePushMessage(body);
+      const { messageId, packageName, purchaseToken } = parsePubSubMessage(body);
       if (packageName !== options.packageName) {
         throw new StoreVerificationError(
           `Notification packageName ${packageName} differs from ${options.packageName}`,

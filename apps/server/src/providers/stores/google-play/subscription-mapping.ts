@@ -1,4 +1,5 @@
 import {
+  grantsAccess,
   StoreUnavailableError,
   type StoreSubscription,
   type SubscriptionState,
@@ -30,7 +31,7 @@ export function mapGooglePlaySubscription(
       `Google Play returned unknown subscriptionState ${subscriptionState}`,
     );
   }
-  const hasAccess = state === 'active' || state === 'grace_period';
+  const hasAccess = grantsAccess(state);
   const lineItem = findCurrentLineItem(lineItems);
   if (!lineItem?.productId || (hasAccess && !lineItem.expiryTime)) {
     throw new StoreUnavailableError('Google Play line item lacks productId or expiryTime');
@@ -42,7 +43,7 @@ export function mapGooglePlaySubscription(
     subscriptionId: purchaseToken,
     // An unpaid plan change already has `linkedPurchaseToken`, but the old plan stays in effect.
     replacedSubscriptionId: isPaid ? (purchase.linkedPurchaseToken ?? undefined) : undefined,
-    userId: getUserId(purchase),
+    userId: findUserId(purchase),
     productId: lineItem.productId,
     state,
     // Google Play extends `expiryTime` through a grace period.
@@ -56,7 +57,9 @@ export function mapGooglePlaySubscription(
 
 /** A deferred plan change lists both plans. The new one has no `expiryTime` until it starts. */
 function findCurrentLineItem(lineItems: LineItem[]): LineItem | undefined {
-  return lineItems.toSorted((a, b) => getExpiryTimestamp(b) - getExpiryTimestamp(a))[0];
+  return lineItems.toSorted(
+    (left, right) => getExpiryTimestamp(right) - getExpiryTimestamp(left),
+  )[0];
 }
 
 function getExpiryTimestamp(lineItem: LineItem): number {
@@ -64,7 +67,7 @@ function getExpiryTimestamp(lineItem: LineItem): number {
 }
 
 /** A resubscription in the Play Store app has only the identifiers of the expired subscription. */
-function getUserId(purchase: SubscriptionPurchase): string | undefined {
+function findUserId(purchase: SubscriptionPurchase): string | undefined {
   const identifiers =
     purchase.externalAccountIdentifiers ??
     purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;

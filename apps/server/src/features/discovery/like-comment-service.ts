@@ -18,7 +18,7 @@ function findQuotedText({ details }: MemberRecord, comment: LikeComment): string
 }
 
 /** Screens `comment` and copies what it quotes, which `recipient` can edit before the match. */
-export async function prepareComment(
+export async function prepareLikeComment(
   context: RequestContext,
   recipient: MemberRecord,
   comment: LikeComment,
@@ -41,7 +41,7 @@ export async function prepareComment(
 }
 
 /** Opens the chat of a new match with the comments of `likes`, in that order. */
-export async function postComments(
+export async function appendLikeComments(
   context: RequestContext,
   match: Match,
   likes: Like[],

@@ -11,7 +11,7 @@ function hashText(text: string): number {
 }
 
 /** Returns a copy of `items` that starts at an index determined by `seed` and wraps around. */
-export function rotateBySeed<Item>(items: readonly Item[], seed: string): Item[] {
+export function rotateItems<Item>(items: readonly Item[], seed: string): Item[] {
   const startIndex = hashText(seed) % Math.max(1, items.length);
   return [...items.slice(startIndex), ...items.slice(0, startIndex)];
 }

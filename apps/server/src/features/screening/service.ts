@@ -1,43 +1,9 @@
 import { hash } from 'node:crypto';
-import type { TextSource } from '../../database/schema.generated.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import {
-  classifyMessage,
-  isStatisticalOnly,
-  isUrgent,
-  type MessageCategory,
-} from '../text-classification/index.ts';
+import { classifyMessage, isStatisticalOnly } from '../text-classification/index.ts';
 import { adjustTrust } from '../trust/index.ts';
-
-interface AuthoredText {
-  source: TextSource;
-  /** Identical for each retry of one write, so that the text is queued and charged once. */
-  sourceKey: string;
-  text: string;
-  matchId?: string;
-}
-
-/** Returns the new row's id, or undefined if the text is already queued. */
-async function insertFlaggedText(
-  context: RequestContext,
-  authoredText: AuthoredText,
-  categories: MessageCategory[],
-): Promise<string | undefined> {
-  const row = await context.transaction
-    .insertInto('flaggedTexts')
-    .values({
-      ...authoredText,
-      authorId: context.userId,
-      categories,
-      isUrgent: isUrgent(categories),
-      createdAt: context.currentTime,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return row?.id;
-}
+import { insertFlaggedText, isConfirmedProfileText, type AuthoredText } from './repository.ts';
 
 /**
  * Screens text addressed to another member, and returns whether it is flagged. Flagged text
@@ -66,18 +32,6 @@ export async function screenText(
     await adjustTrust(context, { userId: context.userId, reason: 'message_flagged', sourceId });
   }
   return true;
-}
-
-async function isConfirmedProfileText(
-  { transaction, userId }: RequestContext,
-  sourceKey: string,
-): Promise<boolean> {
-  const row = await transaction
-    .selectFrom('flaggedTexts')
-    .select('state')
-    .where((expression) => expression.and({ authorId: userId, source: 'profile', sourceKey }))
-    .executeTakeFirst();
-  return row?.state === 'confirmed';
 }
 
 /**

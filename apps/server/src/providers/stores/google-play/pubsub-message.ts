@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { StoreVerificationError } from '../subscription-store.ts';
 
-interface PushMessage {
+interface PubSubMessage {
   messageId: string;
   packageName: string;
   /** Undefined unless the notification concerns a subscription. */
@@ -23,7 +23,7 @@ const developerNotificationSchema = z.object({
 });
 
 /** Decodes the real-time developer notification in the `body` of a Pub/Sub push request. */
-export function parsePushMessage(body: unknown): PushMessage {
+export function parsePubSubMessage(body: unknown): PubSubMessage {
   try {
     const { messageId, data } = pushBodySchema.parse(body).message;
     const { packageName, subscriptionNotification, voidedPurchaseNotification } =

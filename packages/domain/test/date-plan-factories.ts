@@ -14,11 +14,7 @@ export const CURRENT_TIME = new Date('2027-03-01T12:00:00Z');
 export const FIRST_SLOT = new Date('2027-03-05T18:30:00Z');
 export const CHOSEN_SLOT = new Date('2027-03-06T11:00:00Z');
 export const PROMPT_TIME = new Date('2027-03-06T13:00:00Z');
-export const DEADLINE = new Date('2027-03-13T13:00:00Z');
-
-export function addMilliseconds(time: Date, milliseconds: number) {
-  return new Date(time.getTime() + milliseconds);
-}
+export const PROMPT_DEADLINE = new Date('2027-03-13T13:00:00Z');
 
 /** Builds a plan whose other fields are consistent with `state`. */
 export function buildDatePlan(state: DatePlanState, overrides: Partial<DatePlan> = {}): DatePlan {

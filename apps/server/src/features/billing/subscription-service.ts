@@ -23,7 +23,7 @@ interface VerifiedSubscription extends StoreSubscription {
  * Returns the first of `candidateIds` that has an account. An account that is being deleted comes
  * last: the store keeps charging its owner, who can then restore the purchase in a new account.
  */
-async function selectOwnerId(
+async function findOwnerId(
   transaction: Transaction,
   candidateIds: (string | undefined)[],
 ): Promise<string | undefined> {
@@ -77,7 +77,7 @@ export async function saveSubscription(
     : undefined;
   const formerOwnerIds = [storedRow, replacedRow].flatMap((row) => row?.userId ?? []);
   const candidateIds = [subscription.userId, ...formerOwnerIds, claimantId];
-  const ownerId = await selectOwnerId(transaction, candidateIds);
+  const ownerId = await findOwnerId(transaction, candidateIds);
   if (!ownerId) {
     return undefined;
   }
