@@ -23,18 +23,20 @@ create table date_plans (
   check (chosen_slot is not null or state not in ('confirmed', 'met', 'not_met'))
 );
 create index on date_plans (match_id);
-create index on date_plans (proposer_id, latest_slot, id);
-create index on date_plans (recipient_id, latest_slot, id);
+create index on date_plans (proposer_id, latest_slot, id) where state in ('proposed', 'countered');
+create index on date_plans (recipient_id, latest_slot, id) where state in ('proposed', 'countered');
+create index on date_plans (proposer_id, latest_slot, id)
+  where state not in ('proposed', 'countered');
+create index on date_plans (recipient_id, latest_slot, id)
+  where state not in ('proposed', 'countered');
 call enable_row_security('date_plans');
 grant select, insert, update (proposer_id, recipient_id, slots, chosen_slot, state, revision)
   on date_plans to overlap_member;
 -- The policy of `matches` restricts the subquery to the member's own matches.
 create policy participant_access on date_plans to overlap_member using (
-  exists (
-    select from matches
+  (least(proposer_id, recipient_id), greatest(proposer_id, recipient_id)) = (
+    select first_user_id, second_user_id from matches
     where matches.id = match_id and ended_at is null
-      and first_user_id = least(proposer_id, recipient_id)
-      and second_user_id = greatest(proposer_id, recipient_id)
   )
 );
 

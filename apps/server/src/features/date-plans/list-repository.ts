@@ -4,35 +4,64 @@ import {
   MEETING_PROMPT_TIMEOUT_MS,
   type DatePlan,
 } from '@overlap/domain';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { selectPage, type Page } from '../../database/pagination.ts';
+import type { DatePlans } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { selectDatePlans } from './repository.ts';
 import type { DatePlanListQuery } from './schemas.ts';
 
+type Section = DatePlanListQuery['section'];
+
+const SECTION_DIRECTIONS = { unanswered: 'asc', upcoming: 'asc', past: 'desc' } as const;
+
 /** Each of the member's plans is in exactly one section, whatever the partner has answered. */
-function buildSectionFilter(
+function buildSectionFilters(
   { userId, currentTime }: RequestContext,
-  section: DatePlanListQuery['section'],
-): RawBuilder<SqlBool> {
+  section: Section,
+): Record<'proposalFilter' | 'decidedFilter', RawBuilder<unknown>> {
   const latestPromptedSlot = addDuration(currentTime, -MEETING_PROMPT_DELAY_MS);
   const latestExpiredSlot = addDuration(latestPromptedSlot, -MEETING_PROMPT_TIMEOUT_MS);
-  const unanswered = sql`(
-    (state in ('proposed', 'countered') and recipient_id = ${userId})
-    or (
-      state = 'confirmed'
-      and latest_slot > ${latestExpiredSlot} and latest_slot <= ${latestPromptedSlot}
-      and not exists (
-        select from meeting_answers where date_plan_id = date_plans.id and user_id = ${userId}
-      )
+  const hasOpenPrompt = sql`(
+    state = 'confirmed'
+    and latest_slot > ${latestExpiredSlot} and latest_slot <= ${latestPromptedSlot}
+    and not exists (
+      select from meeting_answers where date_plan_id = date_plans.id and user_id = ${userId}
     )
   )`;
-  const upcoming = sql`(
-    (state in ('proposed', 'countered') and proposer_id = ${userId} and latest_slot > ${currentTime})
-    or (state = 'confirmed' and latest_slot > ${latestPromptedSlot})
-  )`;
-  const filters = { unanswered, upcoming, past: sql`not (${unanswered} or ${upcoming})` };
-  return sql`${userId} in (proposer_id, recipient_id) and ${filters[section]}`;
+  const isUpcomingDate = sql`(state = 'confirmed' and latest_slot > ${latestPromptedSlot})`;
+  const filters = {
+    unanswered: { proposalFilter: sql`recipient_id = ${userId}`, decidedFilter: hasOpenPrompt },
+    upcoming: {
+      proposalFilter: sql`proposer_id = ${userId} and latest_slot > ${currentTime}`,
+      decidedFilter: isUpcomingDate,
+    },
+    past: {
+      proposalFilter: sql`proposer_id = ${userId} and latest_slot <= ${currentTime}`,
+      decidedFilter: sql`not (${hasOpenPrompt} or ${isUpcomingDate})`,
+    },
+  };
+  return filters[section];
+}
+
+/** Each branch is an ordered index range. With `or`, a page would sort all of the member's plans. */
+function selectSection(
+  context: RequestContext,
+  section: Section,
+): RawBuilder<Selectable<DatePlans>> {
+  const { proposalFilter, decidedFilter } = buildSectionFilters(context, section);
+  const direction = sql.raw(SECTION_DIRECTIONS[section]);
+  const isProposal = sql`state in ('proposed', 'countered')`;
+  const branches = [
+    sql`${isProposal} and ${proposalFilter}`,
+    sql`not ${isProposal} and proposer_id = ${context.userId} and ${decidedFilter}`,
+    sql`not ${isProposal} and recipient_id = ${context.userId} and ${decidedFilter}`,
+  ].map(
+    (filter) => sql`(
+      select * from date_plans where ${filter} order by latest_slot ${direction}, id ${direction}
+    )`,
+  );
+  return sql`(${sql.join(branches, sql` union all `)})`;
 }
 
 export function selectDatePlanPage(
@@ -40,8 +69,8 @@ export function selectDatePlanPage(
   { section, ...pageQuery }: DatePlanListQuery,
 ): Promise<Page<DatePlan>> {
   return selectPage(
-    selectDatePlans(context.transaction).where(buildSectionFilter(context, section)),
-    { timeColumn: 'latestSlot', idColumn: 'id', direction: section === 'past' ? 'desc' : 'asc' },
+    selectDatePlans(context.transaction, selectSection(context, section)),
+    { timeColumn: 'latestSlot', idColumn: 'id', direction: SECTION_DIRECTIONS[section] },
     pageQuery,
   );
 }
@@ -50,8 +79,7 @@ export function countUnansweredDatePlans(
   context: RequestContext,
 ): Promise<{ unansweredCount: number }> {
   return context.transaction
-    .selectFrom('datePlans')
+    .selectFrom(selectSection(context, 'unanswered').as('unanswered'))
     .select(sql<number>`count(*)::integer`.as('unansweredCount'))
-    .where(buildSectionFilter(context, 'unanswered'))
     .executeTakeFirstOrThrow();
 }

@@ -1,15 +1,16 @@
 import type { DatePlan, DatePlanPin } from '@overlap/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import type { DB } from '../../database/schema.generated.ts';
+import type { DatePlans, DB } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 
 /** Under the member role, `meetingAnswers` lacks the partner's "no". */
 export function selectDatePlans(
   transaction: Transaction,
+  source: RawBuilder<Selectable<DatePlans>> = sql`date_plans`,
 ): SelectQueryBuilder<DB, 'datePlans', DatePlan> {
   return transaction
-    .selectFrom('datePlans')
+    .selectFrom(source.as('datePlans'))
     .select(['id', 'matchId', 'proposerId', 'recipientId', 'title', 'place'])
     .select(['slots', 'chosenSlot', 'state', 'revision'])
     .select(

@@ -1,4 +1,5 @@
 import { buildDatePlanView, type DatePlan, type DatePlanView } from '@overlap/domain';
+import { sql } from 'kysely';
 import type { Page } from '../../database/pagination.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { loadMemberSummaries } from '../profiles/index.ts';
@@ -14,7 +15,9 @@ export async function loadDatePlanViews(
   if (messageIds.length === 0) {
     return new Map();
   }
-  const datePlans = await selectDatePlans(transaction).where('id', 'in', messageIds).execute();
+  const datePlans = await selectDatePlans(transaction)
+    .where('id', '=', sql<string>`any (${messageIds})`)
+    .execute();
   return new Map(
     datePlans.map((datePlan) => [datePlan.id, buildDatePlanView(datePlan, userId, currentTime)]),
   );
