@@ -32,26 +32,31 @@ create function insert_report(
     from users where id = new_target_id
     on conflict do nothing
     returning id, reporter_id, target_id
-  ), history as (
-    select report.id as report_id, message_texts.*,
-      row_number() over (order by sequence desc) as recency_rank
-    from report
-    join matches on first_user_id = least(reporter_id, target_id)
-      and second_user_id = greatest(reporter_id, target_id)
-    join message_texts on match_id = matches.id
+  ), history as not materialized (
+    select * from message_texts where match_id = (
+      select matches.id from report
+      join matches on first_user_id = least(reporter_id, target_id)
+        and second_user_id = greatest(reporter_id, target_id)
+    )
+  ), reported as (
+    select sequence from history where id = message_id
+  ), excerpt as (
+    (select * from history order by sequence desc limit 100)
+    union
+    (select * from history where sequence <= (table reported) order by sequence desc limit 11)
+    union
+    (select * from history where sequence > (table reported) order by sequence limit 10)
   )
   insert into report_messages
     (report_id, sequence, is_from_target, is_reported, kind, text, created_at)
-  select report_id, sequence, sender_id = new_target_id, id is not distinct from message_id,
-    kind, text, created_at
-  from history
-  where recency_rank <= 100
-    or abs(recency_rank - (select recency_rank from history where id = message_id)) <= 10
+  select report.id, sequence, sender_id = new_target_id,
+    excerpt.id is not distinct from message_id, kind, text, created_at
+  from report, excerpt
   union all
   -- Before a match, the comment on a like is the only text that the target can have sent.
   select report.id, 0, true, false, 'text', comment_text, received_likes.created_at
   from report join received_likes on sender_id = target_id
-  where comment_text is not null and not exists (select from history)
+  where comment_text is not null and not exists (select from excerpt)
 $$;
 grant execute on function insert_report to overlap_member;
 
