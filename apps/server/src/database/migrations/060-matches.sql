@@ -17,8 +17,10 @@ create table matches (
 create index on matches (second_user_id);
 call enable_row_security('matches');
 grant select, insert, update (last_sequence, ended_at, end_reason) on matches to overlap_member;
-create policy participant_access on matches to overlap_member
-  using ((select current_user_id()) in (first_user_id, second_user_id));
+-- With `in`, the planner expects one row, and reads all of a member's matches for each page.
+create policy participant_access on matches to overlap_member using (
+  array_position(array[first_user_id, second_user_id], (select current_user_id())) is not null
+);
 grant select, update (ended_at, end_reason) on matches to overlap_moderator;
 create policy moderator_access on matches to overlap_moderator using (true);
 
@@ -43,7 +45,6 @@ create index on match_members (user_id) where match_ended_at is null and unread_
 call enable_row_security('match_members');
 grant select, insert, update (read_sequence, unread_count, last_activity_at)
   on match_members to overlap_member;
--- With `in`, the planner expects one row, and reads all of a member's matches for each page.
 create policy participant_access on match_members to overlap_member
   using (array_position(array[user_id, partner_id], (select current_user_id())) is not null);
 
