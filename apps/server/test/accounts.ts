@@ -63,3 +63,7 @@ export async function createExportUrl(member: HttpClient): Promise<string> {
 export async function downloadExport(server: TestServer, member: HttpClient) {
   return server.anonymous.get(await createExportUrl(member));
 }
+
+export function buildWrongCode(code: string) {
+  return code === '000000' ? '000001' : '000000';
+}

@@ -1,14 +1,12 @@
 import type { DevicePlatform } from '@overlap/domain';
 import type { BillingStatus } from '../src/features/billing/schemas.ts';
-import { createLogger } from '../src/logger.ts';
 import { createMember, type TestMember } from './factories.ts';
+import { createRecordingLogger } from './recording-logger.ts';
 import { startLoopbackAppStore } from './stores/loopback-app-store.ts';
 import { startLoopbackGooglePlay } from './stores/loopback-google-play.ts';
 import type { LoopbackStore, NotificationRequest } from './stores/loopback-store.ts';
+import { EXPIRES_AT } from './stores/subscription-records.ts';
 import { setUpTestServer, type TestServer } from './test-server.ts';
-
-export const EXPIRES_AT = new Date('2040-02-01T00:00:00Z');
-export const LATER_EXPIRES_AT = new Date('2040-03-01T00:00:00Z');
 
 export async function getBillingStatus(member: TestMember) {
   return (await member.get('/v1/billing/status')).json<BillingStatus>();
@@ -52,10 +50,10 @@ function bindStore<Loopback extends LoopbackStore>(
 export async function setUpBillingServer() {
   const appStore = await startLoopbackAppStore();
   const googlePlay = await startLoopbackGooglePlay();
-  const logLines: string[] = [];
+  const { logger, logLines } = createRecordingLogger('trace');
   const server = await setUpTestServer({
     providers: { stores: { ios: appStore.store, android: googlePlay.store } },
-    logger: createLogger('trace', { write: (line) => logLines.push(line) }),
+    logger,
   });
   afterEach(() => {
     appStore.setFault(null);

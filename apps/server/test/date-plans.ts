@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { addDuration, DAY_MS, getMeetingPromptTime, type DatePlanView } from '@overlap/domain';
 import type { ProposalRequest } from '../src/features/date-plans/schemas.ts';
-import { createMatchedPair, type TestMember } from './factories.ts';
+import { createMatchedPair, type MatchedPair } from './factories.ts';
+import type { HttpClient } from './http-client.ts';
 import type { TestServer } from './test-server.ts';
 
 /** `member` proposed `datePlan` to `partner`. `path` is the plan's API path. */
-export interface DatePlanFixture {
-  member: TestMember;
-  partner: TestMember;
-  matchId: string;
+export interface DatePlanFixture extends MatchedPair {
   datePlan: DatePlanView;
   path: string;
 }
@@ -31,15 +29,16 @@ export function buildProposal(
   };
 }
 
+export function sendProposal(proposer: HttpClient, matchId: string, proposal: ProposalRequest) {
+  return proposer.post(`/v1/matches/${matchId}/date-plans`, proposal);
+}
+
 export async function createProposedDate(
   server: TestServer,
   overrides?: Partial<ProposalRequest>,
 ): Promise<DatePlanFixture> {
   const pair = await createMatchedPair(server);
-  const response = await pair.member.post(
-    `/v1/matches/${pair.matchId}/date-plans`,
-    buildProposal(server, overrides),
-  );
+  const response = await sendProposal(pair.member, pair.matchId, buildProposal(server, overrides));
   const datePlan = response.json<DatePlanView>();
   return { ...pair, datePlan, path: `/v1/date-plans/${datePlan.id}` };
 }

@@ -1,7 +1,5 @@
 import {
-  addDuration,
   DEFAULT_ADVANCED_FILTERS,
-  MINUTE_MS,
   type AdvancedFilters,
   type DiscoveryFilters,
   type SwipeKind,
@@ -15,7 +13,7 @@ export function createMembers(server: TestServer, count: number, overrides?: Mem
   return Promise.all(Array.from({ length: count }, () => createMember(server, overrides)));
 }
 
-export async function createPair(
+export async function createViewerPair(
   server: TestServer,
   viewerOverrides?: MemberOverrides,
   otherOverrides?: MemberOverrides,
@@ -46,6 +44,11 @@ export function sendSwipe(
   return member.put(`/v1/swipes/${target.id}`, { kind, ...fields });
 }
 
+/** The prompt is one that `createMember` answers. */
+export function buildPromptComment(text: string) {
+  return { subject: 'prompt', promptId: 'perfect_sunday', text };
+}
+
 export type FilterOverrides = Partial<Omit<DiscoveryFilters, 'advanced'>> & {
   advanced?: Partial<AdvancedFilters>;
 };
@@ -61,16 +64,11 @@ export function saveFilters(member: TestMember, overrides: FilterOverrides) {
   });
 }
 
-/** Starts a 30-minute boost for a premium member. */
-export async function startBoost(server: TestServer, member: { id: string }) {
-  await server.database
-    .updateTable('entitlements')
-    .set({ boostExpiresAt: addDuration(server.clock.getCurrentTime(), 30 * MINUTE_MS) })
-    .where('userId', '=', member.id)
-    .execute();
+export function startBoost(member: TestMember) {
+  return member.post('/v1/billing/boosts');
 }
 
-export async function endPremium(server: TestServer, member: { id: string }) {
+export async function expirePremium(server: TestServer, member: { id: string }) {
   await server.database
     .updateTable('entitlements')
     .set({ premiumExpiresAt: server.clock.getCurrentTime() })

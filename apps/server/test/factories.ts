@@ -22,6 +22,12 @@ export interface MemberAccount {
   token: string;
 }
 export type TestMember = MemberAccount & HttpClient;
+export interface MatchedPair {
+  member: TestMember;
+  partner: TestMember;
+  matchId: string;
+}
+
 export type MemberOverrides = Partial<MemberFixture> & { photoStates?: PhotoState[] };
 
 export const SMALL_JPEG = await sharp({
@@ -98,9 +104,7 @@ export async function createMatch(
   return match.id;
 }
 
-export async function createMatchedPair(
-  server: TestServer,
-): Promise<{ member: TestMember; partner: TestMember; matchId: string }> {
+export async function createMatchedPair(server: TestServer): Promise<MatchedPair> {
   const member = await createMember(server, { name: 'Ana' });
   const partner = await createMember(server, { name: 'Ben' });
   return { member, partner, matchId: await createMatch(server, member, partner) };

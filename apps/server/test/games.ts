@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { GameMove, GameSetup, GameView } from '@overlap/domain';
 import type { LightMyRequestResponse } from 'fastify';
-import type { HttpClient } from './http-client.ts';
+import { requireSuccess, type HttpClient } from './http-client.ts';
 
 export { buildStoryMove, MOVES, SETUPS } from '../../../packages/domain/test/game-factories.ts';
 
@@ -20,12 +20,7 @@ export async function createGame(
   matchId: string,
   setup: GameSetup,
 ): Promise<GameView> {
-  const response = await sendGameSetup(member, matchId, setup);
-  if (response.statusCode !== 200) {
-    throw new Error(
-      `game creation failed with statusCode ${response.statusCode}: ${response.body}`,
-    );
-  }
+  const response = await requireSuccess(sendGameSetup(member, matchId, setup));
   return response.json();
 }
 

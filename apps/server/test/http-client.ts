@@ -24,3 +24,14 @@ export function createHttpClient(app: App, token?: string): HttpClient {
     delete: bindMethod('delete'),
   };
 }
+
+/** For a request that builds a fixture, whose failure no assertion would report. */
+export async function requireSuccess(request: Promise<LightMyRequestResponse>) {
+  const response = await request;
+  if (response.statusCode >= 300) {
+    throw new Error(
+      `${response.raw.req.url} failed with statusCode ${response.statusCode}: ${response.body}`,
+    );
+  }
+  return response;
+}

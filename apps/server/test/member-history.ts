@@ -3,10 +3,11 @@ import type { LightMyRequestResponse } from 'fastify';
 import { addIdentifier, advanceDays, getSessionId, requestCode, signInDevice } from './accounts.ts';
 import { addAd } from './ads.ts';
 import { FLAGGED_MESSAGE, sendText } from './chat.ts';
-import { buildProposal, buildSlot } from './date-plans.ts';
-import { saveFilters, sendSwipe } from './discovery.ts';
-import { createMember, type TestMember } from './factories.ts';
+import { buildProposal, buildSlot, sendProposal } from './date-plans.ts';
+import { buildPromptComment, saveFilters, sendSwipe } from './discovery.ts';
+import { createMember, type MatchedPair, type TestMember } from './factories.ts';
 import { createGame, MOVES, sendGameMove, SETUPS } from './games.ts';
+import { requireSuccess } from './http-client.ts';
 import { saveJournalNote } from './journal.ts';
 import {
   createModerator,
@@ -30,24 +31,7 @@ export const PARTNER_REPORT_NOTE = 'That message upset me.';
 
 export type MemberHistory = Awaited<ReturnType<typeof createMemberHistory>>;
 
-interface MatchedPair {
-  member: TestMember;
-  partner: TestMember;
-  matchId: string;
-}
-
-/** A request that failed unnoticed would leave its feature out of the fixture. */
-async function requireSuccess(request: Promise<LightMyRequestResponse>) {
-  const response = await request;
-  if (response.statusCode >= 300) {
-    throw new Error(
-      `${response.raw.req.url} failed with statusCode ${response.statusCode}: ${response.body}`,
-    );
-  }
-  return response;
-}
-
-async function readId(request: Promise<LightMyRequestResponse>): Promise<string> {
+async function getResponseId(request: Promise<LightMyRequestResponse>): Promise<string> {
   return (await requireSuccess(request)).json().id;
 }
 
@@ -84,30 +68,34 @@ async function exerciseSettings(server: TestServer, member: TestMember) {
     phoneNumber,
     sessionId: await getSessionId(member),
     pushToken: await registerDevice(member),
-    contactId: await readId(member.post('/v1/hidden-contacts', contact)),
+    contactId: await getResponseId(member.post('/v1/hidden-contacts', contact)),
   };
 }
 
-async function exchangeLikes(member: TestMember, partner: TestMember): Promise<MatchedPair> {
-  const comment = { subject: 'prompt', promptId: 'perfect_sunday', text: MEMBER_COMMENT };
+async function createMutualMatch(member: TestMember, partner: TestMember): Promise<MatchedPair> {
+  const comment = buildPromptComment(MEMBER_COMMENT);
   await requireSuccess(sendSwipe(member, partner, 'like', { comment }));
   const response = await requireSuccess(sendSwipe(partner, member, 'like'));
   return { member, partner, matchId: response.json().matchId };
 }
 
 async function exerciseChat({ member, partner, matchId }: MatchedPair) {
-  const messageId = await readId(sendText(member, matchId, MEMBER_MESSAGE));
+  const messageId = await getResponseId(sendText(member, matchId, MEMBER_MESSAGE));
   await requireSuccess(sendText(partner, matchId, PARTNER_MESSAGE));
   await requireSuccess(sendText(member, matchId, FLAGGED_MESSAGE, { isWarningConfirmed: true }));
   const game = await createGame(member, matchId, SETUPS.roulette);
   await requireSuccess(sendGameMove(partner, game, MOVES.roulette));
   await requireSuccess(saveJournalNote(partner, matchId, { body: PARTNER_NOTE }));
-  return { messageId, gameId: game.id, noteId: await readId(saveJournalNote(member, matchId)) };
+  return {
+    messageId,
+    gameId: game.id,
+    noteId: await getResponseId(saveJournalNote(member, matchId)),
+  };
 }
 
 async function confirmDate(server: TestServer, pair: MatchedPair, dayOffset: number) {
   const proposal = buildProposal(server, { slots: [buildSlot(server, dayOffset)] });
-  const id = await readId(pair.member.post(`/v1/matches/${pair.matchId}/date-plans`, proposal));
+  const id = await getResponseId(sendProposal(pair.member, pair.matchId, proposal));
   await requireSuccess(
     pair.partner.post(`/v1/date-plans/${id}/accept`, { revision: 0, slotIndex: 0 }),
   );
@@ -149,7 +137,7 @@ async function exerciseAppeal({ member, partner }: MatchedPair, moderator: TestM
   return { reportId, banId };
 }
 
-async function reportAndBlock(server: TestServer, member: TestMember, moderator: TestMember) {
+async function createBlockedMember(server: TestServer, member: TestMember, moderator: TestMember) {
   const blockedMember = await createEligibleMember(server, 'Caspian');
   await requireSuccess(sendReport(member, blockedMember));
   await decideFirstCase(moderator, 'report', 'warn');
@@ -171,7 +159,7 @@ export async function createMemberHistory(server: TestServer) {
   const settingIds = await exerciseSettings(server, member);
   const liker = await createEligibleMember(server, 'Leopold');
   await requireSuccess(sendSwipe(liker, member, 'like'));
-  const pair = await exchangeLikes(member, await createEligibleMember(server, 'Benedict'));
+  const pair = await createMutualMatch(member, await createEligibleMember(server, 'Benedict'));
   const history = {
     ...pair,
     ...settingIds,
@@ -181,7 +169,7 @@ export async function createMemberHistory(server: TestServer) {
     ...(await exerciseChat(pair)),
     ...(await exerciseAppeal(pair, moderator)),
     ...(await exerciseDates(server, pair)),
-    ...(await reportAndBlock(server, member, moderator)),
+    ...(await createBlockedMember(server, member, moderator)),
     ...(await exerciseBilling(server, member)),
     verificationId: (await submitVerification(member)).id,
   };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CaseKind, ModerationAction } from '@overlap/domain';
 import { createMember, SMALL_JPEG, type TestMember } from './factories.ts';
-import type { HttpClient } from './http-client.ts';
+import { requireSuccess, type HttpClient } from './http-client.ts';
 import type { TestServer } from './test-server.ts';
 
 export const DECISION_REASON = 'This breaks our community rules.';
@@ -75,14 +75,8 @@ export async function decideFirstCase(
   caseKind: CaseKind,
   action: ModerationAction,
 ) {
-  const response = await sendDecision(
-    moderator,
-    await getFirstCasePath(moderator, caseKind),
-    action,
-  );
-  if (response.statusCode !== 200) {
-    throw new Error(`the decision failed with statusCode ${response.statusCode}: ${response.body}`);
-  }
+  const casePath = await getFirstCasePath(moderator, caseKind);
+  const response = await requireSuccess(sendDecision(moderator, casePath, action));
   return response.json<{ sanctionKind: string | null; nextCaseId: string | null }>();
 }
 

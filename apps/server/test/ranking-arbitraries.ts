@@ -13,16 +13,16 @@ import * as fc from 'fast-check';
 import { getCityId } from './factories.ts';
 
 export const MODEL_TIME = new Date('2030-02-28T12:00:00Z');
-export const MODEL_MEMBER_COUNT = 90;
+const MODEL_MEMBER_COUNT = 90;
 
 type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Mostly `usualValue`, so that enough members are eligible for the pruning to take effect. */
-function biasToward<Value>(usualValue: NoInfer<Value>, arbitrary: fc.Arbitrary<Value>) {
-  return fc.oneof({ weight: 9, arbitrary: fc.constant(usualValue) }, { weight: 1, arbitrary });
+/** Mostly `defaultValue`, so that enough members are eligible for the pruning to take effect. */
+function biasArbitrary<Value>(defaultValue: NoInfer<Value>, arbitrary: fc.Arbitrary<Value>) {
+  return fc.oneof({ weight: 9, arbitrary: fc.constant(defaultValue) }, { weight: 1, arbitrary });
 }
 
-function addDays(dayCount: number) {
+function offsetModelTime(dayCount: number) {
   return addDuration(MODEL_TIME, dayCount * DAY_MS);
 }
 
@@ -43,18 +43,18 @@ const lifestyleRangesArbitrary = fc
 /** Each property is the content of one table. */
 const STATE_ARBITRARIES = {
   user: fc.record({
-    status: biasToward('active', fc.constantFrom('active', 'warned')),
+    status: biasArbitrary('active', fc.constantFrom('active', 'warned')),
     isVerified: fc.boolean(),
-    trustPoints: biasToward(50, fc.constantFrom(19, 20, 80)),
-    lastActiveAt: biasToward(MODEL_TIME, fc.constantFrom(-89, -90).map(addDays)),
+    trustPoints: biasArbitrary<number>(50, fc.constantFrom(19, 20, 80)),
+    lastActiveAt: biasArbitrary(MODEL_TIME, fc.constantFrom(-89, -90).map(offsetModelTime)),
   }),
   profile: fc.record({
     birthdate: fc.constantFrom(...BIRTHDATES),
     gender: fc.constantFrom(...GENDERS),
-    isDiscoverable: biasToward(true, fc.boolean()),
-    isIncognito: biasToward(false, fc.boolean()),
+    isDiscoverable: biasArbitrary(true, fc.boolean()),
+    isIncognito: biasArbitrary(false, fc.boolean()),
   }),
-  photoState: biasToward('approved', fc.constantFrom('approved', 'pending')),
+  photoState: biasArbitrary('approved', fc.constantFrom('approved', 'pending')),
   interests: fc.subarray(
     INTERESTS.slice(0, 16).map(({ id }) => id),
     { maxLength: 12 },
@@ -73,15 +73,15 @@ const STATE_ARBITRARIES = {
   preferences: fc.record({
     goals: fc.subarray([...GOALS], { minLength: 1, maxLength: 3 }),
     isSocialProtectionDiscoverable: fc.boolean(),
-    seeking: biasToward([...GENDERS], fc.subarray([...GENDERS], { minLength: 1 })),
-    minAge: biasToward(18, fc.integer({ min: 29, max: 31 })),
-    maxAge: biasToward(80, fc.integer({ min: 39, max: 41 })),
+    seeking: biasArbitrary([...GENDERS], fc.subarray([...GENDERS], { minLength: 1 })),
+    minAge: biasArbitrary(18, fc.integer({ min: 29, max: 31 })),
+    maxAge: biasArbitrary(80, fc.integer({ min: 39, max: 41 })),
     maxDistanceKm: fc.constantFrom(15, 50, 60, 100, 300),
     cityId: fc.constantFrom(...CITY_IDS),
   }),
   entitlement: fc.record({
-    premiumExpiresAt: fc.constantFrom(-2, -1, 1).map(addDays),
-    boostExpiresAt: biasToward<Date | null>(null, fc.constantFrom(-1, 1).map(addDays)),
+    premiumExpiresAt: fc.constantFrom(-2, -1, 1).map(offsetModelTime),
+    boostExpiresAt: biasArbitrary<Date | null>(null, fc.constantFrom(-1, 1).map(offsetModelTime)),
   }),
   filters: fc.record({
     goals: fc.oneof(fc.constant<never[]>([]), fc.subarray([...GOALS])),

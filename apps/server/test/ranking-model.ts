@@ -3,6 +3,7 @@ import {
   computeAge,
   computeCompatibility,
   DAY_MS,
+  formatUtcDate,
   LIFESTYLE_DIMENSIONS,
   type AdvancedFilters,
 } from '@overlap/domain';
@@ -24,7 +25,7 @@ function listScoredGoals(member: MemberState, counterpart: MemberState) {
   return member.preferences.goals.filter((goal) => goal !== 'social_protection' || isShared);
 }
 
-function measureDistanceKm(member: MemberState, counterpart: MemberState) {
+function computePairDistanceKm(member: MemberState, counterpart: MemberState) {
   return computeDistanceKm(
     getCityById(member.preferences.cityId),
     getCityById(counterpart.preferences.cityId),
@@ -33,12 +34,12 @@ function measureDistanceKm(member: MemberState, counterpart: MemberState) {
 
 function acceptsCounterpart(member: MemberState, counterpart: MemberState, currentTime: Date) {
   const { seeking, minAge, maxAge, maxDistanceKm } = member.preferences;
-  const age = computeAge(counterpart.profile.birthdate, currentTime.toISOString().slice(0, 10));
+  const age = computeAge(counterpart.profile.birthdate, formatUtcDate(currentTime));
   return (
     seeking.includes(counterpart.profile.gender) &&
     age >= minAge &&
     (age <= maxAge || maxAge === 80) &&
-    measureDistanceKm(member, counterpart) <= maxDistanceKm &&
+    computePairDistanceKm(member, counterpart) <= maxDistanceKm &&
     listScoredGoals(member, counterpart).length > 0
   );
 }
@@ -53,7 +54,10 @@ function isListed({ user, profile, photoState }: MemberState, currentTime: Date)
   );
 }
 
-function passesAdvancedFilters(filters: AdvancedFilters, { user, values, lifestyle }: MemberState) {
+function matchesAdvancedFilters(
+  filters: AdvancedFilters,
+  { user, values, lifestyle }: MemberState,
+) {
   return (
     (filters.values.length === 0 ||
       filters.values.some((value) => values.topValues.includes(value))) &&
@@ -66,14 +70,14 @@ function passesAdvancedFilters(filters: AdvancedFilters, { user, values, lifesty
   );
 }
 
-function passesFilters(viewer: MemberState, other: MemberState, currentTime: Date) {
+function matchesFilters(viewer: MemberState, other: MemberState, currentTime: Date) {
   const goals = viewer.filters.goals.filter(
     (goal) => goal !== 'social_protection' || listScoredGoals(viewer, viewer).includes(goal),
   );
   const isPremium = viewer.entitlement.premiumExpiresAt > currentTime;
   return (
     (goals.length === 0 || goals.some((goal) => listScoredGoals(other, viewer).includes(goal))) &&
-    (!isPremium || passesAdvancedFilters(viewer.filters.advanced, other))
+    (!isPremium || matchesAdvancedFilters(viewer.filters.advanced, other))
   );
 }
 
@@ -84,7 +88,7 @@ function buildScoredProfile(member: MemberState, counterpart: MemberState) {
 }
 
 /** Returns the indexes of the members expected as the cards of `viewer`. */
-export function rankByBruteForce(model: RankingModel, viewer: MemberState) {
+export function computeExpectedRanking(model: RankingModel, viewer: MemberState) {
   const { members, relations, currentTime } = model;
   const viewerIndex = members.indexOf(viewer);
   const findKind = (sourceIndex: number, targetIndex: number) =>
@@ -100,7 +104,7 @@ export function rankByBruteForce(model: RankingModel, viewer: MemberState) {
       isListed(other, currentTime) &&
       acceptsCounterpart(viewer, other, currentTime) &&
       acceptsCounterpart(other, viewer, currentTime) &&
-      passesFilters(viewer, other, currentTime) &&
+      matchesFilters(viewer, other, currentTime) &&
       (sentKind === undefined || sentKind === 'hide') &&
       receivedKind !== 'block' &&
       receivedKind !== 'hide' &&
@@ -108,7 +112,7 @@ export function rankByBruteForce(model: RankingModel, viewer: MemberState) {
     const { totalScore } = computeCompatibility(
       buildScoredProfile(viewer, other),
       buildScoredProfile(other, viewer),
-      measureDistanceKm(viewer, other),
+      computePairDistanceKm(viewer, other),
     );
     const isBoosted = (other.entitlement.boostExpiresAt ?? currentTime) > currentTime;
     const rank = (isBoosted ? 10_000 : 0) + (receivedKind === 'super_like' ? 1000 : 0) + totalScore;

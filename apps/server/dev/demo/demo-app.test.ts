@@ -1,7 +1,7 @@
 import { CASE_KINDS, DAY_MS, GAME_KINDS } from '@overlap/domain';
 import { findUserByIdentifier } from '../../src/features/auth/index.ts';
 import { listStoredBodies, sendText } from '../../test/chat.ts';
-import { buildProposal } from '../../test/date-plans.ts';
+import { buildProposal, sendProposal } from '../../test/date-plans.ts';
 import { listCardIds, listCards, sendSwipe } from '../../test/discovery.ts';
 import { createMember, getCityId, type MemberOverrides } from '../../test/factories.ts';
 import { createGame, SETUPS } from '../../test/games.ts';
@@ -57,7 +57,7 @@ async function createDemoMatch() {
 
 async function createAcceptedDate() {
   const { member, matchId } = await createDemoMatch();
-  const response = await member.post(`/v1/matches/${matchId}/date-plans`, buildProposal(server));
+  const response = await sendProposal(member, matchId, buildProposal(server));
   const path = `/v1/date-plans/${response.json().id}`;
   const getState = async () => (await member.get(path)).json().state;
   await waitUntil(async () => (await getState()) !== 'proposed');

@@ -1,6 +1,6 @@
-import { createExportUrl, requestCode } from '../accounts.ts';
+import { buildWrongCode, createExportUrl, requestCode } from '../accounts.ts';
 import { sendText } from '../chat.ts';
-import { buildProposal } from '../date-plans.ts';
+import { buildProposal, sendProposal } from '../date-plans.ts';
 import { sendSwipe } from '../discovery.ts';
 import { createMember, type MemberOverrides, type TestMember } from '../factories.ts';
 import { createGame, SETUPS } from '../games.ts';
@@ -20,7 +20,7 @@ export function createCandidate(server: TestServer, overrides?: MemberOverrides)
 }
 
 async function proposeDate(server: TestServer, proposer: TestMember, matchId: string) {
-  const response = await proposer.post(`/v1/matches/${matchId}/date-plans`, buildProposal(server));
+  const response = await sendProposal(proposer, matchId, buildProposal(server));
   return response.json<{ id: string }>().id;
 }
 
@@ -102,7 +102,7 @@ export async function createWrongCredentials({
 }: AccessFixture): Promise<AccessFixture['credentials']> {
   const query = parseQuery(await createExportUrl(unrelatedCaller));
   return {
-    signInCode: credentials.signInCode === '000000' ? '000001' : '000000',
+    signInCode: buildWrongCode(credentials.signInCode),
     purchaseToken: 'unknown',
     photoQuery: query,
     exportQuery: query,

@@ -22,7 +22,7 @@ import { recordRowChanges } from './row-changes.ts';
 const { server, routes } = await setUpServerWithRoutes();
 const fixture = await createAccessFixture(server);
 const wrongCredentials = await createWrongCredentials(fixture);
-const { initialRows, takeRowChanges } = await recordRowChanges(server);
+const { initialRows, drainRowChanges } = await recordRowChanges(server);
 const { member } = fixture;
 
 const { authId } = await server.database
@@ -86,7 +86,7 @@ async function callRoute(route: Route, callerKind: CallerKind) {
     requestText: JSON.stringify(request),
     responseText: response.body,
     outcome: getOutcome(response),
-    ...takeRowChanges(),
+    ...drainRowChanges(),
   };
 }
 

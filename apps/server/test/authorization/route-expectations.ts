@@ -22,7 +22,7 @@ function repeatOutcome(outcome: string): Expectation {
 const PUBLIC = repeatOutcome('success');
 const SIGNED_URL = { ...repeatOutcome('invalid_signature'), authorized: 'success' };
 /** Only a store can sign a notification. */
-const STORE = repeatOutcome('store_verification_failed');
+const STORE_NOTIFICATION = repeatOutcome('store_verification_failed');
 /** Acts on the caller's own data, and ignores an id that belongs to someone else. */
 const ACCOUNT = { ...PUBLIC, anonymous: 'unauthenticated' };
 const MEMBER = { ...ACCOUNT, banned: 'account_banned' };
@@ -55,8 +55,8 @@ export const ROUTE_EXPECTATIONS: Record<string, Expectation> = {
   'DELETE /v1/auth/sessions/current': ACCOUNT,
   'PUT /v1/bans/:banId/appeal': { ...OWNER, banned: 'not_found' },
   'POST /v1/billing/boosts': MEMBER,
-  'POST /v1/billing/notifications/app-store': STORE,
-  'POST /v1/billing/notifications/google-play': STORE,
+  'POST /v1/billing/notifications/app-store': STORE_NOTIFICATION,
+  'POST /v1/billing/notifications/google-play': STORE_NOTIFICATION,
   'POST /v1/billing/purchases': {
     ...MEMBER,
     unrelated: 'store_verification_failed',

@@ -40,14 +40,14 @@ export function buildPathParams(fixture: AccessFixture): Record<string, string> 
 
 function buildAccountInputs({ member, credentials }: AccessFixture): Record<string, RouteInput> {
   const identifier = { identifier: member.identifier, regionCode: 'PT' };
-  const proof = { ...identifier, code: credentials.signInCode };
+  const codeInput = { ...identifier, code: credentials.signInCode };
   return {
     'POST /v1/auth/codes': { body: identifier },
-    'POST /v1/auth/sessions': { body: { ...proof, deviceName: 'Tablet' } },
-    'POST /v1/me/identifiers': { body: proof },
+    'POST /v1/auth/sessions': { body: { ...codeInput, deviceName: 'Tablet' } },
+    'POST /v1/me/identifiers': { body: codeInput },
     'POST /v1/hidden-contacts': { body: { ...identifier, label: 'Colleague' } },
     'POST /delete-account': { body: identifier },
-    'POST /delete-account/confirmation': { body: { ...proof, confirmation: 'on' } },
+    'POST /delete-account/confirmation': { body: { ...codeInput, confirmation: 'on' } },
     'GET /v1/exports/:sessionId': { query: credentials.exportQuery },
     'POST /v1/billing/purchases': {
       body: { storePlatform: 'ios', purchaseToken: credentials.purchaseToken },

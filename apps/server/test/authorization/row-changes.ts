@@ -44,7 +44,7 @@ export async function recordRowChanges(server: TestServer) {
   return {
     initialRows: [...initialRows],
     /** Returns the changes since the previous call. */
-    takeRowChanges: (): RowChanges => ({
+    drainRowChanges: (): RowChanges => ({
       oldRows: changes.oldRows.splice(0),
       newRows: changes.newRows.splice(0),
     }),

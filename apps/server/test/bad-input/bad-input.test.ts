@@ -4,10 +4,10 @@ import { discardCommits } from '../authorization/discard-commits.ts';
 import { UNUSED_ID } from '../authorization/route-inputs.ts';
 import { setUpServerWithRoutes, type Route } from '../authorization/route-list.ts';
 import { buildRouteRequest, getAuthorizedCaller } from '../authorization/route-requests.ts';
-import { EXPIRES_AT } from '../billing.ts';
 import { SETUPS } from '../games.ts';
 import { startLoopbackAppStore } from '../stores/loopback-app-store.ts';
 import { startLoopbackGooglePlay } from '../stores/loopback-google-play.ts';
+import { EXPIRES_AT } from '../stores/subscription-records.ts';
 import { connectSocket } from '../test-socket.ts';
 import { listMishandledRequests } from './bad-requests.ts';
 

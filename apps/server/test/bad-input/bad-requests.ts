@@ -7,7 +7,7 @@ import {
   listBadFieldValues,
   listBadHeaderValues,
   listBadUrlValues,
-  selectRandomValues,
+  listRandomValues,
 } from './bad-values.ts';
 
 const PLACEHOLDER = 'replaced field';
@@ -52,7 +52,7 @@ function replaceEachField(request: RouteRequest): BadRequest[] {
   }
   return listFields(request.body, 'body').flatMap(({ path, value, template }) => {
     const templateText = JSON.stringify(template);
-    const randomValues = selectRandomValues(templateText.length);
+    const randomValues = listRandomValues(templateText.length);
     return [...listBadFieldValues(value), ...randomValues].map((badValue) => {
       const body = templateText.replace(`"${PLACEHOLDER}"`, () => badValue);
       return {

@@ -19,7 +19,7 @@ const RANDOM_VALUES = await fc.sample(
 );
 
 /** Returns two of the seeded random values, as JSON text. */
-export function selectRandomValues(offset: number): string[] {
+export function listRandomValues(offset: number): string[] {
   return [offset, offset + 1].map((index) =>
     JSON.stringify(RANDOM_VALUES[index % RANDOM_VALUES.length]),
   );

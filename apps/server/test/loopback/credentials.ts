@@ -2,6 +2,8 @@ import 'reflect-metadata';
 import { generateKeyPairSync, KeyObject } from 'node:crypto';
 import { SubjectAlternativeNameExtension, X509CertificateGenerator } from '@peculiar/x509';
 
+export const CERTIFICATE_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
+
 export function generateSigningKey(algorithm: 'ES256' | 'RS256') {
   const { publicKey, privateKey } =
     algorithm === 'ES256'
@@ -12,17 +14,16 @@ export function generateSigningKey(algorithm: 'ES256' | 'RS256') {
 
 /** Generates a self-signed TLS certificate for 127.0.0.1. */
 export async function generateLoopbackCertificate() {
-  const algorithm = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
-  const keys = await crypto.subtle.generateKey(algorithm, true, ['sign', 'verify']);
+  const keys = await crypto.subtle.generateKey(CERTIFICATE_ALGORITHM, true, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.createSelfSigned({
     name: 'CN=127.0.0.1',
     keys,
-    signingAlgorithm: algorithm,
+    signingAlgorithm: CERTIFICATE_ALGORITHM,
     extensions: [new SubjectAlternativeNameExtension([{ type: 'ip', value: '127.0.0.1' }])],
   });
   return { cert: certificate.toString('pem'), key: exportPem(KeyObject.from(keys.privateKey)) };
 }
 
-function exportPem(privateKey: KeyObject) {
+export function exportPem(privateKey: KeyObject) {
   return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
 }

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { jwtVerify } from 'jose';
 import type { FcmPushSenderOptions } from '../../src/providers/push/fcm-push-sender.ts';
 import { generateSigningKey } from './credentials.ts';
-import { type LoopbackRequest, type LoopbackResponse, startHttpServer } from './http-server.ts';
+import { isValidAssertion } from './google-assertion.ts';
+import { startHttpServer, type LoopbackRequest, type LoopbackResponse } from './http-server.ts';
 
 const PROJECT_ID = 'overlap-test';
 const CLIENT_EMAIL = 'push@example.com';
+const ASSERTION_CLAIMS = {
+  issuer: CLIENT_EMAIL,
+  scope: 'https://www.googleapis.com/auth/firebase.messaging',
+};
 
 interface FcmMessage {
   token: string;
@@ -23,19 +27,9 @@ export async function startFcmServer() {
   const messages: FcmMessage[] = [];
   const queuedResponses: LoopbackResponse[] = [];
 
-  function isValidAssertion(jwt: string) {
-    const expectedClaims = {
-      issuer: CLIENT_EMAIL,
-      audience: 'https://oauth2.googleapis.com/token',
-    };
-    return jwtVerify(jwt, publicKey, expectedClaims).then(
-      ({ payload }) => payload.scope === 'https://www.googleapis.com/auth/firebase.messaging',
-      () => false,
-    );
-  }
-
   async function issueAccessToken({ body }: LoopbackRequest) {
-    if (!(await isValidAssertion(new URLSearchParams(body).get('assertion') ?? ''))) {
+    const assertion = new URLSearchParams(body).get('assertion') ?? '';
+    if (!(await isValidAssertion(assertion, publicKey, ASSERTION_CLAIMS))) {
       return { status: 400, body: { error: 'invalid_grant' } };
     }
     const token = randomUUID();

@@ -9,7 +9,12 @@ export interface Subject {
 }
 
 /** Runs `statement` as `subject`, and rolls it back. */
-async function tryStatement(pool: Pool, subject: Subject, statement: string, values?: string[]) {
+async function runRolledBackStatement(
+  pool: Pool,
+  subject: Subject,
+  statement: string,
+  values?: string[],
+) {
   const client = await pool.connect();
   try {
     await client.query(`
@@ -49,7 +54,7 @@ async function listInsertableRows(
   const insertableRows: string[] = [];
   for (const row of await listRows(pool, tableName)) {
     try {
-      await tryStatement(pool, subject, statement, [row]);
+      await runRolledBackStatement(pool, subject, statement, [row]);
       insertableRows.push(row);
     } catch (error) {
       if (!(error instanceof DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE) {
@@ -77,6 +82,6 @@ export async function listPermittedRows(
     update: `select ${row} from ${tableName} for update`,
     delete: `delete from ${tableName} returning ${row}`,
   };
-  const { rows } = await tryStatement(pool, subject, statements[command]);
+  const { rows } = await runRolledBackStatement(pool, subject, statements[command]);
   return rows.map(({ json }) => json).sort();
 }

@@ -22,11 +22,11 @@ const ACTIVE_MATCH_ROWS = `match_id in ${ACTIVE_MATCH_IDS}`;
 const ACTIVE_DATE_PLAN_ROWS = `date_plan_id in (select id from date_plans where ${ACTIVE_MATCH_ROWS})`;
 const UNINVOLVED_REPORT_ROWS = ':user not in (reporter_id, target_id)';
 
-function allowOwnRows(privileges: string): RelationExpectation {
+function buildOwnerExpectation(privileges: string): RelationExpectation {
   return { member: { privileges, rows: OWN_ROWS } };
 }
 
-const OWNER_EDITABLE = allowOwnRows('select, insert, update');
+const OWNER_EDITABLE = buildOwnerExpectation('select, insert, update');
 const MODERATED_CHAPTER = {
   ...OWNER_EDITABLE,
   moderator: { privileges: 'select', rows: ALL_ROWS },
@@ -34,10 +34,10 @@ const MODERATED_CHAPTER = {
 
 /** A new table or view needs an entry here, and a row in docs/database-access.md. */
 export const RELATION_EXPECTATIONS: Record<string, RelationExpectation> = {
-  ad_impressions: allowOwnRows('select, insert, update (is_tapped)'),
-  ad_reports: allowOwnRows('select, insert'),
+  ad_impressions: buildOwnerExpectation('select, insert, update (is_tapped)'),
+  ad_reports: buildOwnerExpectation('select, insert'),
   ads: { member: { privileges: 'select', rows: ALL_ROWS } },
-  analytics_events: allowOwnRows('select, insert'),
+  analytics_events: buildOwnerExpectation('select, insert'),
   appeals: {
     member: {
       privileges: 'select, insert (ban_id, text, created_at)',
@@ -59,8 +59,8 @@ export const RELATION_EXPECTATIONS: Record<string, RelationExpectation> = {
       rows: ACTIVE_MATCH_ROWS,
     },
   },
-  discovery_filters: allowOwnRows('select, insert, update (filters)'),
-  entitlements: allowOwnRows('select, update (boost_expires_at)'),
+  discovery_filters: buildOwnerExpectation('select, insert, update (filters)'),
+  entitlements: buildOwnerExpectation('select, update (boost_expires_at)'),
   flagged_texts: {
     member: {
       privileges:
@@ -75,8 +75,8 @@ export const RELATION_EXPECTATIONS: Record<string, RelationExpectation> = {
   game_sessions: {
     member: { privileges: 'select, insert, update (answers, state)', rows: ACTIVE_MATCH_ROWS },
   },
-  hidden_contacts: allowOwnRows('select, insert, update (label), delete'),
-  identifiers: allowOwnRows('select'),
+  hidden_contacts: buildOwnerExpectation('select, insert, update (label), delete'),
+  identifiers: buildOwnerExpectation('select'),
   journal_notes: {
     member: {
       privileges: 'select, insert, update (title, body, updated_at), delete',
@@ -132,7 +132,7 @@ export const RELATION_EXPECTATIONS: Record<string, RelationExpectation> = {
     moderator: { privileges: 'insert', rows: ALL_ROWS },
   },
   photos: {
-    ...allowOwnRows(
+    ...buildOwnerExpectation(
       'select, insert (id, user_id, idempotency_key, position, created_at), update (position), delete',
     ),
     moderator: { privileges: 'select, update (state), delete', rows: ALL_ROWS },
@@ -160,10 +160,10 @@ export const RELATION_EXPECTATIONS: Record<string, RelationExpectation> = {
     moderator: { privileges: 'select, update (state)', rows: UNINVOLVED_REPORT_ROWS },
   },
   sanctions: {
-    ...allowOwnRows('select'),
+    ...buildOwnerExpectation('select'),
     moderator: { privileges: 'select, insert, update (ended_at)', rows: 'user_id <> :user' },
   },
-  sessions: allowOwnRows('select, delete'),
+  sessions: buildOwnerExpectation('select, delete'),
   sign_in_codes: {},
   store_subscriptions: {},
   swipes: {
@@ -173,7 +173,7 @@ export const RELATION_EXPECTATIONS: Record<string, RelationExpectation> = {
       rows: 'swiper_key = (select user_key from users where id = :user)',
     },
   },
-  trust_adjustments: allowOwnRows('select'),
+  trust_adjustments: buildOwnerExpectation('select'),
   users: {
     member: { privileges: 'select, update (time_zone)', rows: 'id = :user' },
     moderator: { privileges: 'select, update (status, is_verified)', rows: ALL_ROWS },

@@ -1,8 +1,10 @@
 import 'reflect-metadata';
 import { KeyObject, type webcrypto } from 'node:crypto';
+import { DAY_MS } from '@overlap/domain';
 import * as x509 from '@peculiar/x509';
 import { SignJWT } from 'jose';
 import jsrsasign from 'jsrsasign';
+import { CERTIFICATE_ALGORITHM, exportPem } from '../loopback/credentials.ts';
 
 // @types/jsrsasign lacks this documented class.
 declare module 'jsrsasign' {
@@ -21,11 +23,9 @@ interface CertifiedKey {
   privateKey: webcrypto.CryptoKey;
 }
 
-const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const APPLE_LEAF_OID = '1.2.840.113635.100.6.11.1';
 const APPLE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 const DER_NULL = new Uint8Array([0x05, 0x00]);
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
  * Generates a root, an intermediate and a leaf with the extensions that Apple's verifier requires.
@@ -69,14 +69,16 @@ export async function createCertificateChain(ocspUrl: string) {
 
 /** The certificate is self-signed if `issuer` is undefined. */
 async function issueCertificate(name: string, extensions: x509.Extension[], issuer?: CertifiedKey) {
-  const { publicKey, privateKey } = await crypto.subtle.generateKey(ALGORITHM, true, ['sign']);
+  const { publicKey, privateKey } = await crypto.subtle.generateKey(CERTIFICATE_ALGORITHM, true, [
+    'sign',
+  ]);
   const subject = `CN=Loopback ${name}`;
   const certificate = await x509.X509CertificateGenerator.create({
     subject,
     issuer: issuer?.certificate.subject ?? subject,
     publicKey,
     signingKey: issuer?.privateKey ?? privateKey,
-    signingAlgorithm: ALGORITHM,
+    signingAlgorithm: CERTIFICATE_ALGORITHM,
     extensions,
   });
   return { certificate, privateKey };
@@ -113,7 +115,7 @@ async function buildOcspResponse(
       },
     ],
     sigalg: 'SHA256withECDSA',
-    reskey: KeyObject.from(responder.privateKey).export({ type: 'pkcs8', format: 'pem' }),
+    reskey: exportPem(KeyObject.from(responder.privateKey)),
     certs: [responderPem],
   });
   return Buffer.from(response.getEncodedHex(), 'hex');

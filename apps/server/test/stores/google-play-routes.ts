@@ -1,7 +1,7 @@
 import { randomUUID, type KeyObject } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { jwtVerify } from 'jose';
+import { isValidAssertion } from '../loopback/google-assertion.ts';
 import {
   buildSubscriptionPurchase,
   PACKAGE_NAME,
@@ -12,6 +12,10 @@ import { getBearerToken } from './loopback-server.ts';
 export const CLIENT_EMAIL = 'play-api@example.iam.gserviceaccount.com';
 export const PUSH_KEY_ID = 'loopback-push-key';
 
+const ASSERTION_CLAIMS = {
+  issuer: CLIENT_EMAIL,
+  scope: 'https://www.googleapis.com/auth/androidpublisher',
+};
 const PURCHASES_PATH = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
 
 export function registerGooglePlayRoutes(
@@ -36,7 +40,7 @@ export function registerGooglePlayRoutes(
     async ({ body }, reply) => {
       const isAuthorized =
         body.grant_type === 'urn:ietf:params:oauth:grant-type:jwt-bearer' &&
-        (await isValidAssertion(body.assertion, publicKeys.serviceAccount));
+        (await isValidAssertion(body.assertion, publicKeys.serviceAccount, ASSERTION_CLAIMS));
       if (!isAuthorized) {
         return reply.code(400).send({ error: 'invalid_grant', error_description: 'Invalid JWT.' });
       }
@@ -73,18 +77,4 @@ export function registerGooglePlayRoutes(
 
 function sendApiError(reply: FastifyReply, code: number, message: string) {
   return reply.code(code).send({ error: { code, message } });
-}
-
-async function isValidAssertion(assertion: string, publicKey: KeyObject) {
-  try {
-    const { payload } = await jwtVerify(assertion, publicKey, {
-      algorithms: ['RS256'],
-      issuer: CLIENT_EMAIL,
-      audience: 'https://oauth2.googleapis.com/token',
-      requiredClaims: ['iat', 'exp'],
-    });
-    return payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
-  } catch {
-    return false;
-  }
 }

@@ -1,15 +1,16 @@
-import { generateKeyPairSync, randomInt, type KeyObject } from 'node:crypto';
+import { randomInt, type KeyObject } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { jwtVerify } from 'jose';
 import { createAppStore } from '../../src/providers/stores/app-store/app-store.ts';
 import type { AppStoreOptions } from '../../src/providers/stores/app-store/options.ts';
+import { generateSigningKey } from '../loopback/credentials.ts';
 import {
   APP_APPLE_ID,
-  BUNDLE_ID,
   buildAppIdentity,
   buildEventNotification,
   buildSignedStatus,
   buildTransaction,
+  BUNDLE_ID,
   signNotification,
   type AppStoreRecord,
 } from './app-store-payloads.ts';
@@ -37,7 +38,7 @@ export async function startLoopbackAppStore(
   loopbackOptions: LoopbackStoreOptions = {},
 ): Promise<LoopbackAppStore> {
   const records = new Map<string, AppStoreRecord>();
-  const apiKeyPair = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const apiKeyPair = generateSigningKey('ES256');
   // The certificates contain the server's port, so the routes can only read the chain lazily.
   const server = await startLoopbackServer(
     (app) => registerRoutes(app, records, apiKeyPair.publicKey, () => chain),
@@ -51,7 +52,7 @@ export async function startLoopbackAppStore(
     appAppleId: APP_APPLE_ID,
     issuerId: ISSUER_ID,
     keyId: KEY_ID,
-    privateKey: apiKeyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
+    privateKey: apiKeyPair.privateKey,
     rootCertificates: [chain.rootCertificate],
   };
 

@@ -3,6 +3,7 @@ import { SignJWT, type JWTPayload } from 'jose';
 import type { SubscriptionPurchase } from '../../src/providers/stores/google-play/api-client.ts';
 import { createGooglePlay } from '../../src/providers/stores/google-play/google-play.ts';
 import type { GooglePlayOptions } from '../../src/providers/stores/google-play/options.ts';
+import { exportPem } from '../loopback/credentials.ts';
 import {
   buildDeveloperNotification,
   PACKAGE_NAME,
@@ -52,9 +53,7 @@ export async function startLoopbackGooglePlay(
     ...server.httpOptions,
     packageName: PACKAGE_NAME,
     clientEmail: CLIENT_EMAIL,
-    privateKey: serviceAccountKeyPair.privateKey
-      .export({ type: 'pkcs8', format: 'pem' })
-      .toString(),
+    privateKey: exportPem(serviceAccountKeyPair.privateKey),
     pushAudience: PUSH_AUDIENCE,
     pushServiceAccountEmail: PUSH_EMAIL,
   };

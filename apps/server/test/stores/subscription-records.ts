@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@overlap/domain';
 import type { PurchaseInput, SubscriptionEvent } from './loopback-store.ts';
 
 /** The store-independent state that each loopback API serializes in its own format. */
@@ -10,7 +11,10 @@ export interface SubscriptionRecord extends PurchaseInput {
   lastEventType: SubscriptionEvent['type'] | 'purchase' | 'plan_change';
 }
 
-export const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+export const PERIOD_MS = 30 * DAY_MS;
+export const EXPIRES_AT = new Date('2040-02-01T00:00:00Z');
+export const LATER_EXPIRES_AT = new Date('2040-03-01T00:00:00Z');
+export const QUARTERLY_PLAN = { productId: 'premium_quarterly', expiresAt: LATER_EXPIRES_AT };
 
 export function buildRecord(
   subscriptionId: string,

@@ -1,7 +1,12 @@
 import { SOCKET_CLOSE_CODES } from '@overlap/domain';
 import { findUserStatus, sendSignIn, signInDevice } from '../../../test/accounts.ts';
 import { createConfirmedDate } from '../../../test/date-plans.ts';
-import { createPair, getReceivedLikes, listCardIds, sendSwipe } from '../../../test/discovery.ts';
+import {
+  createViewerPair,
+  getReceivedLikes,
+  listCardIds,
+  sendSwipe,
+} from '../../../test/discovery.ts';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
 import { actionReport } from '../../../test/moderation.ts';
 import { listNotifications } from '../../../test/notifications.ts';
@@ -11,7 +16,7 @@ import { connectSocket } from '../../../test/test-socket.ts';
 const server = await setUpTestServer();
 
 test("deletion removes the member from others' cards at once", async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   expect(await listCardIds(viewer)).toEqual([other.id]);
 
   await other.delete('/v1/me');
@@ -20,7 +25,7 @@ test("deletion removes the member from others' cards at once", async () => {
 });
 
 test("deletion withdraws the member's likes", async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, 'like');
 
   await other.delete('/v1/me');
@@ -65,7 +70,7 @@ test('deletion cancels an upcoming date', async () => {
 });
 
 test('a like concurrent with the deletion leaves no active match', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, 'like');
 
   await Promise.all([sendSwipe(viewer, other, 'like'), other.delete('/v1/me')]);

@@ -1,6 +1,6 @@
 import { SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
 import { createExportUrl, downloadExport, getSessionId } from '../../../test/accounts.ts';
-import { createPair } from '../../../test/discovery.ts';
+import { createViewerPair } from '../../../test/discovery.ts';
 import { createMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { EXPORT_DOWNLOAD_RATE_LIMIT, EXPORT_LINK_RATE_LIMIT } from './routes.ts';
@@ -41,7 +41,7 @@ test('sign-out revokes the link', async () => {
 });
 
 test("the signature is invalid for another member's session", async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   const url = await createExportUrl(viewer);
 
   const editedUrl = url.replace(await getSessionId(viewer), await getSessionId(other));

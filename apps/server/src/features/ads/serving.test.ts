@@ -13,9 +13,9 @@ async function getNextAd(member: TestMember) {
 function recordImpression(
   member: TestMember,
   adId: string,
-  { key = randomUUID(), isTapped = false } = {},
+  { idempotencyKey = randomUUID(), isTapped = false } = {},
 ) {
-  return member.put(`/v1/ads/${adId}/impressions/${key}`, { isTapped });
+  return member.put(`/v1/ads/${adId}/impressions/${idempotencyKey}`, { isTapped });
 }
 
 function reportAd(member: TestMember, adId: string, reason = 'misleading') {
@@ -70,27 +70,32 @@ test('a reported ad is hidden from the reporter only', async () => {
 });
 
 test('a repeated impression counts once', async () => {
-  const [adId, member, key] = [await addAd(server), await createMember(server), randomUUID()];
+  const adId = await addAd(server);
+  const member = await createMember(server);
+  const idempotencyKey = randomUUID();
 
   await Promise.all([
-    recordImpression(member, adId, { key }),
-    recordImpression(member, adId, { key }),
+    recordImpression(member, adId, { idempotencyKey }),
+    recordImpression(member, adId, { idempotencyKey }),
   ]);
 
   expect(await listAds()).toMatchObject([{ impressions: 1, taps: 0 }]);
 });
 
 test('an impression that arrives after its tap keeps the tap', async () => {
-  const [adId, member, key] = [await addAd(server), await createMember(server), randomUUID()];
-  await recordImpression(member, adId, { key, isTapped: true });
+  const adId = await addAd(server);
+  const member = await createMember(server);
+  const idempotencyKey = randomUUID();
+  await recordImpression(member, adId, { idempotencyKey, isTapped: true });
 
-  await recordImpression(member, adId, { key });
+  await recordImpression(member, adId, { idempotencyKey });
 
   expect(await listAds()).toMatchObject([{ impressions: 1, taps: 1 }]);
 });
 
 test('reports are counted by reason, once for each member', async () => {
-  const [adId, member] = [await addAd(server), await createMember(server)];
+  const adId = await addAd(server);
+  const member = await createMember(server);
 
   await reportAd(member, adId, 'misleading');
   await reportAd(member, adId, 'misleading');
@@ -100,7 +105,8 @@ test('reports are counted by reason, once for each member', async () => {
 });
 
 test("the purge of a member keeps an ad's totals", async () => {
-  const [adId, member] = [await addAd(server), await createMember(server)];
+  const adId = await addAd(server);
+  const member = await createMember(server);
   await recordImpression(member, adId, { isTapped: true });
   await reportAd(member, adId);
 

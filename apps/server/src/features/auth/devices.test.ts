@@ -12,14 +12,21 @@ async function signInTwoDevices() {
   return { phone, tablet, tabletPath: `/v1/auth/sessions/${await getSessionId(tablet)}` };
 }
 
-test("lists the member's own devices, newest first, and marks the current one", async () => {
+test("lists the member's own devices, newest first", async () => {
   const { phone } = await signInTwoDevices();
   await createMember(server);
 
-  expect((await phone.get('/v1/auth/sessions')).json().items).toMatchObject([
-    { deviceName: 'iPad Air', isCurrent: false },
-    { deviceName: 'Test phone', isCurrent: true },
-  ]);
+  const { items } = (await phone.get('/v1/auth/sessions')).json();
+
+  expect(items).toMatchObject([{ deviceName: 'iPad Air' }, { deviceName: 'Test phone' }]);
+});
+
+test('marks the session of the request as current', async () => {
+  const { phone } = await signInTwoDevices();
+
+  const { items } = (await phone.get('/v1/auth/sessions')).json();
+
+  expect(items).toMatchObject([{ isCurrent: false }, { isCurrent: true }]);
 });
 
 test('omits an expired session', async () => {

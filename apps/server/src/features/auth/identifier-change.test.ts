@@ -1,5 +1,6 @@
 import {
   addIdentifier,
+  buildWrongCode,
   deleteAndPurgeAccount,
   requestCode,
   signInDevice,
@@ -63,7 +64,7 @@ test.each([NEW_EMAIL, 'taken@example.com'])(
   async (identifier) => {
     await createMember(server, { identifier: 'taken@example.com' });
     const member = await createMember(server);
-    const code = (await requestCode(server, identifier)) === '000000' ? '000001' : '000000';
+    const code = buildWrongCode(await requestCode(server, identifier));
 
     const response = await member.post('/v1/me/identifiers', { identifier, code });
 

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@overlap/domain';
+import { buildWrongCode, requestCode } from '../../../test/accounts.ts';
 import { listCardIds } from '../../../test/discovery.ts';
 import { createMember } from '../../../test/factories.ts';
 import { createHttpClient } from '../../../test/http-client.ts';
@@ -7,21 +8,12 @@ import { setUpTestServer } from '../../../test/test-server.ts';
 const EMAIL = 'ana@example.com';
 const server = await setUpTestServer({ isRateLimited: true });
 
-async function requestCode(identifier = EMAIL) {
-  await server.anonymous.post('/v1/auth/codes', { identifier });
-  return server.codeSender.getCode(identifier);
-}
-
 function submitCode(code: string, identifier = EMAIL) {
   return server.anonymous.post('/v1/auth/sessions', { identifier, code });
 }
 
-function buildWrongCode(code: string) {
-  return code === '000000' ? '000001' : '000000';
-}
-
 test('the first sign-in creates an account with no completed chapter', async () => {
-  const { token, userId } = (await submitCode(await requestCode())).json();
+  const { token, userId } = (await submitCode(await requestCode(server, EMAIL))).json();
 
   const response = await createHttpClient(server.app, token).get('/v1/me');
 
@@ -31,7 +23,7 @@ test('the first sign-in creates an account with no completed chapter', async () 
 test('an email address in another case reaches the same account', async () => {
   const member = await createMember(server, { identifier: EMAIL });
 
-  const response = await submitCode(await requestCode(), ' Ana@Example.COM ');
+  const response = await submitCode(await requestCode(server, EMAIL), ' Ana@Example.COM ');
 
   expect(response.json().userId).toBe(member.id);
 });
@@ -43,7 +35,7 @@ test('a national phone number receives its code in E.164 format', async () => {
 });
 
 test('accepts a pasted code that contains spaces', async () => {
-  const code = await requestCode();
+  const code = await requestCode(server, EMAIL);
 
   const response = await submitCode(` ${code.slice(0, 3)} ${code.slice(3)}\n`);
 
@@ -67,7 +59,7 @@ test('a code request does not disclose whether the account exists', async () => 
 });
 
 test('a wrong code does not disclose whether a code is pending', async () => {
-  const wrongCode = buildWrongCode(await requestCode());
+  const wrongCode = buildWrongCode(await requestCode(server, EMAIL));
 
   const withPendingCode = await submitCode(wrongCode);
   const withoutPendingCode = await submitCode(wrongCode, 'ben@example.com');
@@ -79,13 +71,13 @@ test('a sign-in after 90 inactive days makes the member discoverable again', asy
   const member = await createMember(server, { identifier: EMAIL });
   server.clock.advanceTime(91 * DAY_MS);
 
-  await submitCode(await requestCode());
+  await submitCode(await requestCode(server, EMAIL));
 
   expect(await listCardIds(await createMember(server))).toEqual([member.id]);
 });
 
 test('concurrent submissions of one code create one session', async () => {
-  const code = await requestCode();
+  const code = await requestCode(server, EMAIL);
 
   const responses = await Promise.all(Array.from({ length: 5 }, () => submitCode(code)));
 
@@ -93,21 +85,21 @@ test('concurrent submissions of one code create one session', async () => {
 });
 
 test('a new code invalidates the previous one', async () => {
-  const previousCode = await requestCode();
-  await requestCode();
+  const previousCode = await requestCode(server, EMAIL);
+  await requestCode(server, EMAIL);
 
   expect((await submitCode(previousCode)).json().code).toBe('invalid_code');
 });
 
 test('a code expires after 10 minutes', async () => {
-  const code = await requestCode();
+  const code = await requestCode(server, EMAIL);
   server.clock.advanceTime(10 * MINUTE_MS);
 
   expect((await submitCode(code)).json().code).toBe('invalid_code');
 });
 
 test('50 concurrent wrong codes get 5 attempts', async () => {
-  const code = await requestCode();
+  const code = await requestCode(server, EMAIL);
 
   await Promise.all(Array.from({ length: 50 }, () => submitCode(buildWrongCode(code))));
 
@@ -122,22 +114,31 @@ test('50 concurrent wrong codes get 5 attempts', async () => {
 test('refuses sign-in while the account is being deleted', async () => {
   await createMember(server, { identifier: EMAIL, status: 'deleting' });
 
-  expect((await submitCode(await requestCode())).json().code).toBe('account_deleting');
+  expect((await submitCode(await requestCode(server, EMAIL))).json().code).toBe('account_deleting');
 });
 
-test('limits code requests by identifier', async () => {
-  await Promise.all(Array.from({ length: 10 }, () => requestCode()));
+test('limits code requests by normalized identifier', async () => {
+  await Promise.all(Array.from({ length: 10 }, () => requestCode(server, EMAIL)));
 
   const response = await server.anonymous.post('/v1/auth/codes', {
     identifier: EMAIL.toUpperCase(),
   });
 
   expect(response.statusCode).toBe(429);
+});
+
+test('a rate-limited request has a Retry-After header', async () => {
+  await Promise.all(Array.from({ length: 10 }, () => requestCode(server, EMAIL)));
+
+  const response = await server.anonymous.post('/v1/auth/codes', { identifier: EMAIL });
+
   expect(Number(response.headers['retry-after'])).toBeGreaterThan(600);
 });
 
 test('limits code requests by IP address', async () => {
-  await Promise.all(Array.from({ length: 100 }, (_, index) => requestCode(`${index}@example.com`)));
+  await Promise.all(
+    Array.from({ length: 100 }, (_, index) => requestCode(server, `${index}@example.com`)),
+  );
 
   const response = await server.anonymous.post(
     '/v1/auth/codes',

@@ -1,13 +1,10 @@
 import { BOOST_DURATION_MS, BOOST_INTERVAL_MS, HOUR_MS, MINUTE_MS } from '@overlap/domain';
 import { getBillingStatus } from '../../../test/billing.ts';
-import { createMember, type TestMember } from '../../../test/factories.ts';
+import { listCards, startBoost } from '../../../test/discovery.ts';
+import { createMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
-
-function startBoost(member: TestMember) {
-  return member.post('/v1/billing/boosts');
-}
 
 async function createBoostedMember() {
   const member = await createMember(server, { isPremium: true });
@@ -38,8 +35,7 @@ test('a boosted member ranks above a more compatible one', async () => {
 
   await startBoost(member);
 
-  const { cards } = (await viewer.get('/v1/discovery/cards')).json();
-  expect(cards).toMatchObject([{ name: 'Boosted' }, { name: 'Compatible' }]);
+  expect(await listCards(viewer)).toMatchObject([{ name: 'Boosted' }, { name: 'Compatible' }]);
 });
 
 test('a retry during a boost does not extend it', async () => {

@@ -1,10 +1,9 @@
-import { isPremium, LATER_EXPIRES_AT, setUpBillingServer } from '../../../test/billing.ts';
+import { isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember } from '../../../test/factories.ts';
+import { LATER_EXPIRES_AT, QUARTERLY_PLAN } from '../../../test/stores/subscription-records.ts';
 
 const { server, appStore, googlePlay } = await setUpBillingServer();
 const stores = [appStore, googlePlay];
-
-const QUARTERLY_PLAN = { productId: 'premium_quarterly', expiresAt: LATER_EXPIRES_AT };
 
 function rebindPurchase(subscriptionId: string, userId: string) {
   googlePlay.setResponseOverrides(subscriptionId, {
@@ -13,7 +12,8 @@ function rebindPurchase(subscriptionId: string, userId: string) {
 }
 
 test.each(stores)('$name: a purchase bound to another member is refused', async (store) => {
-  const [buyer, claimant] = [await createMember(server), await createMember(server)];
+  const buyer = await createMember(server);
+  const claimant = await createMember(server);
   const purchase = await store.createPurchase({ userId: buyer.id });
 
   const response = await store.submitPurchase(claimant, purchase);

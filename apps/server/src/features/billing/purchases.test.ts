@@ -1,11 +1,7 @@
 import { addDuration, DAY_MS } from '@overlap/domain';
-import {
-  EXPIRES_AT,
-  getBillingStatus,
-  isPremium,
-  setUpBillingServer,
-} from '../../../test/billing.ts';
+import { getBillingStatus, isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember, queryAsMember } from '../../../test/factories.ts';
+import { EXPIRES_AT } from '../../../test/stores/subscription-records.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const { server, appStore, googlePlay, logLines } = await setUpBillingServer();
@@ -148,15 +144,15 @@ test('a job acknowledges a Google Play purchase once', async () => {
 test('a purchase for an unconfigured store is refused', async () => {
   const member = await createMember(server);
   const { databaseUrl } = server;
-  const storelessServer = await startTestServer({ databaseUrl, providers: { stores: {} } });
+  const serverWithoutStores = await startTestServer({ databaseUrl, providers: { stores: {} } });
 
-  const response = await storelessServer.anonymous
+  const response = await serverWithoutStores.anonymous
     .post(
       '/v1/billing/purchases',
       { storePlatform: 'ios', purchaseToken: 'a.b.c' },
       { authorization: `Bearer ${member.token}` },
     )
-    .finally(storelessServer.close);
+    .finally(serverWithoutStores.close);
 
   expect(response.json().code).toBe('store_not_configured');
 });

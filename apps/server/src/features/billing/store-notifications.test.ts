@@ -1,12 +1,11 @@
-import {
-  EXPIRES_AT,
-  getBillingStatus,
-  isPremium,
-  LATER_EXPIRES_AT,
-  setUpBillingServer,
-} from '../../../test/billing.ts';
+import { getBillingStatus, isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember } from '../../../test/factories.ts';
 import type { SubscriptionEvent } from '../../../test/stores/loopback-store.ts';
+import {
+  EXPIRES_AT,
+  LATER_EXPIRES_AT,
+  QUARTERLY_PLAN,
+} from '../../../test/stores/subscription-records.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
 import { saveSubscription } from './subscription-service.ts';
@@ -14,7 +13,7 @@ import { saveSubscription } from './subscription-service.ts';
 const { server, appStore, googlePlay } = await setUpBillingServer();
 const stores = [appStore, googlePlay];
 
-const ENDED = { state: 'expired', expiresAt: null, willRenew: false };
+const EXPIRED_SUBSCRIPTION = { state: 'expired', expiresAt: null, willRenew: false };
 const EVENT_CASES: { event: SubscriptionEvent; isPremium: boolean; subscription: object }[] = [
   {
     event: { type: 'renewal', expiresAt: LATER_EXPIRES_AT },
@@ -32,9 +31,9 @@ const EVENT_CASES: { event: SubscriptionEvent; isPremium: boolean; subscription:
     subscription: { state: 'active', expiresAt: EXPIRES_AT.toISOString(), willRenew: false },
   },
   { event: { type: 'billing_retry' }, isPremium: false, subscription: { state: 'billing_retry' } },
-  { event: { type: 'expiry' }, isPremium: false, subscription: ENDED },
-  { event: { type: 'refund' }, isPremium: false, subscription: ENDED },
-  { event: { type: 'revocation' }, isPremium: false, subscription: ENDED },
+  { event: { type: 'expiry' }, isPremium: false, subscription: EXPIRED_SUBSCRIPTION },
+  { event: { type: 'refund' }, isPremium: false, subscription: EXPIRED_SUBSCRIPTION },
+  { event: { type: 'revocation' }, isPremium: false, subscription: EXPIRED_SUBSCRIPTION },
 ];
 
 test.each(stores.flatMap((store) => EVENT_CASES.map((eventCase) => ({ store, ...eventCase }))))(
@@ -65,10 +64,7 @@ test.each(stores)(
   async (store) => {
     const { member, subscriptionId } = await store.createSubscriber();
     const lateNotification = await store.buildNotification(subscriptionId);
-    const newPurchase = await store.changePlan(subscriptionId, {
-      productId: 'premium_quarterly',
-      expiresAt: LATER_EXPIRES_AT,
-    });
+    const newPurchase = await store.changePlan(subscriptionId, QUARTERLY_PLAN);
 
     await store.sendNotification(newPurchase.subscriptionId);
     await store.deliverNotification(lateNotification);

@@ -1,4 +1,4 @@
-import { createMembers, createPair, sendSwipe } from '../../../test/discovery.ts';
+import { createMembers, createViewerPair, sendSwipe } from '../../../test/discovery.ts';
 import { createMember, type TestMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
@@ -38,7 +38,7 @@ test.each([
 ] as const)(
   'a %s leaves %i likes and %i Super Likes',
   async (kind, remainingLikeCount, remainingSuperLikeCount) => {
-    const { viewer, other } = await createPair(server);
+    const { viewer, other } = await createViewerPair(server);
 
     const { allowance } = (await sendSwipe(viewer, other, kind)).json();
 

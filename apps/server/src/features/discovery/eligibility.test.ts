@@ -1,5 +1,10 @@
 import { addDuration, DAY_MS } from '@overlap/domain';
-import { createPair, getReceivedLikes, listCardIds, sendSwipe } from '../../../test/discovery.ts';
+import {
+  createViewerPair,
+  getReceivedLikes,
+  listCardIds,
+  sendSwipe,
+} from '../../../test/discovery.ts';
 import {
   createMatch,
   createMember,
@@ -40,7 +45,7 @@ test.each<PairCase>([
   ['is within both distances', { maxDistanceKm: 70 }, { cityId: SAN_JOSE_ID, maxDistanceKm: 70 }],
   ['is viewed by a member without approved photos', { photoStates: ['pending', 'pending'] }, {}],
 ])('a member who %s is eligible', async (_name, viewerOverrides, otherOverrides) => {
-  const { viewer, other } = await createPair(server, viewerOverrides, otherOverrides);
+  const { viewer, other } = await createViewerPair(server, viewerOverrides, otherOverrides);
 
   expect(await probeAccess(viewer, other)).toEqual(ACCESSIBLE);
 });
@@ -64,13 +69,13 @@ test.each<PairCase>([
   ["is beyond the viewer's distance", {}, { cityId: SAN_JOSE_ID, maxDistanceKm: 70 }],
   ['is beyond their own distance', { maxDistanceKm: 70 }, { cityId: SAN_JOSE_ID }],
 ])('a member who %s is not eligible', async (_name, viewerOverrides, otherOverrides) => {
-  const { viewer, other } = await createPair(server, viewerOverrides, otherOverrides);
+  const { viewer, other } = await createViewerPair(server, viewerOverrides, otherOverrides);
 
   expect(await probeAccess(viewer, other)).toEqual(INACCESSIBLE);
 });
 
 test('a block applies in both directions', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   await viewer.post('/v1/blocks', { userId: other.id });
 
@@ -79,7 +84,7 @@ test('a block applies in both directions', async () => {
 });
 
 test('a former match is not eligible', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   await other.delete(`/v1/matches/${await createMatch(server, viewer, other)}`);
 
@@ -87,7 +92,7 @@ test('a former match is not eligible', async () => {
 });
 
 test('an incognito member is eligible only for those they liked', async () => {
-  const { viewer, other } = await createPair(server, {}, { isIncognito: true });
+  const { viewer, other } = await createViewerPair(server, {}, { isIncognito: true });
   const passedViewer = await createMember(server);
 
   await sendSwipe(other, viewer, 'like');
@@ -98,7 +103,11 @@ test('an incognito member is eligible only for those they liked', async () => {
 });
 
 test("a like stays unseen until its sender's photos are approved", async () => {
-  const { viewer, other } = await createPair(server, {}, { photoStates: ['pending', 'pending'] });
+  const { viewer, other } = await createViewerPair(
+    server,
+    {},
+    { photoStates: ['pending', 'pending'] },
+  );
   await sendSwipe(other, viewer, 'like');
   const initialLikes = await getReceivedLikes(viewer);
 

@@ -1,7 +1,7 @@
 import { DEFAULT_ADVANCED_FILTERS } from '@overlap/domain';
 import {
-  createPair,
-  endPremium,
+  createViewerPair,
+  expirePremium,
   listCardIds,
   saveFilters,
   sendSwipe,
@@ -13,7 +13,13 @@ import { setUpTestServer } from '../../../test/test-server.ts';
 const server = await setUpTestServer();
 
 const VERIFIED_ONLY = { advanced: { isVerifiedOnly: true } };
-const SMOKER = { drinking: 0, smoking: 3, activity: 0, socialEnergy: 0, childrenPreference: 0 };
+const SMOKER_LIFESTYLE = {
+  drinking: 0,
+  smoking: 3,
+  activity: 0,
+  socialEnergy: 0,
+  childrenPreference: 0,
+};
 
 function buildSmokingFilter(min: number, max: number) {
   const lifestyleRanges = { ...DEFAULT_ADVANCED_FILTERS.lifestyleRanges, smoking: { min, max } };
@@ -43,11 +49,11 @@ test.each<[string, FilterOverrides, admitted: MemberOverrides, rejected: MemberO
   ['distance', { maxDistanceKm: 5 }, {}, { cityId: getCityId('Oakland, California') }],
   ['goals', { goals: ['marriage', 'casual'] }, { goals: ['casual', 'friendship'] }, {}],
   ['values', { advanced: { values: ['faith'] } }, { topValues: ['faith', 'family', 'growth'] }, {}],
-  ['lifestyle', buildSmokingFilter(1, 3), { lifestyle: SMOKER }, {}],
+  ['lifestyle', buildSmokingFilter(1, 3), { lifestyle: SMOKER_LIFESTYLE }, {}],
   ['verification', VERIFIED_ONLY, { isVerified: true }, {}],
   ['trust', { advanced: { minTrustScore: 70 } }, { trustScore: 70 }, { trustScore: 69 }],
 ])('filters by %s', async (_name, filters, admittedOverrides, rejectedOverrides) => {
-  const { viewer, other } = await createPair(server, { isPremium: true }, admittedOverrides);
+  const { viewer, other } = await createViewerPair(server, { isPremium: true }, admittedOverrides);
   await createMember(server, rejectedOverrides);
 
   await saveFilters(viewer, filters);
@@ -56,7 +62,7 @@ test.each<[string, FilterOverrides, admitted: MemberOverrides, rejected: MemberO
 });
 
 test('a card that a new goal filter removes can still be liked', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   await saveFilters(viewer, { goals: ['casual'] });
 
@@ -70,10 +76,10 @@ test('setting an advanced filter requires premium', async () => {
 });
 
 test('advanced filters stop applying when premium ends', async () => {
-  const { viewer, other } = await createPair(server, { isPremium: true });
+  const { viewer, other } = await createViewerPair(server, { isPremium: true });
   await saveFilters(viewer, VERIFIED_ONLY);
 
-  await endPremium(server, viewer);
+  await expirePremium(server, viewer);
 
   expect(await listCardIds(viewer)).toEqual([other.id]);
 });
@@ -81,7 +87,7 @@ test('advanced filters stop applying when premium ends', async () => {
 test('a form that repeats the saved advanced filters is accepted after premium ends', async () => {
   const member = await createMember(server, { isPremium: true });
   await saveFilters(member, VERIFIED_ONLY);
-  await endPremium(server, member);
+  await expirePremium(server, member);
 
   const response = await saveFilters(member, { ...VERIFIED_ONLY, minAge: 30 });
 

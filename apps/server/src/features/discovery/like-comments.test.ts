@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getPromptQuestion } from '@overlap/domain';
-import { createPair, getReceivedLikes, listCards, sendSwipe } from '../../../test/discovery.ts';
+import {
+  buildPromptComment,
+  createViewerPair,
+  getReceivedLikes,
+  listCards,
+  sendSwipe,
+} from '../../../test/discovery.ts';
 import { queryAsMember, type TestMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
@@ -10,7 +16,7 @@ const ABUSIVE_TEXT = 'you are a worthless stupid bitch';
 const QUOTED_PROMPT = `${getPromptQuestion('perfect_sunday')}\nA long walk, then lunch outside.`;
 
 function sendComment(member: TestMember, target: TestMember, text: string, fields?: object) {
-  const comment = { subject: 'prompt', promptId: 'perfect_sunday', text };
+  const comment = buildPromptComment(text);
   return sendSwipe(member, target, 'like', { comment, ...fields });
 }
 
@@ -19,7 +25,7 @@ function listMessages() {
 }
 
 test('both comments open the chat, in the order of the likes', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendComment(other, viewer, 'Where to?');
 
   await sendComment(viewer, other, 'Same here!');
@@ -31,7 +37,7 @@ test('both comments open the chat, in the order of the likes', async () => {
 });
 
 test('a retry posts no second message', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, 'like');
 
   await sendComment(viewer, other, 'Where to?');
@@ -41,7 +47,7 @@ test('a retry posts no second message', async () => {
 });
 
 test('a comment on a photo quotes its position', async () => {
-  const { viewer, other } = await createPair(server, {}, { isPremium: true });
+  const { viewer, other } = await createViewerPair(server, {}, { isPremium: true });
   const [card] = await listCards(viewer);
   const comment = { subject: 'photo', photoId: card?.photos[1]?.id, text: 'Nice view' };
 
@@ -55,7 +61,7 @@ test.each([
   { subject: 'prompt', promptId: 'removed_prompt' },
   { subject: 'photo', photoId: randomUUID() },
 ])('rejects a comment on a $subject that is not on the profile', async (subject) => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   const response = await sendSwipe(viewer, other, 'like', { comment: { ...subject, text: 'Hi' } });
 
@@ -63,13 +69,13 @@ test.each([
 });
 
 test('rejects a pass with a comment', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   expect((await sendComment(viewer, other, 'Hi', { kind: 'pass' })).statusCode).toBe(400);
 });
 
 test('a flagged comment stores and spends nothing until the warning is confirmed', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   const response = await sendComment(viewer, other, ABUSIVE_TEXT);
 
@@ -81,7 +87,7 @@ test('a flagged comment stores and spends nothing until the warning is confirmed
 });
 
 test('a confirmed flagged comment becomes a flagged message', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendComment(other, viewer, ABUSIVE_TEXT, { isWarningConfirmed: true });
 
   await sendSwipe(viewer, other, 'like');
@@ -90,7 +96,7 @@ test('a confirmed flagged comment becomes a flagged message', async () => {
 });
 
 test('the liked-you list withholds a flagged comment', async () => {
-  const { viewer, other } = await createPair(server, { isPremium: true });
+  const { viewer, other } = await createViewerPair(server, { isPremium: true });
 
   await sendComment(other, viewer, ABUSIVE_TEXT, { isWarningConfirmed: true });
 
@@ -98,7 +104,7 @@ test('the liked-you list withholds a flagged comment', async () => {
 });
 
 test("the database refuses a message in the partner's name that is not their comment", async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendComment(other, viewer, 'Where to?');
   const { matchId } = (await sendSwipe(viewer, other, 'like')).json();
 

@@ -1,6 +1,7 @@
 import {
+  buildPromptComment,
   createMembers,
-  createPair,
+  createViewerPair,
   getReceivedLikes,
   readDiscoveryResponses,
   saveFilters,
@@ -14,7 +15,7 @@ const server = await setUpTestServer();
 const EXCLUDING_FILTERS = { minAge: 79 };
 
 async function createLikedViewer(viewerOverrides?: MemberOverrides) {
-  const { viewer, other: liker } = await createPair(server, viewerOverrides);
+  const { viewer, other: liker } = await createViewerPair(server, viewerOverrides);
   await sendSwipe(liker, viewer, 'like');
   return { viewer, liker };
 }
@@ -30,11 +31,11 @@ test.each([
   ['eligible', {}],
   ['filtered out', EXCLUDING_FILTERS],
 ])('an ordinary like from a member who is %s changes only the count', async (_name, filters) => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await createMembers(server, 2);
   await saveFilters(viewer, filters);
   const initialResponses = await readDiscoveryResponses(viewer, other);
-  const comment = { subject: 'prompt', promptId: 'perfect_sunday', text: 'Where to?' };
+  const comment = buildPromptComment('Where to?');
 
   await saveFilters(viewer, {});
   await sendSwipe(other, viewer, 'like', { comment });

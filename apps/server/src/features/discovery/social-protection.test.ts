@@ -1,5 +1,5 @@
 import {
-  createPair,
+  createViewerPair,
   getReceivedLikes,
   listCardIds,
   listCards,
@@ -11,7 +11,7 @@ import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-const SETTINGS = {
+const GOAL_SETTINGS = {
   absent: { goals: ['partnership'] },
   private: { goals: ['partnership', 'social_protection'] },
   discoverable: { goals: ['marriage', 'social_protection'], isSocialProtectionDiscoverable: true },
@@ -27,7 +27,11 @@ test.each([
 ] as const)(
   'viewer %s, other %s: the goal is neither displayed nor scored',
   async (viewerSetting, otherSetting, expectedScore) => {
-    const { viewer } = await createPair(server, SETTINGS[viewerSetting], SETTINGS[otherSetting]);
+    const { viewer } = await createViewerPair(
+      server,
+      GOAL_SETTINGS[viewerSetting],
+      GOAL_SETTINGS[otherSetting],
+    );
 
     const [card] = await listCards(viewer);
 
@@ -37,7 +41,11 @@ test.each([
 );
 
 test('the goal is displayed and scored between two members who made it discoverable', async () => {
-  const { viewer } = await createPair(server, SETTINGS.discoverable, SETTINGS.exclusive);
+  const { viewer } = await createViewerPair(
+    server,
+    GOAL_SETTINGS.discoverable,
+    GOAL_SETTINGS.exclusive,
+  );
 
   expect(await listCards(viewer)).toMatchObject([
     { goals: ['social_protection'], compatibility: { axisScores: { goals: 50 } } },
@@ -47,14 +55,22 @@ test('the goal is displayed and scored between two members who made it discovera
 test.each(['absent', 'private'] as const)(
   'a member with no other goal and one with the goal %s do not see each other',
   async (setting) => {
-    const { viewer, other } = await createPair(server, SETTINGS.exclusive, SETTINGS[setting]);
+    const { viewer, other } = await createViewerPair(
+      server,
+      GOAL_SETTINGS.exclusive,
+      GOAL_SETTINGS[setting],
+    );
 
     expect([await listCards(viewer), await listCards(other)]).toEqual([[], []]);
   },
 );
 
 test('a liker with no other goal leaves the list of a viewer who opts out', async () => {
-  const { viewer, other } = await createPair(server, SETTINGS.discoverable, SETTINGS.exclusive);
+  const { viewer, other } = await createViewerPair(
+    server,
+    GOAL_SETTINGS.discoverable,
+    GOAL_SETTINGS.exclusive,
+  );
   await sendSwipe(other, viewer, 'like');
 
   await server.database
@@ -70,7 +86,11 @@ test.each([
   ['private', ['partnership', 'social_protection']],
   ['absent', ['partnership']],
 ] as const)('a match with the goal %s sees goals %j', async (viewerSetting, expectedGoals) => {
-  const { viewer, other } = await createPair(server, SETTINGS[viewerSetting], SETTINGS.private);
+  const { viewer, other } = await createViewerPair(
+    server,
+    GOAL_SETTINGS[viewerSetting],
+    GOAL_SETTINGS.private,
+  );
   await createMatch(server, viewer, other);
 
   const response = await viewer.get(`/v1/members/${other.id}`);
@@ -79,8 +99,12 @@ test.each([
 });
 
 test('the goal filter finds only members who made the goal discoverable', async () => {
-  const { viewer, other } = await createPair(server, SETTINGS.discoverable, SETTINGS.discoverable);
-  await createMember(server, SETTINGS.private);
+  const { viewer, other } = await createViewerPair(
+    server,
+    GOAL_SETTINGS.discoverable,
+    GOAL_SETTINGS.discoverable,
+  );
+  await createMember(server, GOAL_SETTINGS.private);
 
   await saveFilters(viewer, { goals: ['social_protection'] });
 
@@ -88,8 +112,12 @@ test('the goal filter finds only members who made the goal discoverable', async 
 });
 
 test('the goal filter has no effect for a viewer who keeps the goal private', async () => {
-  const { viewer } = await createPair(server, SETTINGS.private, SETTINGS.discoverable);
-  await createMember(server, SETTINGS.absent);
+  const { viewer } = await createViewerPair(
+    server,
+    GOAL_SETTINGS.private,
+    GOAL_SETTINGS.discoverable,
+  );
+  await createMember(server, GOAL_SETTINGS.absent);
 
   await saveFilters(viewer, { goals: ['social_protection'] });
 

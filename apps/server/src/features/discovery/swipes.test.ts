@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   createMembers,
-  createPair,
+  createViewerPair,
   listCardIds,
   sendSwipe,
   waitForBlockedQuery,
@@ -16,7 +16,7 @@ function listMatches() {
 }
 
 test('a one-sided like creates no match', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   const response = await sendSwipe(viewer, other, 'like');
 
@@ -28,7 +28,7 @@ test.each([
   ['like', 'super_like'],
   ['super_like', 'like'],
 ] as const)('a %s answered by a %s creates a match', async (firstKind, secondKind) => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, firstKind);
 
   const response = await sendSwipe(viewer, other, secondKind);
@@ -40,7 +40,7 @@ test.each([
   ['like', 'pass'],
   ['pass', 'like'],
 ] as const)('a %s answered by a %s creates no match', async (firstKind, secondKind) => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, firstKind);
 
   const response = await sendSwipe(viewer, other, secondKind);
@@ -49,7 +49,7 @@ test.each([
 });
 
 test('100 pairs liking each other simultaneously get exactly 100 matches', async () => {
-  const pairs = await Promise.all(Array.from({ length: 100 }, () => createPair(server)));
+  const pairs = await Promise.all(Array.from({ length: 100 }, () => createViewerPair(server)));
 
   const responses = await Promise.all(
     pairs.flatMap(({ viewer, other }) => [
@@ -63,7 +63,7 @@ test('100 pairs liking each other simultaneously get exactly 100 matches', async
 });
 
 test('a retried like spends nothing', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(viewer, other, 'like');
 
   const retry = await sendSwipe(viewer, other, 'like');
@@ -72,7 +72,7 @@ test('a retried like spends nothing', async () => {
 });
 
 test('a retry of the like that created a match returns the same response', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, 'like');
   const response = await sendSwipe(viewer, other, 'super_like');
 
@@ -82,7 +82,7 @@ test('a retry of the like that created a match returns the same response', async
 });
 
 test('a pass can later become a like', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(viewer, other, 'pass');
   await sendSwipe(viewer, other, 'like');
 
@@ -92,7 +92,7 @@ test('a pass can later become a like', async () => {
 });
 
 test('a delayed pass does not replace a like', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(viewer, other, 'like');
   await sendSwipe(viewer, other, 'pass');
 
@@ -108,7 +108,7 @@ test('a member cannot like themselves', async () => {
 });
 
 test('a like that overlaps the ban of its target creates no match', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(other, viewer, 'like');
   const ban = await server.database.startTransaction().execute();
   await ban.updateTable('users').set({ status: 'banned' }).where('id', '=', other.id).execute();
@@ -121,7 +121,7 @@ test('a like that overlaps the ban of its target creates no match', async () => 
 });
 
 test('undoing a pass restores the card', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(viewer, other, 'pass');
 
   await viewer.delete(`/v1/passes/${other.id}`);
@@ -130,7 +130,7 @@ test('undoing a pass restores the card', async () => {
 });
 
 test('a retried undo leaves earlier passes in place', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   for (const target of [...(await createMembers(server, 2)), other]) {
     await sendSwipe(viewer, target, 'pass');
   }
@@ -142,7 +142,7 @@ test('a retried undo leaves earlier passes in place', async () => {
 });
 
 test('undo does not withdraw a like', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   await sendSwipe(viewer, other, 'like');
 
   await viewer.delete(`/v1/passes/${other.id}`);

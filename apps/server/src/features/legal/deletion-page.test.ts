@@ -25,10 +25,13 @@ async function submitDeletion(overrides: Record<string, string> = {}) {
   return { codeHtml: codePage.body, resultHtml: resultPage.body };
 }
 
-test('the page explains the delay and store subscriptions', async () => {
+test.each([
+  ['the purge delay', /after 14 days.*30 days at most/],
+  ['that a store subscription continues', /until you cancel it/],
+])('the page explains %s', async (_description, expectedPattern) => {
   const { body } = await server.anonymous.get('/delete-account');
 
-  expect(body.replace(/\s+/g, ' ')).toMatch(/after 14 days.*30 days at most.*until you cancel it/);
+  expect(body.replace(/\s+/g, ' ')).toMatch(expectedPattern);
 });
 
 test('an identifier, its code and the confirmation delete the account', async () => {

@@ -6,12 +6,17 @@ const server = await setUpTestServer();
 const MAX_IMAGE_BYTES = 15 * 1024 * 1024;
 const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
 
-test('an upload before the first chapter is pending and readable at its URL', async () => {
+test('an upload before the first chapter is pending', async () => {
   const member = await createMember(server, { onboardingStep: 0 });
 
   const photo = (await uploadPhoto(member)).json();
 
   expect(photo).toEqual({ id: expect.any(String), url: expect.any(String), state: 'pending' });
+});
+
+test('an upload is readable at its URL', async () => {
+  const photo = (await uploadPhoto(await createMember(server))).json();
+
   expect((await server.anonymous.get(photo.url)).headers['content-type']).toBe('image/jpeg');
 });
 

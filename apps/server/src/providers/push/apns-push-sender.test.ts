@@ -1,7 +1,7 @@
 import { startApnsServer } from '../../../test/loopback/apns-server.ts';
 import { generateSigningKey } from '../../../test/loopback/credentials.ts';
 import { buildPushMessage } from '../../../test/loopback/push-message.ts';
-import { type ApnsPushSenderOptions, createApnsPushSender } from './apns-push-sender.ts';
+import { createApnsPushSender, type ApnsPushSenderOptions } from './apns-push-sender.ts';
 import type { PushSender } from './push-sender.ts';
 
 const DEVICE_TOKEN = 'ab12'.repeat(16);
@@ -25,7 +25,7 @@ function createSender(overrides: Partial<ApnsPushSenderOptions> = {}) {
   return sender;
 }
 
-function sendWithFailure(status: number, reason: string) {
+function sendFailingPush(status: number, reason: string) {
   apns.queuedResponses.push({ status, body: { reason } });
   return createSender().sendPush(DEVICE_TOKEN, MESSAGE);
 }
@@ -76,7 +76,7 @@ test('reports a non-hexadecimal device token as invalid without a request', asyn
 });
 
 test.each(['Unregistered', 'ExpiredToken'])('410 %s invalidates the token', async (reason) => {
-  expect(await sendWithFailure(410, reason)).toEqual({ status: 'invalid_token' });
+  expect(await sendFailingPush(410, reason)).toEqual({ status: 'invalid_token' });
 });
 
 test.each([
@@ -85,7 +85,7 @@ test.each([
   [403, 'Forbidden'],
   [413, 'PayloadTooLarge'],
 ])('%i %s is rejected', async (status, reason) => {
-  expect(await sendWithFailure(status, reason)).toEqual({ status: 'rejected', reason });
+  expect(await sendFailingPush(status, reason)).toEqual({ status: 'rejected', reason });
 });
 
 test.each([
@@ -93,20 +93,20 @@ test.each([
   [403, 'ExpiredProviderToken'],
   [429, 'TooManyRequests'],
 ])('%i %s is retryable with backoff', async (status, reason) => {
-  expect(await sendWithFailure(status, reason)).toEqual({ status: 'retryable', reason });
+  expect(await sendFailingPush(status, reason)).toEqual({ status: 'retryable', reason });
 });
 
 test.each([
   [500, 'InternalServerError'],
   [503, 'ServiceUnavailable'],
 ])('%i %s is retryable after 15 minutes', async (status, reason) => {
-  const result = await sendWithFailure(status, reason);
+  const result = await sendFailingPush(status, reason);
 
   expect(result).toMatchObject({ status: 'retryable', retryAfterSeconds: 900 });
 });
 
 test('makes one attempt after a retryable failure', async () => {
-  await sendWithFailure(503, 'ServiceUnavailable');
+  await sendFailingPush(503, 'ServiceUnavailable');
 
   expect(apns.requests).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { generateSigningKey } from '../../../test/loopback/credentials.ts';
 import { startFcmServer } from '../../../test/loopback/fcm-server.ts';
-import { type LoopbackResponse, startHttpServer } from '../../../test/loopback/http-server.ts';
+import { startHttpServer, type LoopbackResponse } from '../../../test/loopback/http-server.ts';
 import { buildPushMessage } from '../../../test/loopback/push-message.ts';
 import { createFcmPushSender, type FcmPushSenderOptions } from './fcm-push-sender.ts';
 
@@ -20,7 +20,7 @@ function sendPush(overrides: Partial<FcmPushSenderOptions> = {}) {
   return sender.sendPush(DEVICE_TOKEN, MESSAGE);
 }
 
-function sendWithResponse(response: LoopbackResponse) {
+function sendPushWithResponse(response: LoopbackResponse) {
   fcm.queuedResponses.push(response);
   return sendPush();
 }
@@ -90,7 +90,7 @@ test.each([
   [400, 'INVALID_ARGUMENT', []],
   [400, 'INVALID_ARGUMENT', ['message.token']],
 ])('%i %s with invalid fields %j invalidates the token', async (status, errorCode, fields) => {
-  const result = await sendWithResponse(buildErrorResponse(status, errorCode, fields));
+  const result = await sendPushWithResponse(buildErrorResponse(status, errorCode, fields));
 
   expect(result).toEqual({ status: 'invalid_token' });
 });
@@ -100,7 +100,7 @@ test.each([
   [401, 'THIRD_PARTY_AUTH_ERROR', []],
   [403, 'SENDER_ID_MISMATCH', []],
 ])('%i %s with invalid fields %j is rejected', async (status, reason, fields) => {
-  const result = await sendWithResponse(buildErrorResponse(status, reason, fields));
+  const result = await sendPushWithResponse(buildErrorResponse(status, reason, fields));
 
   expect(result).toEqual({ status: 'rejected', reason });
 });
@@ -118,7 +118,7 @@ test.each([
 ])('%i %s is retryable after the seconds in Retry-After', async (status, reason) => {
   const headers = { 'retry-after': '120' };
 
-  const result = await sendWithResponse({ ...buildErrorResponse(status, reason), headers });
+  const result = await sendPushWithResponse({ ...buildErrorResponse(status, reason), headers });
 
   expect(result).toEqual({ status: 'retryable', reason, retryAfterSeconds: 120 });
 });
@@ -126,25 +126,25 @@ test.each([
 test('converts an HTTP date in Retry-After to seconds', async () => {
   const headers = { 'retry-after': new Date(Date.now() + 3_600_000).toUTCString() };
 
-  const result = await sendWithResponse({ status: 429, headers });
+  const result = await sendPushWithResponse({ status: 429, headers });
 
   expect(result).toMatchObject({ retryAfterSeconds: expect.closeTo(3_600, -3) });
 });
 
 test('429 without Retry-After is retryable after 60 seconds', async () => {
-  const result = await sendWithResponse(buildErrorResponse(429, 'QUOTA_EXCEEDED'));
+  const result = await sendPushWithResponse(buildErrorResponse(429, 'QUOTA_EXCEEDED'));
 
   expect(result).toMatchObject({ status: 'retryable', retryAfterSeconds: 60 });
 });
 
 test('500 is retryable with backoff', async () => {
-  const result = await sendWithResponse(buildErrorResponse(500, 'INTERNAL'));
+  const result = await sendPushWithResponse(buildErrorResponse(500, 'INTERNAL'));
 
   expect(result).toEqual({ status: 'retryable', reason: 'INTERNAL' });
 });
 
 test('classifies a response without JSON by its status', async () => {
-  const result = await sendWithResponse({ status: 502, body: '<h1>Bad Gateway</h1>' });
+  const result = await sendPushWithResponse({ status: 502, body: '<h1>Bad Gateway</h1>' });
 
   expect(result).toEqual({ status: 'retryable', reason: 'status 502' });
 });

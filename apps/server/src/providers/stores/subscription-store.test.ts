@@ -7,10 +7,12 @@ import type {
   NotificationRequest,
   SubscriptionEvent,
 } from '../../../test/stores/loopback-store.ts';
+import {
+  EXPIRES_AT,
+  LATER_EXPIRES_AT,
+  QUARTERLY_PLAN,
+} from '../../../test/stores/subscription-records.ts';
 import { StoreUnavailableError, StoreVerificationError } from './subscription-store.ts';
-
-const EXPIRES_AT = new Date('2040-02-01T00:00:00Z');
-const LATER_EXPIRES_AT = new Date('2040-03-01T00:00:00Z');
 
 describe.each([
   ['App Store', startLoopbackAppStore],
@@ -28,7 +30,7 @@ describe.each([
     return loopback.store.verifyNotification(body, headers);
   }
 
-  async function getSubscriptionAfter(...events: SubscriptionEvent[]) {
+  async function getSubscriptionAfterEvents(...events: SubscriptionEvent[]) {
     const { subscriptionId } = await loopback.createPurchase({ expiresAt: EXPIRES_AT });
     for (const event of events) {
       loopback.updateSubscription(subscriptionId, event);
@@ -94,7 +96,7 @@ describe.each([
   });
 
   test('extends access on renewal', async () => {
-    const subscription = await getSubscriptionAfter({
+    const subscription = await getSubscriptionAfterEvents({
       type: 'renewal',
       expiresAt: LATER_EXPIRES_AT,
     });
@@ -103,7 +105,7 @@ describe.each([
   });
 
   test('extends access to the end of a grace period', async () => {
-    const subscription = await getSubscriptionAfter({
+    const subscription = await getSubscriptionAfterEvents({
       type: 'grace_period',
       gracePeriodExpiresAt: LATER_EXPIRES_AT,
     });
@@ -115,25 +117,25 @@ describe.each([
   });
 
   test('grants no access during billing retry', async () => {
-    const subscription = await getSubscriptionAfter({ type: 'billing_retry' });
+    const subscription = await getSubscriptionAfterEvents({ type: 'billing_retry' });
 
     expect(subscription).toMatchObject({ state: 'billing_retry', accessExpiresAt: null });
   });
 
   test('keeps access to the end of the paid period after cancellation', async () => {
-    const subscription = await getSubscriptionAfter({ type: 'cancellation' });
+    const subscription = await getSubscriptionAfterEvents({ type: 'cancellation' });
 
     expect(subscription).toMatchObject({ accessExpiresAt: EXPIRES_AT, willRenew: false });
   });
 
   test.each(['expiry', 'refund', 'revocation'] as const)('ends access on %s', async (type) => {
-    const subscription = await getSubscriptionAfter({ type });
+    const subscription = await getSubscriptionAfterEvents({ type });
 
     expect(subscription).toMatchObject({ state: 'expired', accessExpiresAt: null });
   });
 
   test('restores access on refund reversal', async () => {
-    const subscription = await getSubscriptionAfter(
+    const subscription = await getSubscriptionAfterEvents(
       { type: 'refund' },
       { type: 'refund_reversal' },
     );
@@ -142,7 +144,7 @@ describe.each([
   });
 
   test('keeps access when a refund concerns an earlier period', async () => {
-    const subscription = await getSubscriptionAfter(
+    const subscription = await getSubscriptionAfterEvents(
       { type: 'renewal', expiresAt: LATER_EXPIRES_AT },
       { type: 'earlier_period_refund' },
     );
@@ -152,10 +154,7 @@ describe.each([
 
   test('reports the new plan after a plan change', async () => {
     const purchase = await loopback.createPurchase({ productId: 'premium_monthly' });
-    const { subscriptionId } = await loopback.changePlan(purchase.subscriptionId, {
-      productId: 'premium_quarterly',
-      expiresAt: LATER_EXPIRES_AT,
-    });
+    const { subscriptionId } = await loopback.changePlan(purchase.subscriptionId, QUARTERLY_PLAN);
 
     const notification = await verifyNotification(await loopback.buildNotification(subscriptionId));
 

@@ -1,12 +1,13 @@
 import { sql, type KyselyPlugin } from 'kysely';
 import {
   createMembers,
-  createPair,
+  createViewerPair,
   listCardIds,
   waitForBlockedQuery,
 } from '../../../../test/discovery.ts';
 import { createMember, getCityId, type TestMember } from '../../../../test/factories.ts';
 import { createHttpClient } from '../../../../test/http-client.ts';
+import { createRecordingLogger } from '../../../../test/recording-logger.ts';
 import { setUpTestServer, startTestServer, type TestServer } from '../../../../test/test-server.ts';
 import { waitUntil } from '../../../../test/wait-until.ts';
 import type { Database } from '../../../database/database.ts';
@@ -23,7 +24,7 @@ async function runWithSecondServer(
   await operation(secondServer).finally(secondServer.close);
 }
 
-function turnDiscoveryOff(database: Database, member: TestMember) {
+function disableDiscovery(database: Database, member: TestMember) {
   return database
     .updateTable('profiles')
     .set({ isDiscoverable: false })
@@ -32,7 +33,7 @@ function turnDiscoveryOff(database: Database, member: TestMember) {
 }
 
 test('a change through one server shows in the next request to another', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
 
   await runWithSecondServer(async (secondServer) => {
     const secondViewer = { ...viewer, ...createHttpClient(secondServer.app, viewer.token) };
@@ -45,9 +46,9 @@ test('a change through one server shows in the next request to another', async (
 });
 
 test('applies a transaction that commits after a later one', async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   const earlierTransaction = await server.database.startTransaction().execute();
-  await turnDiscoveryOff(earlierTransaction, other);
+  await disableDiscovery(earlierTransaction, other);
   const laterMember = await createMember(server);
   await listCardIds(viewer);
 
@@ -71,9 +72,9 @@ test('concurrent requests each see the write that preceded them', async () => {
 });
 
 test("overlapping transactions on two of a member's tables both take effect", async () => {
-  const { viewer, other } = await createPair(server);
+  const { viewer, other } = await createViewerPair(server);
   const firstTransaction = await server.database.startTransaction().execute();
-  await turnDiscoveryOff(firstTransaction, other);
+  await disableDiscovery(firstTransaction, other);
   // Runs the deferred trigger, which holds the change row's lock until commit.
   await sql`set constraints all immediate`.execute(firstTransaction);
   const secondWrite = server.database.updateTable('users').set({ isVerified: true }).execute();
@@ -120,8 +121,7 @@ test('a caller does not share a refresh that read its changes earlier', async ()
 test('is not ready while the initial load fails, and retries until it succeeds', async () => {
   await createMember(server);
   await sql`alter table member_changes rename to renamed_changes`.execute(server.database);
-  const logLines: string[] = [];
-  const logger = createLogger('warn', { write: (line) => logLines.push(line) });
+  const { logger, logLines } = createRecordingLogger('warn');
 
   await runWithSecondServer(async ({ anonymous }) => {
     await waitUntil(() => logLines.length > 0);

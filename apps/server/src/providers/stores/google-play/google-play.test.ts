@@ -4,6 +4,7 @@ import {
   type LoopbackGooglePlay,
 } from '../../../../test/stores/loopback-google-play.ts';
 import { FAULTS } from '../../../../test/stores/loopback-store.ts';
+import { QUARTERLY_PLAN } from '../../../../test/stores/subscription-records.ts';
 import { StoreUnavailableError, StoreVerificationError } from '../subscription-store.ts';
 import { createGooglePlay } from './google-play.ts';
 import type { GooglePlayOptions } from './options.ts';
@@ -62,8 +63,7 @@ test.each(['timeout', 'server_error'] as const)(
 
 test('reports linkedPurchaseToken as replacedSubscriptionId', async () => {
   const { subscriptionId } = await loopback.createPurchase();
-  const plan = { productId: 'premium_quarterly', expiresAt: new Date('2040-01-01') };
-  const { purchaseToken } = await loopback.changePlan(subscriptionId, plan);
+  const { purchaseToken } = await loopback.changePlan(subscriptionId, QUARTERLY_PLAN);
 
   const subscription = await loopback.store.verifyPurchase(purchaseToken);
 
