@@ -12,8 +12,8 @@ import { runEntryPoint } from './run-entry-point.ts';
 await runEntryPoint(async () => {
   const reader = createEnvironmentReader(process.env);
   const fileStorage = loadFileStorage(reader);
-  if (reader.problems.length > 0) {
-    throw new ConfigError(reader.problems);
+  if (reader.errorMessages.length > 0) {
+    throw new ConfigError(reader.errorMessages);
   }
   const connectionString = getDatabaseUrl(process.env);
   const database = createDatabase(

@@ -1,20 +1,22 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
-/** Reads settings in groups, and collects every problem so that one start reports them all. */
+/** Reads settings in groups, and collects every error so that one start reports them all. */
 export interface EnvironmentReader {
   /** Returns undefined if a setting of the group is missing or invalid. */
   readGroup: <Schema extends z.ZodObject>(schema: Schema) => z.infer<Schema> | undefined;
-  /** Like `readGroup`, but a group with none of its settings is not a problem. */
+  /** Like `readGroup`, but a group with none of its settings is valid. */
   readOptionalGroup: <Schema extends z.ZodObject>(schema: Schema) => z.infer<Schema> | undefined;
   /** One line for each setting, without its value. */
-  problems: string[];
+  errorMessages: string[];
 }
 
 export class ConfigError extends Error {
-  constructor(problems: string[]) {
+  constructor(errorMessages: string[]) {
     super(
-      ['Invalid configuration (see docs/configuration.md):', ...new Set(problems)].join('\n  '),
+      ['Invalid configuration (see docs/configuration.md):', ...new Set(errorMessages)].join(
+        '\n  ',
+      ),
     );
   }
 }
@@ -50,7 +52,7 @@ export const httpsUrlSchema = z.url({
   abort: true,
 });
 
-export const listSchema = z.string().transform((text) =>
+export const commaSeparatedListSchema = z.string().transform((text) =>
   text
     .split(',')
     .map((item) => item.trim())
@@ -62,12 +64,14 @@ export function createEnvironmentReader(environment: NodeJS.ProcessEnv): Environ
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
   const reader: EnvironmentReader = {
-    problems: [],
+    errorMessages: [],
     readGroup(schema) {
       const { data, error } = schema.safeParse(values);
       for (const { path, message } of error?.issues ?? []) {
         const name = String(path[0]);
-        reader.problems.push(`${name}: ${values[name] === undefined ? 'is missing' : message}`);
+        reader.errorMessages.push(
+          `${name}: ${values[name] === undefined ? 'is missing' : message}`,
+        );
       }
       return data;
     },

@@ -50,7 +50,7 @@ const FULL_ENVIRONMENT = {
   GOOGLE_PLAY_PUSH_EMAIL: 'push@example.com',
 };
 
-function listProblems(overrides: NodeJS.ProcessEnv, environment: object = FULL_ENVIRONMENT) {
+function listErrorMessages(overrides: NodeJS.ProcessEnv, environment: object = FULL_ENVIRONMENT) {
   try {
     loadConfig({ ...environment, ...overrides });
     return [];
@@ -66,15 +66,15 @@ function convertToWindowsText(text: string) {
 }
 
 test('names every missing setting at once', () => {
-  const expectedProblems = Object.keys(REQUIRED_ENVIRONMENT).map((name) =>
+  const expectedMessages = Object.keys(REQUIRED_ENVIRONMENT).map((name) =>
     expect.stringContaining(`${name}: is missing`),
   );
 
-  expect(listProblems({}, {})).toEqual(expectedProblems);
+  expect(listErrorMessages({}, {})).toEqual(expectedMessages);
 });
 
 test('treats a blank value as missing', () => {
-  expect(listProblems({ OPERATOR_NAME: '  ' })).toEqual(['OPERATOR_NAME: is missing']);
+  expect(listErrorMessages({ OPERATOR_NAME: '  ' })).toEqual(['OPERATOR_NAME: is missing']);
 });
 
 test('disables every optional provider by default', () => {
@@ -97,12 +97,12 @@ test('ignores the case of a keyword and the spaces around it', () => {
 
 test('accepts the database URL of a Unix socket', () => {
   expect(
-    listProblems({ DATABASE_URL: 'postgres://overlap@/overlap?host=/run/postgresql' }),
+    listErrorMessages({ DATABASE_URL: 'postgres://overlap@/overlap?host=/run/postgresql' }),
   ).toEqual([]);
 });
 
 test('needs no trusted proxy when it terminates TLS itself', () => {
-  expect(listProblems({ TRUSTED_PROXIES: undefined })).toEqual([]);
+  expect(listErrorMessages({ TRUSTED_PROXIES: undefined })).toEqual([]);
 });
 
 test.each([
@@ -113,7 +113,7 @@ test.each([
   'APP_STORE_ISSUER_ID',
   'GOOGLE_PLAY_PUSH_EMAIL',
 ])('rejects an optional group that lacks %s', (name) => {
-  expect(listProblems({ [name]: undefined })).toEqual([`${name}: is missing`]);
+  expect(listErrorMessages({ [name]: undefined })).toEqual([`${name}: is missing`]);
 });
 
 test.each([
@@ -129,19 +129,19 @@ test.each([
   ['TRUSTED_PROXIES', '10.0.0.1 10.0.0.2', 'must list IP addresses'],
   ['APNS_KEY_FILE', '/missing/key.p8', 'names a file that cannot be read (ENOENT)'],
 ])('rejects %s=%s', (name, value, expectedMessage) => {
-  expect(listProblems({ [name]: value })).toEqual([
+  expect(listErrorMessages({ [name]: value })).toEqual([
     expect.stringContaining(`${name}: ${expectedMessage}`),
   ]);
 });
 
 test("rejects a TLS key that is not the certificate's", () => {
-  expect(listProblems({ TLS_KEY_FILE: writeFile(APPLE_KEY) })).toEqual([
+  expect(listErrorMessages({ TLS_KEY_FILE: writeFile(APPLE_KEY) })).toEqual([
     expect.stringContaining('TLS_KEY_FILE: does not match'),
   ]);
 });
 
 test('rejects an RSA key as an Apple key', () => {
-  expect(listProblems({ APP_STORE_KEY_FILE: writeFile(SERVICE_ACCOUNT.privateKey) })).toEqual([
+  expect(listErrorMessages({ APP_STORE_KEY_FILE: writeFile(SERVICE_ACCOUNT.privateKey) })).toEqual([
     expect.stringContaining('APP_STORE_KEY_FILE: must name'),
   ]);
 });
@@ -150,7 +150,7 @@ test('rejects a service account whose private key is truncated', () => {
   const privateKey = SERVICE_ACCOUNT.privateKey.slice(0, 500);
   const path = writeFile(formatServiceAccount({ ...SERVICE_ACCOUNT, privateKey }));
 
-  expect(listProblems({ GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: path })).toEqual([
+  expect(listErrorMessages({ GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: path })).toEqual([
     expect.stringContaining('GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: must name'),
   ]);
 });
@@ -162,25 +162,27 @@ test.each([
   ['APP_STORE_ROOT_CERTIFICATE_FILES', CERTIFICATE.cert],
   ['FCM_SERVICE_ACCOUNT_FILE', formatServiceAccount(SERVICE_ACCOUNT)],
 ])('reads %s with a byte order mark and CRLF line endings', (name, content) => {
-  expect(listProblems({ [name]: writeFile(convertToWindowsText(content)) })).toEqual([]);
+  expect(listErrorMessages({ [name]: writeFile(convertToWindowsText(content)) })).toEqual([]);
 });
 
 test('quotes no value in a message', () => {
   const names = [...Object.keys(FULL_ENVIRONMENT), 'PORT', 'PROCESS_ROLE', 'AD_FREQUENCY'];
 
-  const problems = names.flatMap((name) => listProblems({ [name]: 'confidential' }));
+  const errorMessages = names.flatMap((name) => listErrorMessages({ [name]: 'confidential' }));
 
-  expect(problems).not.toEqual([]);
-  expect(problems.join()).not.toContain('confidential');
+  expect(errorMessages).not.toEqual([]);
+  expect(errorMessages.join()).not.toContain('confidential');
 });
 
 test("quotes no file's content in a message", () => {
   const names = Object.keys(FULL_ENVIRONMENT).filter((name) => /_FILES?$/.test(name));
 
-  const problems = names.flatMap((name) => listProblems({ [name]: writeFile('confidential') }));
+  const errorMessages = names.flatMap((name) =>
+    listErrorMessages({ [name]: writeFile('confidential') }),
+  );
 
-  expect(problems).toHaveLength(names.length);
-  expect(problems.join()).not.toContain('confidential');
+  expect(errorMessages).toHaveLength(names.length);
+  expect(errorMessages.join()).not.toContain('confidential');
 });
 
 test('.env.example lists the required settings and every provider group', () => {

@@ -70,23 +70,26 @@ export interface Config {
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const reader = createEnvironmentReader(environment);
   const processSettings = reader.readGroup(processSchema);
-  const values = reader.readGroup(settingsSchema);
+  const appSettings = reader.readGroup(settingsSchema);
   const transport = loadTransport(reader);
   const providers = loadProviders(reader);
-  if (!processSettings || !values || !providers || reader.problems.length > 0) {
-    throw new ConfigError(reader.problems);
+  if (!processSettings || !appSettings || !providers || reader.errorMessages.length > 0) {
+    throw new ConfigError(reader.errorMessages);
   }
 
   const settings: Settings = {
-    publicUrl: new URL(values.PUBLIC_URL).origin,
+    publicUrl: new URL(appSettings.PUBLIC_URL).origin,
     ...transport,
-    secretKey: values.SECRET_KEY,
-    identifierHashKey: values.IDENTIFIER_HASH_KEY,
-    operatorName: values.OPERATOR_NAME,
-    supportEmail: values.SUPPORT_EMAIL,
-    legalDocumentDirectory: values.LEGAL_DOCUMENT_DIRECTORY,
-    adFrequency: values.AD_FREQUENCY,
-    productIds: { monthly: values.MONTHLY_PRODUCT_ID, quarterly: values.QUARTERLY_PRODUCT_ID },
+    secretKey: appSettings.SECRET_KEY,
+    identifierHashKey: appSettings.IDENTIFIER_HASH_KEY,
+    operatorName: appSettings.OPERATOR_NAME,
+    supportEmail: appSettings.SUPPORT_EMAIL,
+    legalDocumentDirectory: appSettings.LEGAL_DOCUMENT_DIRECTORY,
+    adFrequency: appSettings.AD_FREQUENCY,
+    productIds: {
+      monthly: appSettings.MONTHLY_PRODUCT_ID,
+      quarterly: appSettings.QUARTERLY_PRODUCT_ID,
+    },
   };
   return { processSettings, settings, providers };
 }

@@ -16,7 +16,7 @@ import {
   smtpSchema,
 } from './provider-settings.ts';
 
-const STORE_CONNECTION = { fetch, timeoutMs: 8000 };
+const STORE_HTTP_OPTIONS = { fetch, timeoutMs: 8000 };
 
 function loadPushSenders(reader: EnvironmentReader): Providers['pushSenders'] {
   const apns = reader.readOptionalGroup(apnsSchema);
@@ -42,7 +42,7 @@ function loadStores(reader: EnvironmentReader): Providers['stores'] {
     ios:
       appStore &&
       createAppStore({
-        ...STORE_CONNECTION,
+        ...STORE_HTTP_OPTIONS,
         bundleId: appStore.APP_STORE_BUNDLE_ID,
         appAppleId: appStore.APP_STORE_APPLE_ID,
         issuerId: appStore.APP_STORE_ISSUER_ID,
@@ -53,7 +53,7 @@ function loadStores(reader: EnvironmentReader): Providers['stores'] {
     android:
       googlePlay &&
       createGooglePlay({
-        ...STORE_CONNECTION,
+        ...STORE_HTTP_OPTIONS,
         ...googlePlay.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE,
         packageName: googlePlay.GOOGLE_PLAY_PACKAGE_NAME,
         pushAudience: googlePlay.GOOGLE_PLAY_PUSH_AUDIENCE,
@@ -65,34 +65,32 @@ function loadStores(reader: EnvironmentReader): Providers['stores'] {
 export function loadProviders(reader: EnvironmentReader): Providers | undefined {
   const smtp = reader.readGroup(smtpSchema);
   const smsRelay = reader.readOptionalGroup(smsRelaySchema);
-  const otherProviders = {
-    fileStorage: loadFileStorage(reader),
-    pushSenders: loadPushSenders(reader),
-    stores: loadStores(reader),
+  const fileStorage = loadFileStorage(reader);
+  const pushSenders = loadPushSenders(reader);
+  const stores = loadStores(reader);
+  // Returning earlier would omit the errors of the other groups.
+  if (!smtp) {
+    return undefined;
+  }
+  const codeSenders = {
+    email: createSmtpCodeSender({ url: smtp.SMTP_URL, fromAddress: smtp.SMTP_FROM_ADDRESS }),
+    phone:
+      smsRelay &&
+      createSmsRelayCodeSender({ url: smsRelay.SMS_RELAY_URL, token: smsRelay.SMS_RELAY_TOKEN }),
   };
-  return (
-    smtp && {
-      ...otherProviders,
-      codeSenders: {
-        email: createSmtpCodeSender({ url: smtp.SMTP_URL, fromAddress: smtp.SMTP_FROM_ADDRESS }),
-        phone:
-          smsRelay &&
-          createSmsRelayCodeSender({
-            url: smsRelay.SMS_RELAY_URL,
-            token: smsRelay.SMS_RELAY_TOKEN,
-          }),
-      },
-    }
-  );
+  return { codeSenders, fileStorage, pushSenders, stores };
 }
 
 /** Names each feature that the app hides, with the settings that would enable it. */
 export function listDisabledFeatures({ codeSenders, pushSenders, stores }: Providers): string[] {
-  return Object.entries({
+  const providersByFeature = {
     'phone sign-in (SMS_RELAY_*)': codeSenders.phone,
     'iOS push (APNS_*)': pushSenders.ios,
     'Android push (FCM_*)': pushSenders.android,
     'iOS premium (APP_STORE_*)': stores.ios,
     'Android premium (GOOGLE_PLAY_*)': stores.android,
-  }).flatMap(([feature, provider]) => (provider ? [] : feature));
+  };
+  return Object.entries(providersByFeature)
+    .filter(([, provider]) => !provider)
+    .map(([feature]) => feature);
 }

@@ -2,7 +2,11 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
 import type { Settings } from '../dependencies.ts';
-import { createFileSchema, listSchema, type EnvironmentReader } from './environment.ts';
+import {
+  commaSeparatedListSchema,
+  createFileSchema,
+  type EnvironmentReader,
+} from './environment.ts';
 
 const tlsSchema = z
   .object({
@@ -26,16 +30,16 @@ const proxyAddressSchema = z.union(
   'must list IP addresses or CIDR ranges, separated by commas',
 );
 const proxySchema = z.object({
-  TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema).min(1)),
+  TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema).min(1)),
 });
 
 export function loadTransport(reader: EnvironmentReader): Pick<Settings, 'tls' | 'trustedProxies'> {
-  const initialProblemCount = reader.problems.length;
+  const initialErrorCount = reader.errorMessages.length;
   const tls = reader.readOptionalGroup(tlsSchema);
   const proxy = reader.readOptionalGroup(proxySchema);
   // Behind a proxy that is not trusted, all members would share one address's rate limits.
-  if (!tls && !proxy && reader.problems.length === initialProblemCount) {
-    reader.problems.push(
+  if (!tls && !proxy && reader.errorMessages.length === initialErrorCount) {
+    reader.errorMessages.push(
       'TRUSTED_PROXIES: is missing; without a proxy, set TLS_CERTIFICATE_FILE and TLS_KEY_FILE',
     );
   }

@@ -1,7 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 import { isLoopbackUrl } from '../providers/code-sender/loopback-url.ts';
-import { createFileSchema, httpsUrlSchema, listSchema } from './environment.ts';
+import { commaSeparatedListSchema, createFileSchema, httpsUrlSchema } from './environment.ts';
 
 function normalizePrivateKey(pem: string | Buffer, expectedType: 'ec' | 'rsa'): string {
   const key = createPrivateKey(pem);
@@ -92,7 +92,9 @@ export const appStoreSchema = z.object({
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_KEY_ID: z.string(),
   APP_STORE_KEY_FILE: appleKeyFileSchema,
-  APP_STORE_ROOT_CERTIFICATE_FILES: listSchema.pipe(z.array(rootCertificateFileSchema).min(1)),
+  APP_STORE_ROOT_CERTIFICATE_FILES: commaSeparatedListSchema.pipe(
+    z.array(rootCertificateFileSchema).min(1),
+  ),
 });
 
 export const googlePlaySchema = z.object({

@@ -28,7 +28,7 @@ export async function unlockAbandonedJobs(pool: Pool): Promise<void> {
   );
 }
 
-/** Keeps the locks of `workerId` and releases those of dead workers. Returns the stop function. */
+/** Keeps the locks of `workerId` and releases those of expired ones. Returns the stop function. */
 export function startHeartbeat({ pool, logger }: Dependencies, workerId: string): () => void {
   const interval = setInterval(() => {
     recordHeartbeat(pool, workerId)

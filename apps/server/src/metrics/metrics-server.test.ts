@@ -24,7 +24,7 @@ const apiMetricsServer = createMetricsServer(dependencies, app);
 const apiUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 afterAll(() => app.close().then(() => closeDependencies(dependencies)));
 
-async function fetchMetrics(metricsServer = apiMetricsServer) {
+async function getMetrics(metricsServer = apiMetricsServer) {
   return (await metricsServer.inject('/metrics')).body;
 }
 
@@ -34,7 +34,7 @@ test('labels request durations with the route, without its ids', async () => {
   await createHttpClient(app, member.token).get(`/v1/matches/${matchId}`);
   await app.inject(`/unknown/${matchId}`);
 
-  const metrics = await fetchMetrics();
+  const metrics = await getMetrics();
   expect(metrics).toContain(
     'duration_seconds_count{method="GET",route="/v1/matches/:matchId",status_code="200"} 1',
   );
@@ -44,11 +44,11 @@ test('labels request durations with the route, without its ids', async () => {
 test('counts open sockets', async () => {
   await connectSocket(apiUrl, (await createMember(server)).token);
 
-  expect(await fetchMetrics()).toContain('overlap_sockets 1');
+  expect(await getMetrics()).toContain('overlap_sockets 1');
 });
 
 test("counts the pool's busy connections", async () => {
-  expect(await fetchMetrics()).toMatch(/overlap_database_connections\{state="busy"\} [1-9]/);
+  expect(await getMetrics()).toMatch(/overlap_database_connections\{state="busy"\} [1-9]/);
 });
 
 test('counts due jobs by task', async () => {
@@ -57,7 +57,7 @@ test('counts due jobs by task', async () => {
 
   await sendText(member, matchId, 'Hello');
 
-  expect(await fetchMetrics()).toContain('overlap_jobs{task="send_push",state="due"} 1');
+  expect(await getMetrics()).toContain('overlap_jobs{task="send_push",state="due"} 1');
 });
 
 test("counts a worker's failed attempts", async () => {
@@ -65,10 +65,10 @@ test("counts a worker's failed attempts", async () => {
   const metricsServer = createMetricsServer(dependencies, undefined, worker);
 
   await dependencies.pool.query(`select enqueue_job('send_push', '"invalid"', null, 1, null)`);
-  await waitUntil(async () => (await fetchMetrics(metricsServer)).includes('state="failed"} 1'));
+  await waitUntil(async () => (await getMetrics(metricsServer)).includes('state="failed"} 1'));
   await worker.stop();
 
-  expect(await fetchMetrics(metricsServer)).toContain(
+  expect(await getMetrics(metricsServer)).toContain(
     'overlap_job_failures_total{task="send_push"} 1',
   );
 });
@@ -77,7 +77,7 @@ test('serves the other metrics while the queue cannot be read', async () => {
   const pool = createPool({ connectionString: server.databaseUrl }, dependencies.logger);
   await pool.end();
 
-  const metrics = await fetchMetrics(createMetricsServer({ ...dependencies, pool }));
+  const metrics = await getMetrics(createMetricsServer({ ...dependencies, pool }));
 
   expect(metrics).toContain('overlap_database_connections{state="busy"} 0');
 });

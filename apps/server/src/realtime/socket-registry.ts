@@ -25,7 +25,8 @@ export function createSocketRegistry(): SocketRegistry {
   return {
     addSocket(socket, { id: sessionId, userId }) {
       const sessionIds = sessionIdsByUserId.get(userId) ?? new Map<WebSocket, string>();
-      sessionIdsByUserId.set(userId, sessionIds.set(socket, sessionId));
+      sessionIds.set(socket, sessionId);
+      sessionIdsByUserId.set(userId, sessionIds);
       socket.once('close', () => {
         sessionIds.delete(socket);
         if (sessionIds.size === 0) {

@@ -5,13 +5,13 @@ import { setUpTlsServices } from './tls-service.ts';
 const startTlsService = await setUpTlsServices();
 
 test('finishes a request in flight after SIGTERM, and exits with code 0', async () => {
-  const acceptConnection = Promise.withResolvers<() => void>();
+  const smtpConnection = Promise.withResolvers<() => void>();
   await using smtpServer = await startSmtpServer({
-    onConnect: (_session, callback) => acceptConnection.resolve(callback),
+    onConnect: (_session, callback) => smtpConnection.resolve(callback),
   });
   const { sendRequest, stop } = await startTlsService({ SMTP_URL: smtpServer.senderOptions.url });
   const response = sendRequest('POST', '/v1/auth/codes', { identifier: 'ana@example.com' });
-  const resumeDelivery = await acceptConnection.promise;
+  const resumeDelivery = await smtpConnection.promise;
   const isPortClosed = () =>
     sendRequest('GET', '/healthz').then(
       () => false,
