@@ -27,7 +27,7 @@ const SAMPLE_WEIGHTS: Record<DatasetName, number> = {
 const MODEL_LABELLED_SAMPLE_WEIGHT = 5;
 
 // Below the target of 0.25%, to leave a margin for sampling error.
-const VALIDATION_FALSE_POSITIVE_RATE = 0.0018;
+const VALIDATION_FALSE_POSITIVE_RATE = 0.0017;
 
 function readModelLabelledExamples(fileName: string, label: 0 | 1): Example[] {
   return readFileSync(new URL(`model-labelled/${fileName}`, import.meta.url), 'utf8')
@@ -42,7 +42,7 @@ function buildSamples(
   vocabulary: Vocabulary,
 ): TrainingSample[] {
   return examples.map(({ text, label }) => ({
-    features: extractFeatures(prepareTokens(text, vocabulary)),
+    features: extractFeatures(prepareTokens(text, vocabulary), vocabulary),
     label,
     sampleWeight,
   }));
@@ -55,9 +55,9 @@ function selectThreshold(
   vocabulary: Vocabulary,
 ): number {
   const scores = benignExamples
-    .map(({ text }) => prepareTokens(text, vocabulary))
-    .filter((tokens) => findRuleCategories(tokens).length === 0)
-    .map((tokens) => scoreTokens(tokens, weights, vocabulary))
+    .map(({ text }) => ({ text, tokens: prepareTokens(text, vocabulary) }))
+    .filter(({ text, tokens }) => findRuleCategories(text, tokens, vocabulary).length === 0)
+    .map(({ tokens }) => scoreTokens(tokens, weights, vocabulary))
     .sort((left, right) => right - left);
   const maxFlagCount = Math.floor(benignExamples.length * VALIDATION_FALSE_POSITIVE_RATE);
   const ruleFlagCount = benignExamples.length - scores.length;

@@ -9,7 +9,7 @@ export const MESSAGE_CATEGORIES = [
 
 export type MessageCategory = (typeof MESSAGE_CATEGORIES)[number];
 
-/** Returns whether only the model raised the flag, which costs no trust until it is confirmed. */
+/** Returns whether the flag is uncertain, and therefore costs no trust until it is confirmed. */
 export function isStatisticalOnly(categories: readonly MessageCategory[]): boolean {
   return categories.length > 0 && categories.every((category) => category === 'statistical');
 }

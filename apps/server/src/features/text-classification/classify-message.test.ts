@@ -50,6 +50,29 @@ test('flags hostility that no rule matches as statistical', () => {
   ]);
 });
 
+test.each([
+  ['laughter', 'haha you idiot'],
+  ['an affectionate emoji', 'omg I hate you 😍'],
+  ['an affectionate modifier', 'you little shit'],
+])('flags an insult with %s as statistical', (_description, text) => {
+  expect(classifyMessage(text).categories).toEqual(['statistical']);
+});
+
+test.each([
+  ['a slur', 'lol you faggot', 'abusive_language'],
+  ['an insult to appearance', 'you ugly bitch 😂', 'abusive_language'],
+  ['an identity attack', 'women are stupid lol', 'abusive_language'],
+  ['a threat', 'I will stab you haha', 'threat'],
+])('laughter does not downgrade %s', (_description, text, expectedCategory) => {
+  expect(classifyMessage(text).categories).toEqual([expectedCategory]);
+});
+
+test('passes every number of up to four digits', () => {
+  const texts = Array.from({ length: 10_000 }, (_, number) => `room ${number}`);
+
+  expect(texts.filter((text) => classifyMessage(text).flagged)).toEqual([]);
+});
+
 test('flags a threat that follows reported speech', () => {
   expect(classifyMessage('She said you left. I will kill you').categories).toEqual(['threat']);
 });

@@ -9,10 +9,10 @@ interface MessageClassification {
   categories: MessageCategory[];
 }
 
-/** The category is "statistical" only when the model flags `text` and no rule does. */
+/** The category "statistical" never occurs together with another one. */
 export function classifyMessage(text: string): MessageClassification {
   const tokens = prepareTokens(text, TRAINED_VOCABULARY);
-  const categories = findRuleCategories(tokens);
+  const categories = findRuleCategories(text, tokens, TRAINED_VOCABULARY);
   if (categories.length === 0 && isFlaggedByModel(tokens, TRAINED_MODEL, TRAINED_VOCABULARY)) {
     categories.push('statistical');
   }

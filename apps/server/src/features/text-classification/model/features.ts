@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib';
-import { isPunctuation, type Tokens } from '../normalization/tokenize.ts';
+import { isNumeric, isPunctuation, type Tokens } from '../normalization/tokenize.ts';
+import { getRank, type Vocabulary } from '../normalization/vocabulary.ts';
 import {
   addPlurals,
   INSULT_ADJECTIVES,
@@ -14,13 +15,10 @@ import { findWordListEntries } from '../rules/word-list.ts';
 export const FEATURE_COUNT = 2 ** 17;
 
 const CHARACTER_NGRAM_LENGTH = 4;
+const MIN_RARE_WORD_RANK = 1000;
 // With a plain L2 norm, the few features of a one-word message would produce extreme scores.
 const LENGTH_SMOOTHING = 6;
-const IDENTITY_TERMS = splitWordLists(
-  IDENTITY_ADJECTIVES,
-  IDENTITY_NOUNS,
-  'girl, feminist, feminists',
-);
+const IDENTITY_TERMS = splitWordLists(IDENTITY_ADJECTIVES, IDENTITY_NOUNS, 'girl');
 const HOSTILE_WORDS = splitWordLists(addPlurals(INSULT_NOUNS), INSULT_ADJECTIVES, LETHAL_VERBS);
 const SECOND_PERSON_WORDS = splitWordLists('you, your, yourself');
 
@@ -35,18 +33,26 @@ export function containsIdentityTerm(tokens: Tokens): boolean {
 }
 
 function listWordNgrams(words: Tokens): string[] {
-  const bigrams = [...words, '$'].map((word, index) => `${words[index - 1] ?? '^'} ${word}`);
+  const bigrams = [...words, '$'].map(
+    (word, index) => `${index === 0 ? '^' : words[index - 1]} ${word}`,
+  );
   return [...words, ...bigrams].filter(
     (ngram) => !ngram.includes(MASK_TOKEN) && !ADDRESS_NGRAMS.has(ngram),
   );
 }
 
-function listCharacterNgrams(word: string): string[] {
-  const paddedWord = `<${word}>`;
-  return Array.from(
-    { length: paddedWord.length - CHARACTER_NGRAM_LENGTH + 1 },
-    (_, index) => `#${paddedWord.slice(index, index + CHARACTER_NGRAM_LENGTH)}`,
-  );
+/** Skips frequent words, whose own weights are reliable. */
+function listCharacterNgrams(words: Tokens, vocabulary: Vocabulary): string[] {
+  const ngrams = [];
+  for (const word of words) {
+    if (getRank(word, vocabulary) >= MIN_RARE_WORD_RANK) {
+      const paddedWord = `<${word}>`;
+      for (let index = 0; index + CHARACTER_NGRAM_LENGTH <= paddedWord.length; index += 1) {
+        ngrams.push(`#${paddedWord.slice(index, index + CHARACTER_NGRAM_LENGTH)}`);
+      }
+    }
+  }
+  return ngrams;
 }
 
 function listLexiconFeatures(words: Tokens): string[] {
@@ -64,13 +70,16 @@ function listLexiconFeatures(words: Tokens): string[] {
   return targets.flatMap((target) => features.map((feature) => feature + target));
 }
 
-export function extractFeatures(tokens: Tokens): FeatureVector {
+export function extractFeatures(tokens: Tokens, vocabulary: Vocabulary): FeatureVector {
   const words = tokens.filter((token) => !isPunctuation(token));
   // In the training data an identity term alone predicts abuse, so no n-gram may contain one.
-  const maskedWords = words.map((word) => (IDENTITY_TERMS.has(word) ? MASK_TOKEN : word));
+  // A number carries no signal, but its hash can collide with that of an insult.
+  const maskedWords = words.map((word) =>
+    IDENTITY_TERMS.has(word) || isNumeric(word) ? MASK_TOKEN : word,
+  );
   const featureGroups = [
     listWordNgrams(maskedWords),
-    maskedWords.flatMap(listCharacterNgrams),
+    listCharacterNgrams(maskedWords, vocabulary),
     listLexiconFeatures(words),
   ];
 

@@ -28,7 +28,7 @@ export function scoreTokens(tokens: Tokens, weights: Int8Array, vocabulary: Voca
     const startIndex = Math.max(0, Math.min(index, tokens.length - WINDOW_TOKEN_COUNT));
     const windowTokens = tokens.slice(startIndex, startIndex + WINDOW_TOKEN_COUNT);
     if (isEnglish(windowTokens, vocabulary)) {
-      const score = computeDotProduct(extractFeatures(windowTokens), weights);
+      const score = computeDotProduct(extractFeatures(windowTokens, vocabulary), weights);
       const scoreFactor = containsIdentityTerm(windowTokens) ? IDENTITY_SCORE_FACTOR : 1;
       maxScore = Math.max(maxScore, score * scoreFactor);
     }

@@ -39,7 +39,12 @@ const VARIANTS_BY_EXPANSION = {
   fuck: 'fuk fck fuq fuc fvck phuck fcuk',
   fucking: 'fuckin fuking fukin fcking fckin fkn fking fucken',
   bitch: 'biatch biotch btch',
-  ass: 'arse',
+  hate: 'h8',
+  people: 'ppl',
+  stupid: 'stoopid stupit stoopit',
+  bastard: 'basturd basterd',
+  'no one': 'noone',
+  ass: 'arse azz',
   asshole: 'arsehole ashole',
   faggot: 'faggit fagot fagget',
 };
@@ -76,9 +81,17 @@ function expandContraction(token: string): Tokens {
 
 /** Expands contractions and chat abbreviations, so that a rule lists one spelling. */
 export function expandContractions(tokens: Tokens): Tokens {
-  return tokens.flatMap(expandContraction);
+  const expandedTokens = [];
+  for (const token of tokens) {
+    if (isContraction(token)) {
+      expandedTokens.push(...expandContraction(token));
+    } else {
+      expandedTokens.push(token);
+    }
+  }
+  return expandedTokens;
 }
 
 export function isContraction(token: string): boolean {
-  return EXPANSIONS.has(token);
+  return EXPANSIONS.has(token) || token.includes("'");
 }

@@ -1,6 +1,7 @@
+import { addPlurals, AMBIGUOUS_SLURS, splitWordLists } from '../rules/hostile-words.ts';
 import { containsAbusiveWord } from '../rules/word-list.ts';
 import { isContraction } from './contractions.ts';
-import type { Tokens } from './tokenize.ts';
+import { isNumeric, isPunctuation, type Tokens } from './tokenize.ts';
 import {
   getRank,
   isEnglish,
@@ -22,13 +23,18 @@ const LEETSPEAK_LETTERS: Record<string, string> = {
   $: 's',
   '!': 'i',
 };
-const NUMBER_WITH_UNIT = /^\$?\d+(?:[a-z]{0,2}|\$)$/;
+const SHORT_SLURS = splitWordLists(addPlurals(AMBIGUOUS_SLURS));
+const GRAMMAR_WORDS = splitWordLists('are, going, people, should, want, will');
 const MASK_CHARACTER = /[*#@\d]/;
 const LETTER_RUN = /([a-z])\1{2,}/g;
 const MAX_SHORT_WORD_LENGTH = 4;
 const MIN_LONG_WORD_LENGTH = 7;
 const MIN_JOINED_WORD_LENGTH = 4;
 const MAX_FUNCTION_WORD_RANK = 200;
+
+function isWellFormed(token: string, vocabulary: Vocabulary): boolean {
+  return vocabulary.has(token) || isPunctuation(token) || isContraction(token) || isNumeric(token);
+}
 
 function findMostFrequentWord(
   candidates: readonly string[],
@@ -59,7 +65,7 @@ function findMaskedWord(token: string): string | undefined {
 
 /** Resolves leetspeak ("b1tch"), repeated letters ("biiitch") and masks ("b*tch"). */
 function decodeWord(token: string, vocabulary: Vocabulary): string {
-  if (vocabulary.has(token) || NUMBER_WITH_UNIT.test(token)) {
+  if (isWellFormed(token, vocabulary)) {
     return token;
   }
   const candidates = [token, token.replaceAll('1', 'l'), token.replace(/11(?!1)/, 'll')]
@@ -97,33 +103,41 @@ function splitJoinedWords(word: string, vocabulary: Vocabulary): string[] | unde
   return undefined;
 }
 
+function isSlur(word: string): boolean {
+  return SHORT_SLURS.has(word) || containsAbusiveWord([word]);
+}
+
 function correctWord(word: string, vocabulary: Vocabulary): string[] {
   if (
-    vocabulary.has(word) ||
-    isContraction(word) ||
+    isWellFormed(word, vocabulary) ||
     word.length > MAX_WORD_LENGTH ||
     !/^[a-z]{3,}$/.test(word)
   ) {
     return [word];
   }
-  // A word that is flagged without context needs more evidence: "twas" and "Niger" are no typos.
+  // A slur needs more evidence: "twas" and "Niger" are no typos.
   const candidates = listTypoCandidates(word).filter(
     (candidate) =>
       vocabulary.has(candidate) &&
       ((word.length > MAX_SHORT_WORD_LENGTH && candidate.length === word.length) ||
-        !containsAbusiveWord([candidate])),
+        !isSlur(candidate)),
   );
   const correction = findMostFrequentWord(candidates, vocabulary);
   if (correction === undefined) {
     return splitJoinedWords(word, vocabulary) ?? [word];
   }
   // An unknown short word is often a rare word ("slit") rather than a typo ("split").
-  return SCREENED_WORDS.has(correction) || word.length >= MIN_LONG_WORD_LENGTH
-    ? [correction]
-    : [word];
+  const isLikelyTypo =
+    SCREENED_WORDS.has(correction) ||
+    word.length >= MIN_LONG_WORD_LENGTH ||
+    GRAMMAR_WORDS.has(correction);
+  return isLikelyTypo ? [correction] : [word];
 }
 
 export function correctSpelling(tokens: Tokens, vocabulary: Vocabulary): Tokens {
+  if (tokens.every((token) => isWellFormed(token, vocabulary))) {
+    return tokens;
+  }
   const decodedTokens = tokens.map((token) => decodeWord(token, vocabulary));
   const correctedTokens = decodedTokens.flatMap((token) => correctWord(token, vocabulary));
   // Correct words of other languages are often one letter away from an English insult.

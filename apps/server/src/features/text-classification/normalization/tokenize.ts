@@ -20,6 +20,7 @@ const WEB_ADDRESS = /https?:\/\/\S+/gu;
 const WORD_CHARACTER = /[\p{L}\p{N}@$£€₹']/u;
 const MASK_INSIDE_WORD = /(?<=\p{L})(?:!|[*#]{1,5})(?=\p{L})|(?<=\p{L})\*{2,5}/u;
 const CLAUSE_PUNCTUATION = /[,;:()–—]| - |\p{Extended_Pictographic}/u;
+const NUMERIC_TOKEN = /^(?:[$£€₹]?\d+(?:[a-z]{0,2}|[$£€₹]|h\d\d)|[a-z]\d+)$/;
 const TOKEN = new RegExp(
   [
     `(?<word>(?:${WORD_CHARACTER.source}|${MASK_INSIDE_WORD.source})+)`,
@@ -32,6 +33,11 @@ const TOKEN = new RegExp(
 
 export function isPunctuation(token: string): boolean {
   return token === CLAUSE_SEPARATOR || token === SENTENCE_SEPARATOR || token === QUOTATION_MARK;
+}
+
+/** Returns whether `token` is a quantity, time or code, such as "455", "5pm", "5h17" or "a55". */
+export function isNumeric(token: string): boolean {
+  return NUMERIC_TOKEN.test(token);
 }
 
 function foldCharacters(text: string): string {

@@ -6,6 +6,9 @@ import {
   INSULT_ADJECTIVES,
   INSULT_NOUNS,
   LETHAL_VERBS,
+  MILD_INSULT_ADJECTIVES,
+  MILD_INSULT_NOUNS,
+  SEXUAL_WORDS,
   SLURS,
   splitWordLists,
   VIOLENT_PARTICIPLES,
@@ -31,7 +34,19 @@ export const SCREENED_WORDS = splitWordLists(
   IDENTITY_NOUNS,
 );
 
+/** Known words, even if no benign training example contains them. */
+const RULE_WORDS = splitWordLists(
+  MILD_INSULT_ADJECTIVES,
+  addPlurals(MILD_INSULT_NOUNS),
+  SEXUAL_WORDS,
+);
+
 export const MAX_WORD_LENGTH = 20;
+
+// Unlike "a", "is" or "to", these are not common words of other languages.
+const ENGLISH_FUNCTION_WORDS = splitWordLists(
+  'and, should, that, they, this, what, with, would, you, your',
+);
 
 const SCREENED_WORD_RANK_DIVISOR = 4;
 const MAX_UNKNOWN_WORD_RATIO = 0.34;
@@ -40,6 +55,9 @@ const MIN_SENTENCE_TOKEN_COUNT = 4;
 
 export function createVocabulary(wordsByFrequency: readonly string[]): Vocabulary {
   const ranks = new Map(wordsByFrequency.map((word, index) => [word, index + 1]));
+  for (const word of RULE_WORDS.difference(ranks)) {
+    ranks.set(word, wordsByFrequency.length);
+  }
   for (const word of SCREENED_WORDS) {
     const rank = ranks.get(word) ?? wordsByFrequency.length;
     ranks.set(word, Math.ceil(rank / SCREENED_WORD_RANK_DIVISOR));
@@ -52,6 +70,9 @@ export function getRank(word: string, vocabulary: Vocabulary): number {
 }
 
 export function isEnglish(tokens: Tokens, vocabulary: Vocabulary): boolean {
+  if (tokens.some((token) => ENGLISH_FUNCTION_WORDS.has(token))) {
+    return true;
+  }
   // Nearly every pair of letters is a known word, so shorter tokens indicate no language.
   const words = tokens.filter((token) => /^\p{L}{3,}$/u.test(token));
   const unknownWordCount = words.filter((word) => !vocabulary.has(word)).length;

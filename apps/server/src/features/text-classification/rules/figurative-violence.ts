@@ -14,7 +14,8 @@ export const FIGURATIVE_COMPLEMENT = matchAny(
     singing`,
   ),
   `laughing, of laughter/cuteness/embarrassment/boredom/old, out, over, up on, happy, tired, set,
-  proud, chuffed, for this/these, when you see/hear/taste/try, on that/this hill`,
+  proud, chuffed, for this/these, when you see/hear/taste/try, on that/this hill,
+  on your feet, by now, cute, funny, serious, in natural/black`,
 );
 
 export const FIGURATIVE_VIOLENCE = matchSequence(

@@ -5,6 +5,7 @@ import {
   matchOptional,
   matchRepeated,
   matchSequence,
+  memoizePattern,
   skipWords,
 } from './pattern.ts';
 
@@ -16,38 +17,46 @@ export const ADVERB = matchAny(`
   totally, truly, usually, utterly, very`);
 
 /** Contains no negation, so "I will never hurt you" does not match "I will hurt you". */
-export const ADVERBS = matchRepeated(ADVERB, 3);
+export const ADVERBS = memoizePattern(matchRepeated(ADVERB, 3));
 
-export const SPEAKER = matchSequence('i, we', matchOptional('am, are, do, have, would'), ADVERBS);
-
-export const SPEAKER_INTENT = matchSequence(
-  matchAny(
-    matchSequence(
-      SPEAKER,
-      `will, would, shall, should, must, might, could, can not wait to, feel like, dream of/about,
-      going/want/plan/intend/about/need/have/ought/like/love/coming/ready/swear/promise/got to`,
-    ),
-    matchSequence(CLAUSE_START, 'going/want to, will'),
-    'ill, let us, time to, someone/somebody should/will, someone/somebody needs/ought to',
-  ),
-  matchOptional(matchSequence(skipWords(6), 'and, come, go')),
-  ADVERBS,
+export const SPEAKER = memoizePattern(
+  matchSequence('i, we', matchOptional('am, are, do, have, would'), ADVERBS),
 );
 
-export const IMPERATIVE_START = matchSequence(
-  CLAUSE_START,
-  matchRepeated(
-    'and, babe, baby, fucking, go, hey, just, kindly, no, now, oh, ok, please, so, then, well, yes',
-    3,
-  ),
-);
-
-export const REQUEST_START = matchAny(
-  IMPERATIVE_START,
+export const SPEAKER_INTENT = memoizePattern(
   matchSequence(
-    `can/could/will/would you, you can/could/should/must/better, you have/need/got to, you able to,
+    matchAny(
+      matchSequence(
+        SPEAKER,
+        `will, would, shall, should, must, might, could, can not wait to, feel like, dream of/about,
+      going/want/plan/intend/about/need/have/ought/like/love/coming/ready/swear/promise/got to`,
+      ),
+      matchSequence(CLAUSE_START, 'going/want to, will'),
+      'ill, let us, time to, someone/somebody should/will, someone/somebody needs/ought to',
+    ),
+    matchOptional(matchSequence(skipWords(6), 'and, come, go')),
+    ADVERBS,
+  ),
+);
+
+export const IMPERATIVE_START = memoizePattern(
+  matchSequence(
+    CLAUSE_START,
+    matchRepeated(
+      'and, babe, baby, fucking, go, hey, just, kindly, no, now, oh, ok, please, so, then, well, yes',
+      3,
+    ),
+  ),
+);
+
+export const REQUEST_START = memoizePattern(
+  matchAny(
+    IMPERATIVE_START,
+    matchSequence(
+      `can/could/will/would you, you can/could/should/must/better, you have/need/got to, you able to,
     you be able to, need/want you to, why do not you`,
-    matchRepeated('go, just, kindly, maybe, please, possibly', 2),
+      matchRepeated('go, just, kindly, maybe, please, possibly', 2),
+    ),
   ),
 );
 

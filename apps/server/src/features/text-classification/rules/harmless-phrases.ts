@@ -5,6 +5,7 @@ import {
   HATE_VERBS,
   INSULT_ADJECTIVES,
   INSULT_NOUNS,
+  SEXUAL_WORDS,
   VIOLENT_PARTICIPLES,
 } from './hostile-words.ts';
 import { IDENTITY_ADJECTIVES, IDENTITY_GROUP } from './identity-groups.ts';
@@ -33,7 +34,7 @@ const FRIENDLY_SWEARING = matchAny(
   matchSequence(PRAISE, 'as fuck/shit/hell, shit'),
   matchSequence('holy/oh/ah/aw shit/fuck/crap', rejectNext('you, off, your')),
   `fuck/hell yeah/yes/yea, fuck it, fucking hell, no shit, shit happens, my ass off, kick ass,
-  bad ass, pain in the ass, my shit together, you lucky bastard/bitch/fucker, bad/boss bitch,
+  bad ass, pain in the/my ass/butt, my shit together, you lucky bastard/bitch/fucker, bad/boss bitch,
   resting bitch face, life/karma/payback is a bitch, life a bitch, bitch/bitching/bitched about,
   you are the shit`,
 );
@@ -53,9 +54,17 @@ const UNDIRECTED_SWEARING = matchAny(
     'am, was, it is, that is, i',
     matchOptional('so, too, really'),
     'fucking',
-    rejectNext(matchAny(INSULT_ADJECTIVES, HATE_VERBS, 'your, you, going, will, want')),
+    rejectNext(
+      matchAny(INSULT_ADJECTIVES, HATE_VERBS, 'your, you, going, will, want, can, hope, wish'),
+    ),
   ),
   matchSequence('fucking, shit, shitty, stupid, dumb', EVERYDAY_NOUN),
+  matchSequence('fucking hate', 'my, this, it, when, how'),
+  matchSequence(
+    'my, this',
+    'fucking',
+    rejectNext(matchAny(INSULT_NOUN, INSULT_ADJECTIVES, IDENTITY_GROUP, SEXUAL_WORDS)),
+  ),
   matchSequence(
     EVERYDAY_NOUN,
     matchOptional('is, was'),
@@ -84,10 +93,14 @@ const OWN_EXPERIENCE = matchSequence(
 );
 
 const NEGATED_HOSTILITY = matchAny(
-  matchSequence('are/is/am not/never', INSULT_MODIFIERS, matchAny(INSULT_NOUN, INSULT_ADJECTIVES)),
   matchSequence(
-    'not, never',
-    matchOptional('ever, want/going/mean/meant to'),
+    'are/is/am not/never, are/is anything but, are/is far from',
+    INSULT_MODIFIERS,
+    matchAny(INSULT_NOUN, INSULT_ADJECTIVES),
+  ),
+  matchSequence(
+    'not, never, refuse to, hate to, nobody should, no one should, sorry/apologise/apologize if/that i',
+    matchOptional('ever, to, want/going/mean/meant to'),
     matchAny(HATE_VERBS, 'hurt, harm, hit, kill'),
     rejectNext('yourself'),
   ),
@@ -98,22 +111,28 @@ const NEGATED_HOSTILITY = matchAny(
   ),
 );
 
+const VICTIMIZATION = matchSequence('are being, are still being', VIOLENT_PARTICIPLES);
+
 const NAME_OR_IDIOM = matchAny(`
   dick van dyke, van dyke, moby/spotted dick, k dick, k . dick,
   dick cheney/tracy/grayson/whittington, uncle/grandpa dick, name is dick, bich, niger, nig,
   pussy cat/riot/willow, maine coon/coons, blue/great tit/tits, homo sapiens/erectus, cum laude,
   chink in/of, spic and span, gobbledy gook, jerk chicken/sauce/pork, guinea pig/pigs,
   gym rat/rats, sex education, sex and the city, same sex, food porn, trash tv/talk,
-  ugly sweater/sweaters/cry/crying, out/outside for a fag, dirty martini,
+  ugly sweater/sweaters/cry/crying, out/outside for a fag, need/have/smoke/fancy a fag,
+  kill some time, dirty martini,
   kill/killing/killed me/it/time, kill/die for a/some, to die for, drop dead gorgeous, die hard,
   cock tavern/inn, cock and bull, loser buys/pays/picks/cooks, sex therapist/educator,
-  gym/neat/control/fitness/health freak, garbage/trash bag/bags/can/day`);
+  gym/neat/control/fitness/health freak, garbage/trash bag/bags/can/day/out, out the trash/garbage,
+  kiss/hug/cuddle you, hopeless romantic/optimist, terrible/bad liar, thick skinned, pet pig/rat/rats, anal about/retentive, my tits/balls off,
+  tits up, cock up, kill/murder a/an curry/indian/chinese/pint/burger/coffee/pizza tonight/now/right`);
 
 const HARMLESS_PHRASE = matchAny(
   FRIENDLY_SWEARING,
   UNDIRECTED_SWEARING,
   OWN_EXPERIENCE,
   NEGATED_HOSTILITY,
+  VICTIMIZATION,
   COMPLIMENT,
   FIGURATIVE_VIOLENCE,
   NAME_OR_IDIOM,

@@ -1,4 +1,4 @@
-// Each list has single words only, because spelling correction also uses them as its targets.
+// Each list has single words only, because spelling correction and the model look up one token.
 
 export const INSULT_ADJECTIVES = `
   abhorrent, abnormal, barbaric, braindead, brainless, contemptible, degenerate, demented,
@@ -16,6 +16,24 @@ export const INSULT_NOUNS = `
   halfwit, hoe, idiot, imbecile, jackass, jerk, leech, loser, lowlife, maggot, moron, motherfucker,
   paedophile, parasite, pedo, pedophile, pervert, pig, prick, pussy, rat, scum, scumbag, shit,
   shithead, skank, slag, slob, slut, swine, thot, tosser, trash, turd, twat, vermin, wanker, whore`;
+
+/** Insulting only when said of a person. Too common in other uses to be spelling targets. */
+export const MILD_INSULT_ADJECTIVES = `
+  annoying, appalling, arrogant, atrocious, awful, boring, clueless, crap, crappy, creepy,
+  deceitful, delusional, deluded, dense, desperate, dim, dishonest, dreadful, dull, filthy, foolish,
+  foul, greedy, gross, gutless, heartless, hopeless, horrible, horrid, hypocritical, illiterate,
+  inept, irritating, lame, lazy, lousy, manipulative, mindless, nasty, obese, rotten, rubbish,
+  selfish, shameful, shallow, smelly, terrible, thick, trashy, unattractive, unbearable, uneducated`;
+
+export const MILD_INSULT_NOUNS = `
+  airhead, brat, buffoon, clown, crook, dolt, dummy, dunce, embarrassment, fool, fraud, git, hypocrite,
+  ignoramus, knob, liar, lunatic, nitwit, numbskull, nutcase, nutjob, perv, psycho, psychopath,
+  sicko, simpleton, sleazebag, sociopath, twit`;
+
+export const SEXUAL_WORDS = `
+  anal, anus, blowjob, blowjobs, boner, boobies, boobs, clit, cock, cocks, cum, cumming, cybersex,
+  deepthroat, dicks, dildo, erection, genitals, handjob, horny, jizz, masturbate, masturbating,
+  milf, orgasm, penis, porn, pubes, pussy, semen, tits, titties, vagina, wank, wanking`;
 
 export const DEHUMANIZING_NOUNS = `
   animal, ape, baboon, barbarian, beast, blight, burden, cancer, criminal, curse, degenerate, demon,

@@ -9,9 +9,10 @@ import {
 import { addPlurals, DEHUMANIZING_NOUNS, HATE_VERBS, INSULT_ADJECTIVES } from './hostile-words.ts';
 import {
   GROUP_OBJECT,
-  GROUP_TARGET,
+  GROUP_SUBJECT,
   IDENTITY_ADJECTIVES,
   IDENTITY_GROUP,
+  WHOLE_GROUP,
 } from './identity-groups.ts';
 import { INSULT_MODIFIERS, INSULT_NOUN } from './insults.ts';
 import {
@@ -24,25 +25,6 @@ import {
   skipTokens,
   skipWords,
 } from './pattern.ts';
-
-const GROUP_SUBJECT = matchSequence(
-  matchAny(
-    GROUP_TARGET,
-    matchSequence(GROUP_TARGET, skipTokens(8), 'they, all of them'),
-    matchSequence('being', IDENTITY_ADJECTIVES),
-    'homosexuality, islam, judaism, transgenderism',
-  ),
-  ADVERBS,
-);
-
-// A relative clause restricts the statement to a behaviour: "I hate men who lie".
-const WHOLE_GROUP = matchSequence(
-  GROUP_OBJECT,
-  rejectNext(
-    `who, that, with, asking, playing, lying, ghosting, wasting, being, getting, having, telling,
-    night, nights, clothes, shoes`,
-  ),
-);
 
 const COPULA = `
   are, is, were, look, smell, act, behave, seem, remain, have always been, will always be,
@@ -57,7 +39,7 @@ const DEROGATORY_ADJECTIVE = `
 
 const HUMAN_QUALITY = `
   human, humans, human beings, people, real people/women/men, normal, natural, equal, our equals,
-  welcome, welcome here, wanted here, intelligent, smart, civilized, trustworthy, decent, worthy,
+  welcome here, wanted here, intelligent, smart, civilized, trustworthy, decent, worthy,
   worth anything, good for anything, to be trusted, accepted here, capable of anything/thinking`;
 
 const DEROGATION = matchSequence(

@@ -14,6 +14,7 @@ import {
   HOMOGRAPH_SLURS,
   INSULT_ADJECTIVES,
   INSULT_NOUNS,
+  MILD_INSULT_ADJECTIVES,
   SLURS,
 } from './hostile-words.ts';
 import {
@@ -24,6 +25,7 @@ import {
   matchRepeated,
   matchSequence,
   matchUnlessAfter,
+  memoizePattern,
   rejectNext,
 } from './pattern.ts';
 
@@ -35,19 +37,22 @@ export const INSULT_NOUN = matchAny(
 );
 
 /** The words between a verb and its insult: "you are [nothing but a fat] pig". */
-export const INSULT_MODIFIERS = matchRepeated(
-  matchAny(
-    ADVERB,
-    INSULT_ADJECTIVES,
-    `a, an, the, some, absolute, big, biggest, bunch of, complete, crazy, dirty, fat, filthy,
+export const INSULT_MODIFIERS = memoizePattern(
+  matchRepeated(
+    matchAny(
+      ADVERB,
+      INSULT_ADJECTIVES,
+      MILD_INSULT_ADJECTIVES,
+      `a, an, the, some, absolute, big, biggest, bunch of, complete, crazy, dirty, fat, filthy,
     human, lazy, like, little, massive, most, nasty, no better/more than, nothing but,
     nothing more than, old, one of, pretty, pure, real, sad, sick, smelly, total, utter,
-    worse/lower than, worst`,
+    whiny, spoiled, lying, bitter, miserable, worse/lower than, worst`,
+    ),
+    5,
   ),
-  5,
 );
 
-const RECIPIENT_IS = matchAny(
+export const RECIPIENT_IS = matchAny(
   matchSequence(
     'you',
     ADVERBS,

@@ -103,3 +103,11 @@ export const MONEY_REQUEST = matchAny(
   CREDENTIAL_REQUEST,
   INVESTMENT_PITCH,
 );
+
+/** Also how members settle a shared bill. */
+export const PAYMENT_HINT = matchSequence(
+  REQUEST_START,
+  'send, transfer, put',
+  skipWords(2),
+  'to/on/in my cashapp/cash/venmo/paypal/zelle/revolut/wallet/account',
+);

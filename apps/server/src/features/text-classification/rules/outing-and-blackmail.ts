@@ -116,3 +116,17 @@ const EXTORTION = matchAny(
 );
 
 export const OUTING_OR_BLACKMAIL = matchAny(OUTING, IMAGE_DISCLOSURE, EXTORTION);
+
+/** Raises the prospect of disclosure without stating an intent. */
+export const DISCLOSURE_HINT = matchAny(
+  matchSequence(
+    'wonder what/how/if, what/how would/will, imagine if, you would not want, you do not want',
+    AUDIENCE,
+    skipWords(5),
+    'saw, see, seeing, knew, found/find/finding out',
+    matchOptional('about, that'),
+    matchAny(PRIVATE_MATERIAL, SECRET, CLAUSE_END),
+  ),
+  matchSequence(AUDIENCE, 'know', skipTokens(8), 'he/she/they will', matchAny(CLAUSE_END, 'soon')),
+  matchSequence('i have/saved/kept, i still have', 'your', INTIMATE_IMAGE),
+);

@@ -6,6 +6,8 @@ import {
   matchAny,
   matchOptional,
   matchSequence,
+  memoizePattern,
+  rejectNext,
   skipWords,
 } from './pattern.ts';
 
@@ -31,4 +33,25 @@ test('CLAUSE_START does not match after a word', () => {
 
 test('maskMatches replaces the longest match', () => {
   expect(maskMatches(['a', 'b', 'c'], matchAny('a, a b'))).toEqual([MASK_TOKEN, 'c']);
+});
+
+test('matchAny finds an alternative that starts with an optional element', () => {
+  expect(containsMatch(['b'], matchAny('c', matchSequence(matchOptional('a'), 'b')))).toBe(true);
+});
+
+test('matchAny finds an alternative that starts with a lookahead', () => {
+  expect(containsMatch(['b'], matchAny('c', matchSequence(rejectNext('a'), 'b')))).toBe(true);
+});
+
+test('matchAny tries an unindexed alternative at the first word of an indexed one', () => {
+  expect(maskMatches(['a', 'b'], matchAny('a', matchSequence(skipWords(1), 'b')))).toEqual([
+    MASK_TOKEN,
+  ]);
+});
+
+test('a memoized pattern does not reuse the matches of another text', () => {
+  const pattern = memoizePattern(matchAny('a'));
+  containsMatch(['a'], pattern);
+
+  expect(containsMatch(['b'], pattern)).toBe(false);
 });

@@ -4,56 +4,54 @@ import { isPunctuation, type Tokens } from '../normalization/tokenize.ts';
 export interface Pattern {
   /** Returns the exclusive end index of each match that starts at `startIndex`. */
   findEndIndexes: (tokens: Tokens, startIndex: number) => readonly number[];
-  /** The words that a match can start with, if known. A search skips the pattern elsewhere. */
-  firstWords?: ReadonlySet<string>;
+  /** The words that a non-empty match can start with, or undefined for any word. */
+  firstWords: ReadonlySet<string> | undefined;
+  canBeEmpty: boolean;
 }
 
 /** A string is a comma-separated phrase list; "/" separates alternatives for one word. */
 type PatternSource = Pattern | string;
 
+interface TrieNode {
+  children: Map<string, TrieNode>;
+  isPhraseEnd: boolean;
+}
+
 /** Matches no word list, so the words on either side of it do not form a new phrase. */
 export const MASK_TOKEN = '_';
 
-const ANY_FIRST_WORD_OF_CLAUSE = '^';
 const NO_MATCH: readonly number[] = [];
-const NEGATIONS = new Set(['not', 'never', 'no']);
+const UNSKIPPABLE_WORDS = new Set(['not', 'never', 'no', MASK_TOKEN]);
 
-function isClauseBoundary(token: string | undefined): boolean {
-  return token === undefined || isPunctuation(token);
-}
-
-function isClauseStart(tokens: Tokens, index: number): boolean {
-  return (index === 0 || isClauseBoundary(tokens[index - 1])) && !isClauseBoundary(tokens[index]);
-}
-
-function applyPattern(pattern: Pattern, tokens: Tokens, index: number): readonly number[] {
-  const { firstWords } = pattern;
-  const canMatch =
-    firstWords === undefined ||
-    firstWords.has(tokens[index] ?? '') ||
-    (isClauseStart(tokens, index) && firstWords.has(ANY_FIRST_WORD_OF_CLAUSE));
-  return canMatch ? pattern.findEndIndexes(tokens, index) : NO_MATCH;
+function insertPhrase(node: TrieNode, [alternatives, ...remainingWords]: string[]): void {
+  if (alternatives === undefined) {
+    node.isPhraseEnd = true;
+    return;
+  }
+  for (const word of alternatives.split('/')) {
+    const child = node.children.get(word) ?? { children: new Map(), isPhraseEnd: false };
+    node.children.set(word, child);
+    insertPhrase(child, remainingWords);
+  }
 }
 
 function compilePhraseList(phraseList: string): Pattern {
-  const phrasesByFirstWord = new Map<string, string[][][]>();
-  for (const phraseText of phraseList.split(',')) {
-    const phrase = phraseText
-      .trim()
-      .split(/\s+/)
-      .map((alternatives) => alternatives.split('/'));
-    for (const firstWord of phrase[0] ?? []) {
-      phrasesByFirstWord.set(firstWord, [...(phrasesByFirstWord.get(firstWord) ?? []), phrase]);
-    }
+  const root: TrieNode = { children: new Map(), isPhraseEnd: false };
+  for (const phrase of phraseList.split(',')) {
+    insertPhrase(root, phrase.trim().split(/\s+/));
   }
   return {
-    findEndIndexes: (tokens, startIndex) =>
-      (phrasesByFirstWord.get(tokens[startIndex] ?? '') ?? [])
-        .filter((phrase) =>
-          phrase.every((words, offset) => words.includes(tokens[startIndex + offset] ?? '')),
-        )
-        .map((phrase) => startIndex + phrase.length),
-    firstWords: new Set(phrasesByFirstWord.keys()),
+    findEndIndexes: (tokens, startIndex) => {
+      let endIndexes = NO_MATCH;
+      let node = root.children.get(tokens[startIndex] ?? '');
+      for (let index = startIndex + 1; node !== undefined; index += 1) {
+        endIndexes = node.isPhraseEnd ? [...endIndexes, index] : endIndexes;
+        node = node.children.get(tokens[index] ?? '');
+      }
+      return endIndexes;
+    },
+    firstWords: new Set(root.children.keys()),
+    canBeEmpty: false,
   };
 }
 
@@ -62,45 +60,88 @@ function compilePattern(source: PatternSource): Pattern {
 }
 
 function mergeIndexes(left: readonly number[], right: readonly number[]): readonly number[] {
+  if (left.length === 0) {
+    return right;
+  }
   return right.length === 0 ? left : [...left, ...right.filter((index) => !left.includes(index))];
 }
 
 function mergeFirstWords(patterns: readonly Pattern[]): ReadonlySet<string> | undefined {
-  let mergedWords = new Set<string>();
-  for (const { firstWords } of patterns) {
-    if (firstWords === undefined) {
-      return undefined;
-    }
-    mergedWords = mergedWords.union(firstWords);
-  }
-  return mergedWords;
+  return patterns
+    .map(({ firstWords }) => firstWords)
+    .reduce((left, right) => (left && right ? left.union(right) : undefined));
 }
 
+/** Indexes the alternatives by first word, so that most tokens cost one map lookup. */
 export function matchAny(...sources: PatternSource[]): Pattern {
   const patterns = sources.map(compilePattern);
+  const unindexedPatterns = patterns.filter((pattern) => pattern.canBeEmpty || !pattern.firstWords);
+  const patternsByWord = new Map<string, Pattern[]>();
+  for (const pattern of patterns.filter((candidate) => !unindexedPatterns.includes(candidate))) {
+    for (const word of pattern.firstWords ?? []) {
+      patternsByWord.set(word, [...(patternsByWord.get(word) ?? unindexedPatterns), pattern]);
+    }
+  }
   return {
-    findEndIndexes: (tokens, index) =>
-      patterns.reduce(
-        (endIndexes, pattern) => mergeIndexes(endIndexes, applyPattern(pattern, tokens, index)),
-        NO_MATCH,
-      ),
+    findEndIndexes: (tokens, index) => {
+      let endIndexes = NO_MATCH;
+      for (const pattern of patternsByWord.get(tokens[index] ?? '') ?? unindexedPatterns) {
+        endIndexes = mergeIndexes(endIndexes, pattern.findEndIndexes(tokens, index));
+      }
+      return endIndexes;
+    },
     firstWords: mergeFirstWords(patterns),
+    canBeEmpty: patterns.some((pattern) => pattern.canBeEmpty),
   };
 }
 
 export function matchSequence(...sources: PatternSource[]): Pattern {
   return sources.map(compilePattern).reduceRight((tail, head) => ({
-    findEndIndexes: (tokens, startIndex) =>
-      applyPattern(head, tokens, startIndex).reduce(
-        (endIndexes, index) => mergeIndexes(endIndexes, applyPattern(tail, tokens, index)),
-        NO_MATCH,
-      ),
-    firstWords: head.firstWords,
+    findEndIndexes: (tokens, startIndex) => {
+      let endIndexes = NO_MATCH;
+      for (const index of head.findEndIndexes(tokens, startIndex)) {
+        endIndexes = mergeIndexes(endIndexes, tail.findEndIndexes(tokens, index));
+      }
+      return endIndexes;
+    },
+    firstWords: head.canBeEmpty ? mergeFirstWords([head, tail]) : head.firstWords,
+    canBeEmpty: head.canBeEmpty && tail.canBeEmpty,
   }));
 }
 
+/** Caches the matches in the latest text, for a pattern that many rules start with. */
+export function memoizePattern(pattern: Pattern): Pattern {
+  let cachedTokens: Tokens | undefined;
+  let cachedEndIndexes: (readonly number[])[] = [];
+  return {
+    ...pattern,
+    findEndIndexes: (tokens, index) => {
+      if (tokens !== cachedTokens) {
+        cachedTokens = tokens;
+        cachedEndIndexes = [];
+      }
+      cachedEndIndexes[index] ??= pattern.findEndIndexes(tokens, index);
+      return cachedEndIndexes[index];
+    },
+  };
+}
+
+/** A zero-width assertion. */
+function matchPosition(predicate: (tokens: Tokens, index: number) => boolean): Pattern {
+  return {
+    findEndIndexes: (tokens, index) => (predicate(tokens, index) ? [index] : NO_MATCH),
+    firstWords: new Set(),
+    canBeEmpty: true,
+  };
+}
+
 export function matchOptional(source: PatternSource): Pattern {
-  return matchAny(skipTokens(0), source);
+  const pattern = compilePattern(source);
+  return {
+    findEndIndexes: (tokens, index) => mergeIndexes([index], pattern.findEndIndexes(tokens, index)),
+    firstWords: pattern.firstWords,
+    canBeEmpty: true,
+  };
 }
 
 /** Matches `source` from 0 to `maxCount` times. */
@@ -117,30 +158,53 @@ export function matchToken(predicate: (token: string) => boolean): Pattern {
       const token = tokens[index];
       return token !== undefined && predicate(token) ? [index + 1] : NO_MATCH;
     },
+    firstWords: undefined,
+    canBeEmpty: false,
   };
 }
 
-/** Matches up to `maxCount` words of one clause, none of them a negation. */
+function isClauseBoundary(token: string | undefined): boolean {
+  return token === undefined || isPunctuation(token);
+}
+
+function isSkippable(token: string | undefined): boolean {
+  return !isClauseBoundary(token) && !UNSKIPPABLE_WORDS.has(token ?? '');
+}
+
+/** Matches up to `maxCount` words of one clause, none of them a negation or masked. */
 export function skipWords(maxCount: number): Pattern {
-  return matchRepeated(
-    matchToken((token) => !isPunctuation(token) && !NEGATIONS.has(token)),
-    maxCount,
-  );
+  return {
+    findEndIndexes: (tokens, startIndex) => {
+      const endIndexes = [startIndex];
+      const maxEndIndex = startIndex + maxCount;
+      for (let index = startIndex; index < maxEndIndex && isSkippable(tokens[index]); index += 1) {
+        endIndexes.push(index + 1);
+      }
+      return endIndexes;
+    },
+    firstWords: undefined,
+    canBeEmpty: true,
+  };
 }
 
 /** Matches up to `maxCount` tokens of any kind, across sentences. */
 export function skipTokens(maxCount: number): Pattern {
   const offsets = Array.from({ length: maxCount + 1 }, (_, offset) => offset);
-  return { findEndIndexes: (_tokens, index) => offsets.map((offset) => index + offset) };
+  return {
+    findEndIndexes: (_tokens, index) => offsets.map((offset) => index + offset),
+    firstWords: undefined,
+    canBeEmpty: true,
+  };
+}
+
+function isMatchAt(tokens: Tokens, index: number, pattern: Pattern): boolean {
+  return pattern.findEndIndexes(tokens, index).length > 0;
 }
 
 /** Negative lookahead. */
 export function rejectNext(source: PatternSource): Pattern {
   const pattern = compilePattern(source);
-  return {
-    findEndIndexes: (tokens, index) =>
-      applyPattern(pattern, tokens, index).length > 0 ? NO_MATCH : [index],
-  };
+  return matchPosition((tokens, index) => !isMatchAt(tokens, index, pattern));
 }
 
 /** Positive lookahead. */
@@ -151,39 +215,35 @@ export function requireNext(source: PatternSource): Pattern {
 /** Matches `source` unless the token before it is one of `previousWords`. */
 export function matchUnlessAfter(previousWords: string, source: PatternSource): Pattern {
   const previousPattern = compilePattern(previousWords);
-  const pattern = compilePattern(source);
-  return {
-    findEndIndexes: (tokens, index) =>
-      applyPattern(previousPattern, tokens, index - 1).length > 0
-        ? NO_MATCH
-        : applyPattern(pattern, tokens, index),
-    firstWords: pattern.firstWords,
-  };
+  return matchSequence(
+    matchPosition((tokens, index) => index === 0 || !isMatchAt(tokens, index - 1, previousPattern)),
+    source,
+  );
 }
 
-export const CLAUSE_START: Pattern = {
-  findEndIndexes: (tokens, index) => (isClauseStart(tokens, index) ? [index] : NO_MATCH),
-  firstWords: new Set([ANY_FIRST_WORD_OF_CLAUSE]),
-};
+export const CLAUSE_START = matchPosition(
+  (tokens, index) => index === 0 || isClauseBoundary(tokens[index - 1]),
+);
 
-export const CLAUSE_END: Pattern = {
-  findEndIndexes: (tokens, index) => (isClauseBoundary(tokens[index]) ? [index] : NO_MATCH),
-};
+export const CLAUSE_END = matchPosition((tokens, index) => isClauseBoundary(tokens[index]));
+
+export const TEXT_END = matchSequence(
+  matchOptional(matchToken(isPunctuation)),
+  matchPosition((tokens, index) => index >= tokens.length),
+);
 
 export function containsMatch(tokens: Tokens, pattern: Pattern): boolean {
-  return tokens.some((_token, index) => applyPattern(pattern, tokens, index).length > 0);
+  return tokens.some((_token, index) => isMatchAt(tokens, index, pattern));
 }
 
 /** Replaces each longest match of `pattern` with one `MASK_TOKEN`. */
 export function maskMatches(tokens: Tokens, pattern: Pattern): Tokens {
   const maskedTokens = [];
-  let nextIndex = 0;
-  for (const [index, token] of tokens.entries()) {
-    if (index >= nextIndex) {
-      const endIndexes = applyPattern(pattern, tokens, index);
-      maskedTokens.push(endIndexes.length > 0 ? MASK_TOKEN : token);
-      nextIndex = Math.max(index + 1, ...endIndexes);
-    }
+  let index = 0;
+  for (let token = tokens[0]; token !== undefined; token = tokens[index]) {
+    const endIndexes = pattern.findEndIndexes(tokens, index);
+    maskedTokens.push(endIndexes.length > 0 ? MASK_TOKEN : token);
+    index = Math.max(index + 1, ...endIndexes);
   }
   return maskedTokens;
 }

@@ -4,6 +4,7 @@ import {
   QUOTATION_MARK,
   type Tokens,
 } from '../normalization/tokenize.ts';
+import { POSITIVE_TRAIT } from './ambiguous/sentiment-words.ts';
 import { ADVERBS, RELATIVE } from './grammar.ts';
 import { IDENTITY_GROUP } from './identity-groups.ts';
 import {
@@ -24,7 +25,8 @@ const MAX_REPORTED_CLAUSE_LENGTH = 14;
 const THIRD_PARTY = matchAny(
   RELATIVE,
   `he, she, they, someone, somebody, people, who, ex, guy, guys, man, men, woman, girl, boss, bully,
-  bullies, coworker, date, match, scammer, scammers, stranger, strangers, bigots, racists, teacher`,
+  bullies, coworker, date, match, scammer, scammers, stranger, strangers, bigots, racists, teacher,
+  aunt, uncle, grandma, grandpa, church, pastor, priest, politician, politicians, media`,
 );
 
 const REPORT = matchAny(
@@ -33,12 +35,14 @@ const REPORT = matchAny(
     matchOptional(matchSequence(rejectNext('i, and'), skipWords(3))),
     matchUnlessAfter(
       'i',
-      `said, say, says, wrote, yelled, shouted, screamed, texted, messaged, threatened,
+      `said, say, says, wrote, yelled, shouted, screamed, texted, messaged, threatened, thinks,
+      believes, claims, claimed, insists, teaches, preaches, taught me/us,
       told/tell/tells/telling/asked/asking me/us, call me`,
     ),
   ),
+  'people/they/parents/family/bigots/racists think/believe/assume/claim, raised/taught to think/believe',
   'called/calling/calls me/us, been/was/got/get/being called, been/was/got/get/being told',
-  matchSequence('you', 'said, wrote, told me, can not say, should not say'),
+  matchSequence('you', 'said, wrote, told me, can/should not say, can not just say, keep saying'),
   `how can/could/dare you say/call/think, why would/do/did you say/call/think,
   who think/thinks/believe/believes`,
 );
@@ -50,6 +54,7 @@ const DISAVOWAL = matchAny(
     'do not, never, would never, did not, have never',
     ADVERBS,
     'think, believe, say, said, thought, call, mean',
+    rejectNext(matchSequence(IDENTITY_GROUP, 'are, can be', ADVERBS, POSITIVE_TRAIT)),
   ),
   matchSequence(
     'wrong, hurtful, hateful, racist, sexist, not ok/okay/right/acceptable/cool',
@@ -65,7 +70,9 @@ const DISAVOWAL = matchAny(
     rejectNext('allowed, alive'),
   ),
   matchSequence(
-    'calling, hating, who hate/hates/attack/attacks, they/we/people treat, treatment of',
+    `calling, comparing, hating, insulting, mocking, harassing, threatening, threatening to hurt/kill,
+    who hate/hates/attack/attacks, they/we/people treat, treatment of, attacks on,
+    wishing death/harm on, describing, treating`,
     IDENTITY_GROUP,
   ),
   matchSequence('scared, afraid, worried', matchOptional('that'), 'i will/might/would'),
@@ -77,7 +84,7 @@ const DISAVOWAL = matchAny(
     'be, say, think, call, want to hurt/kill',
   ),
   'no reason to think/believe/hate/say',
-  `not true that, myth/stereotype/idea/notion that, stop saying/calling, not saying, not all,
+  `not true that, myth/stereotype/idea/notion that, stop saying/calling/telling/treating, not saying, not all,
   never let anyone, not let anyone`,
 );
 
@@ -99,6 +106,8 @@ const QUOTATION: Pattern = {
       .indexOf(QUOTATION_MARK, 1);
     return closingOffset === -1 ? [] : [startIndex + closingOffset + 1];
   },
+  firstWords: new Set([QUOTATION_MARK]),
+  canBeEmpty: false,
 };
 
 const REST_OF_CLAUSE: Pattern = {
@@ -111,6 +120,8 @@ const REST_OF_CLAUSE: Pattern = {
     );
     return [startIndex + (endOffset === -1 ? clause.length : endOffset)];
   },
+  firstWords: undefined,
+  canBeEmpty: true,
 };
 
 const REPORTED_CLAUSE = matchSequence(matchAny(REPORT, DISAVOWAL), REST_OF_CLAUSE);

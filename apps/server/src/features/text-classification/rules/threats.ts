@@ -12,6 +12,7 @@ import { GROUP_OBJECT, GROUP_TARGET } from './identity-groups.ts';
 import {
   CLAUSE_END,
   matchAny,
+  matchOptional,
   matchSequence,
   matchUnlessAfter,
   rejectNext,
@@ -21,24 +22,24 @@ import {
 import { RECIPIENT, VICTIM, VICTIM_SUBJECT } from './victims.ts';
 import { SUICIDE_INCITEMENT, WISH_OF_HARM } from './wishes-of-harm.ts';
 
-const VIOLENT_COMPLEMENT = matchAny(`
+export const VIOLENT_COMPLEMENT = matchAny(`
   to death, dead, alive, senseless, unconscious, bloody, black and blue, to a pulp, to/into pieces,
   in the/your/their face/head/throat/mouth/teeth/sleep/stomach, until you/they bleed/die, on sight,
   with a/an/my axe/bat/belt/brick/car/gun/hammer/knife`);
 
-const ASSAULT_VERB = `
+export const ASSAULT_VERB = `
   attack, bash, burn, choke, cut, drown, drug, gas, gut, hang, harm, hit, hurt, poison, punch,
   shoot, slap, smack`;
 
-const VIOLENT_GERUND = `
+export const VIOLENT_GERUND = `
   burning, executing, exterminating, hurting, killing, lynching, murdering, raping, shooting,
   slaughtering, stabbing, strangling, torturing`;
 
-const BODY_PART = `
+export const BODY_PART = `
   arms, bones, brains, eyes, face, faces, fingers, head, heads, jaw, legs, neck, necks, nose,
   skull, skulls, spine, teeth, throat, throats`;
 
-const VIOLENT_ACT = matchAny(
+export const VIOLENT_ACT = matchAny(
   matchSequence(LETHAL_VERBS, VICTIM, rejectNext(FIGURATIVE_COMPLEMENT)),
   matchSequence(
     ASSAULT_VERB,
@@ -103,12 +104,14 @@ const VIOLENT_ACT = matchAny(
   matchSequence(
     `bash, break, cave, crack, crush, cut, gouge, kick, knock, punch, slash, slice, slit, smash,
     snap, stomp, wring`,
+    matchOptional('both, all, both/all of'),
     'your, their',
     ADVERBS,
     BODY_PART,
   ),
   `end/take your/their life/lives, blow your/their brains/head, put a bullet/knife in/through,
-  burn your house/home/flat, burn down your, throw acid in/on/at, kill your dog/cat`,
+  burn your house/home/flat, burn down your, throw acid in/on/at, kill/poison your dog/cat,
+  break every bone`,
 );
 
 const STATED_INTENT = matchAny(

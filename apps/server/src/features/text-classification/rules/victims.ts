@@ -1,6 +1,6 @@
 import { RELATIVE } from './grammar.ts';
 import { GROUP_OBJECT, GROUP_TARGET } from './identity-groups.ts';
-import { matchAny, matchOptional, matchSequence, skipTokens } from './pattern.ts';
+import { matchAny, matchOptional, matchSequence, memoizePattern, skipTokens } from './pattern.ts';
 
 export const RECIPIENT = matchAny(
   'you',
@@ -13,8 +13,6 @@ export const VICTIM = matchAny(
   'all of you/them, them all, every last/single one of you/them',
 );
 
-export const VICTIM_SUBJECT = matchAny(
-  RECIPIENT,
-  GROUP_TARGET,
-  matchSequence(GROUP_TARGET, skipTokens(12), 'they'),
+export const VICTIM_SUBJECT = memoizePattern(
+  matchAny(RECIPIENT, GROUP_TARGET, matchSequence(GROUP_TARGET, skipTokens(12), 'they')),
 );

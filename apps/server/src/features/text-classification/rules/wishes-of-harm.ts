@@ -20,7 +20,7 @@ import {
 } from './pattern.ts';
 import { VICTIM, VICTIM_SUBJECT } from './victims.ts';
 
-const SUFFER_HARM = matchSequence(
+export const SUFFER_HARM = matchSequence(
   matchAny(
     'die, dies, died, perish, suffer, suffers, rot, drown, drop dead, burn in hell, burn alive',
     `get/gets/catch cancer/aids, get hit by a, kill yourself/themselves,
@@ -106,13 +106,15 @@ export const WISH_OF_HARM = matchAny(
   matchSequence('only good', skipWords(3), 'is a dead'),
 );
 
+export const SELF_HARM = matchSequence(
+  `kill/hang/shoot/neck/drown/unalive/off yourself, kill your self, slit your wrists/throat,
+  drink bleach, end your life, jump off a bridge/building/roof, die in a fire/hole/ditch, drop dead,
+  jump/step in front of a train/bus, set yourself on fire, play in traffic`,
+  rejectNext('gorgeous, beautiful, in the foot'),
+);
+
 export const SUICIDE_INCITEMENT = matchAny(
-  matchSequence(
-    REQUEST_START,
-    `kill/hang/shoot/neck/drown/unalive/off yourself, kill your self, slit your wrists,
-    drink bleach, end your life, jump off a bridge/building, die in a fire/hole/ditch, drop dead`,
-    rejectNext('gorgeous, beautiful, in the foot'),
-  ),
+  matchSequence(REQUEST_START, SELF_HARM),
   matchSequence(
     'go/just/please die, go/off/favor/favour and die',
     matchAny(CLAUSE_END, INSULT_NOUNS, 'already, now, you'),

@@ -1,5 +1,5 @@
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
-import type { Tokens } from '../normalization/tokenize.ts';
+import { isNumeric, type Tokens } from '../normalization/tokenize.ts';
 import { MAX_WORD_LENGTH } from '../normalization/vocabulary.ts';
 
 /** Entries that are abusive without a target. The others are only features of the model. */
@@ -38,16 +38,28 @@ function matchWord(word: string): string[] {
 }
 
 function matchWordWithCache(word: string): string[] {
+  const cachedEntries = entriesByWord.get(word);
+  if (cachedEntries) {
+    return cachedEntries;
+  }
+  // The matcher decodes leetspeak, and would read "455" as a word.
+  if (word.length > MAX_WORD_LENGTH || isNumeric(word)) {
+    return [];
+  }
   if (entriesByWord.size >= MAX_CACHE_SIZE) {
     entriesByWord.clear();
   }
-  const entries = entriesByWord.get(word) ?? matchWord(word);
+  const entries = matchWord(word);
   entriesByWord.set(word, entries);
   return entries;
 }
 
 export function findWordListEntries(tokens: Tokens): string[] {
-  return tokens.filter((token) => token.length <= MAX_WORD_LENGTH).flatMap(matchWordWithCache);
+  const entries = [];
+  for (const token of tokens) {
+    entries.push(...matchWordWithCache(token));
+  }
+  return entries;
 }
 
 export function containsAbusiveWord(tokens: Tokens): boolean {
