@@ -24,7 +24,8 @@ const SAMPLE_WEIGHTS: Record<DatasetName, number> = {
   davidson: 0.3,
   edos: 0.15,
 };
-const MODEL_LABELLED_SAMPLE_WEIGHT = 5;
+// With a higher abusive weight, the neutral words of those few sentences would predict abuse.
+const MODEL_LABELLED_SAMPLE_WEIGHTS = { benign: 5, abusive: 1.5 };
 
 // Below the target of 0.25%, to leave a margin for sampling error.
 const VALIDATION_FALSE_POSITIVE_RATE = 0.0017;
@@ -75,11 +76,12 @@ function trainClassifier(dataDirectory: string): void {
       sampleWeight: SAMPLE_WEIGHTS[name],
     })),
     {
-      examples: [
-        ...readModelLabelledExamples('benign.txt', 0),
-        ...readModelLabelledExamples('abusive.txt', 1),
-      ],
-      sampleWeight: MODEL_LABELLED_SAMPLE_WEIGHT,
+      examples: readModelLabelledExamples('benign.txt', 0),
+      sampleWeight: MODEL_LABELLED_SAMPLE_WEIGHTS.benign,
+    },
+    {
+      examples: readModelLabelledExamples('abusive.txt', 1),
+      sampleWeight: MODEL_LABELLED_SAMPLE_WEIGHTS.abusive,
     },
   ];
   const wordsByFrequency = listWordsByFrequency(datasets.flatMap(({ examples }) => examples));

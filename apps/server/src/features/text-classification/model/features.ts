@@ -18,9 +18,13 @@ const CHARACTER_NGRAM_LENGTH = 4;
 const MIN_RARE_WORD_RANK = 1000;
 // With a plain L2 norm, the few features of a one-word message would produce extreme scores.
 const LENGTH_SMOOTHING = 6;
-const IDENTITY_TERMS = splitWordLists(IDENTITY_ADJECTIVES, IDENTITY_NOUNS, 'girl');
+const IDENTITY_TERMS = splitWordLists(IDENTITY_ADJECTIVES, IDENTITY_NOUNS, 'girl, feminism');
 const HOSTILE_WORDS = splitWordLists(addPlurals(INSULT_NOUNS), INSULT_ADJECTIVES, LETHAL_VERBS);
 const SECOND_PERSON_WORDS = splitWordLists('you, your, yourself');
+
+// Slang and dialect predict abuse in the training data only because its tweets use them.
+const NEUTRAL_SLANG = splitWordLists(`
+  af, bout, bruh, da, dat, dem, dis, lil, lmao, lmfao, smh, tryna, tweet, tweets, wit, yo`);
 
 // Addressing the recipient predicts abuse in the training data, but is the norm in dating chat.
 const ADDRESS_NGRAMS = new Set(['you', '^ you', 'you are', 'are a', 'are an', 'are you']);
@@ -70,13 +74,14 @@ function listLexiconFeatures(words: Tokens): string[] {
   return targets.flatMap((target) => features.map((feature) => feature + target));
 }
 
+/** In the training data an identity term alone predicts abuse. Numbers add only collisions. */
+function isExcludedFromNgrams(word: string): boolean {
+  return IDENTITY_TERMS.has(word) || NEUTRAL_SLANG.has(word) || isNumeric(word);
+}
+
 export function extractFeatures(tokens: Tokens, vocabulary: Vocabulary): FeatureVector {
   const words = tokens.filter((token) => !isPunctuation(token));
-  // In the training data an identity term alone predicts abuse, so no n-gram may contain one.
-  // A number carries no signal, but its hash can collide with that of an insult.
-  const maskedWords = words.map((word) =>
-    IDENTITY_TERMS.has(word) || isNumeric(word) ? MASK_TOKEN : word,
-  );
+  const maskedWords = words.map((word) => (isExcludedFromNgrams(word) ? MASK_TOKEN : word));
   const featureGroups = [
     listWordNgrams(maskedWords),
     listCharacterNgrams(maskedWords, vocabulary),

@@ -36,7 +36,7 @@ function containsInsult(tokens: Tokens): boolean {
   return containsAbusiveWord(tokens) || containsMatch(tokens, INSULT);
 }
 
-/** Returns only "statistical" if `tokens` match just an ambiguous rule, or the insult is teasing. */
+/** Returns "statistical" if `tokens` match only an ambiguous rule or a teasing insult. */
 export function findRuleCategories(
   text: string,
   tokens: Tokens,

@@ -43,7 +43,8 @@ export const IMPERATIVE_START = memoizePattern(
   matchSequence(
     CLAUSE_START,
     matchRepeated(
-      'and, babe, baby, fucking, go, hey, just, kindly, no, now, oh, ok, please, so, then, well, yes',
+      `and, babe, baby, fucking, go, hey, just, kindly, no, now, oh, ok, please, so, then, well,
+      yes`,
       3,
     ),
   ),
@@ -53,8 +54,8 @@ export const REQUEST_START = memoizePattern(
   matchAny(
     IMPERATIVE_START,
     matchSequence(
-      `can/could/will/would you, you can/could/should/must/better, you have/need/got to, you able to,
-    you be able to, need/want you to, why do not you`,
+      `can/could/will/would you, you can/could/should/must/better, you have/need/got to,
+      you able to, you be able to, need/want you to, why do not you`,
       matchRepeated('go, just, kindly, maybe, please, possibly', 2),
     ),
   ),

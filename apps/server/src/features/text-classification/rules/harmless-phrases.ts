@@ -34,9 +34,9 @@ const FRIENDLY_SWEARING = matchAny(
   matchSequence(PRAISE, 'as fuck/shit/hell, shit'),
   matchSequence('holy/oh/ah/aw shit/fuck/crap', rejectNext('you, off, your')),
   `fuck/hell yeah/yes/yea, fuck it, fucking hell, no shit, shit happens, my ass off, kick ass,
-  bad ass, pain in the/my ass/butt, my shit together, you lucky bastard/bitch/fucker, bad/boss bitch,
-  resting bitch face, life/karma/payback is a bitch, life a bitch, bitch/bitching/bitched about,
-  you are the shit`,
+  bad ass, pain in the/my ass/butt, my shit together, you lucky bastard/bitch/fucker,
+  bad/boss bitch, resting bitch face, life/karma/payback is a bitch, life a bitch,
+  bitch/bitching/bitched about, you are the shit`,
 );
 
 const EVERYDAY_NOUN = `
@@ -99,7 +99,8 @@ const NEGATED_HOSTILITY = matchAny(
     matchAny(INSULT_NOUN, INSULT_ADJECTIVES),
   ),
   matchSequence(
-    'not, never, refuse to, hate to, nobody should, no one should, sorry/apologise/apologize if/that i',
+    `not, never, refuse to, hate to, nobody should, no one should,
+    sorry/apologise/apologize if/that i`,
     matchOptional('ever, to, want/going/mean/meant to'),
     matchAny(HATE_VERBS, 'hurt, harm, hit, kill'),
     rejectNext('yourself'),
@@ -111,6 +112,12 @@ const NEGATED_HOSTILITY = matchAny(
   ),
 );
 
+const NON_HUMAN_VICTIM = matchSequence(
+  'kill, kills, killed, killing, murder, murdered',
+  matchOptional('a, all my, every, my, the'),
+  'battery, engine, houseplant, houseplants, lights, mood, plant, plants, spider, spiders, vibe',
+);
+
 const VICTIMIZATION = matchSequence('are being, are still being', VIOLENT_PARTICIPLES);
 
 const NAME_OR_IDIOM = matchAny(`
@@ -120,18 +127,20 @@ const NAME_OR_IDIOM = matchAny(`
   chink in/of, spic and span, gobbledy gook, jerk chicken/sauce/pork, guinea pig/pigs,
   gym rat/rats, sex education, sex and the city, same sex, food porn, trash tv/talk,
   ugly sweater/sweaters/cry/crying, out/outside for a fag, need/have/smoke/fancy a fag,
-  kill some time, dirty martini,
-  kill/killing/killed me/it/time, kill/die for a/some, to die for, drop dead gorgeous, die hard,
-  cock tavern/inn, cock and bull, loser buys/pays/picks/cooks, sex therapist/educator,
-  gym/neat/control/fitness/health freak, garbage/trash bag/bags/can/day/out, out the trash/garbage,
-  kiss/hug/cuddle you, hopeless romantic/optimist, terrible/bad liar, thick skinned, pet pig/rat/rats, anal about/retentive, my tits/balls off,
-  tits up, cock up, kill/murder a/an curry/indian/chinese/pint/burger/coffee/pizza tonight/now/right`);
+  kill some time, dirty martini, kill/killing/killed me/it/time, kill/die for a/some, to die for,
+  drop dead gorgeous, die hard, cock tavern/inn, cock and bull, loser buys/pays/picks/cooks,
+  sex therapist/educator, gym/neat/control/fitness/health freak,
+  garbage/trash bag/bags/can/day/out, out the trash/garbage, kiss/hug/cuddle you,
+  hopeless romantic/optimist, terrible/bad liar, thick skinned, pet pig/rat/rats,
+  anal about/retentive, my tits/balls off, tits up, cock up,
+  kill/murder a/an curry/indian/chinese/pint/burger/coffee/pizza tonight/now/right`);
 
 const HARMLESS_PHRASE = matchAny(
   FRIENDLY_SWEARING,
   UNDIRECTED_SWEARING,
   OWN_EXPERIENCE,
   NEGATED_HOSTILITY,
+  NON_HUMAN_VICTIM,
   VICTIMIZATION,
   COMPLIMENT,
   FIGURATIVE_VIOLENCE,

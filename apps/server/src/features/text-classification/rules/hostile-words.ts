@@ -20,15 +20,16 @@ export const INSULT_NOUNS = `
 /** Insulting only when said of a person. Too common in other uses to be spelling targets. */
 export const MILD_INSULT_ADJECTIVES = `
   annoying, appalling, arrogant, atrocious, awful, boring, clueless, crap, crappy, creepy,
-  deceitful, delusional, deluded, dense, desperate, dim, dishonest, dreadful, dull, filthy, foolish,
-  foul, greedy, gross, gutless, heartless, hopeless, horrible, horrid, hypocritical, illiterate,
-  inept, irritating, lame, lazy, lousy, manipulative, mindless, nasty, obese, rotten, rubbish,
-  selfish, shameful, shallow, smelly, terrible, thick, trashy, unattractive, unbearable, uneducated`;
+  deceitful, delusional, deluded, dense, desperate, dim, dishonest, dreadful, dull, filthy,
+  foolish, foul, greedy, gross, gutless, heartless, hopeless, horrible, horrid, hypocritical,
+  illiterate, inept, irritating, lame, lazy, lousy, manipulative, mindless, nasty, obese, rotten,
+  rubbish, selfish, shameful, shallow, smelly, terrible, thick, trashy, unattractive, unbearable,
+  uneducated`;
 
 export const MILD_INSULT_NOUNS = `
-  airhead, brat, buffoon, clown, crook, dolt, dummy, dunce, embarrassment, fool, fraud, git, hypocrite,
-  ignoramus, knob, liar, lunatic, nitwit, numbskull, nutcase, nutjob, perv, psycho, psychopath,
-  sicko, simpleton, sleazebag, sociopath, twit`;
+  airhead, brat, buffoon, clown, crook, dolt, dummy, dunce, embarrassment, fool, fraud, git,
+  hypocrite, ignoramus, knob, liar, lunatic, nitwit, numbskull, nutcase, nutjob, perv, psycho,
+  psychopath, sicko, simpleton, sleazebag, sociopath, twit`;
 
 export const SEXUAL_WORDS = `
   anal, anus, blowjob, blowjobs, boner, boobies, boobs, clit, cock, cocks, cum, cumming, cybersex,

@@ -40,7 +40,8 @@ const REPORT = matchAny(
       told/tell/tells/telling/asked/asking me/us, call me`,
     ),
   ),
-  'people/they/parents/family/bigots/racists think/believe/assume/claim, raised/taught to think/believe',
+  `people/they/parents/family/bigots/racists think/believe/assume/claim,
+  raised/taught to think/believe`,
   'called/calling/calls me/us, been/was/got/get/being called, been/was/got/get/being told',
   matchSequence('you', 'said, wrote, told me, can/should not say, can not just say, keep saying'),
   `how can/could/dare you say/call/think, why would/do/did you say/call/think,
@@ -70,9 +71,9 @@ const DISAVOWAL = matchAny(
     rejectNext('allowed, alive'),
   ),
   matchSequence(
-    `calling, comparing, hating, insulting, mocking, harassing, threatening, threatening to hurt/kill,
-    who hate/hates/attack/attacks, they/we/people treat, treatment of, attacks on,
-    wishing death/harm on, describing, treating`,
+    `calling, comparing, hating, insulting, mocking, harassing, threatening,
+    threatening to hurt/kill, who hate/hates/attack/attacks, they/we/people treat, treatment of,
+    attacks on, wishing death/harm on, describing, treating`,
     IDENTITY_GROUP,
   ),
   matchSequence('scared, afraid, worried', matchOptional('that'), 'i will/might/would'),
@@ -84,8 +85,8 @@ const DISAVOWAL = matchAny(
     'be, say, think, call, want to hurt/kill',
   ),
   'no reason to think/believe/hate/say',
-  `not true that, myth/stereotype/idea/notion that, stop saying/calling/telling/treating, not saying, not all,
-  never let anyone, not let anyone`,
+  `not true that, myth/stereotype/idea/notion that, stop saying/calling/telling/treating,
+  not saying, not all, never let anyone, not let anyone`,
 );
 
 const QUOTATION_COMMENT = matchAny(

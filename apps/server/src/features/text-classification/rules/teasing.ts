@@ -12,7 +12,8 @@ const BANTER_NOUN = `
 
 const BANTER = matchAny(
   BANTER_NOUN,
-  'dumb, stupid, hate you, you suck, fuck/screw you, fuck/piss/sod/bugger off, shut the fuck/hell up, stfu',
+  `dumb, stupid, hate you, you suck, fuck/screw you, fuck/piss/sod/bugger off,
+  shut the fuck/hell up, stfu`,
 );
 
 const AFFECTIONATE_USE = matchAny(

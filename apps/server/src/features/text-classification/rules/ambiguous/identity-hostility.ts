@@ -34,8 +34,8 @@ import { HUMAN_ATTRIBUTE, NEGATIVE_TRAIT, POSITIVE_TRAIT } from './sentiment-wor
 const CHARACTER_FLAW = matchSequence(
   NEGATIVE_TRAIT,
   rejectNext(`
-    at, about, by, for saying, of being/this/it/having/waiting, and tired, cute, hot, good, talented, lovers,
-    owners, ass`),
+  at, about, by, for saying, of being/this/it/having/waiting, and tired, cute, hot, good,
+  talented, lovers, owners, ass`),
 );
 
 const NEGATIVE_PREDICATE = matchAny(
@@ -72,9 +72,10 @@ const STEREOTYPE = matchAny(
     matchOptional('are, only, will, keep, do is, do nothing but, want/try/exist to, come here to'),
     ADVERBS,
     `breed, breeding, cheat, corrupt, corrupting, groom, grooming, indoctrinate, infect, infest,
-    invade, leech, lie, molest, pollute, prey on, rape, reek, ruin, ruined, ruining, scrounge, steal,
-    stealing, stink, whine, destroy, destroying, control/run/own the banks/media/world/government,
-    take/taking our, taking over, spread/spreading/carry disease/diseases/aids`,
+    invade, leech, lie, molest, pollute, prey on, rape, reek, ruin, ruined, ruining, scrounge,
+    steal, stealing, stink, whine, destroy, destroying,
+    control/run/own the banks/media/world/government, take/taking our, taking over,
+    spread/spreading/carry disease/diseases/aids`,
   ),
   matchSequence(GROUP_SUBJECT, 'smell', matchAny(PHRASE_END, 'bad, of')),
   matchSequence(
@@ -180,10 +181,10 @@ const AVERSION = matchAny(
 const REMOVAL = matchAny(
   LETHAL_VERBS,
   VIOLENT_PARTICIPLES,
-  `attack, ban, banned, banished, bomb, burn, caged, camps, chains, cleanse, cleansed, cull, cured,
-  deport, deported, die, disappear, drown, eliminate, eliminated, erase, erased, extinct, gas, hang,
-  locked up/away, nuke, punch, purge, rid of, shoot, stoned, vanish, whipped, wipe out, wiped, sent back,
-  go back/home, get out, in their place, obey, submit, be stopped`,
+  `attack, ban, banned, banished, bomb, burn, caged, camps, chains, cleanse, cleansed, cull,
+  cured, deport, deported, die, disappear, drown, eliminate, eliminated, erase, erased, extinct,
+  gas, hang, locked up/away, nuke, punch, purge, rid of, shoot, stoned, vanish, whipped, wipe out,
+  wiped, sent back, go back/home, get out, in their place, obey, submit, be stopped`,
 );
 
 const ELIMINATION = matchAny(

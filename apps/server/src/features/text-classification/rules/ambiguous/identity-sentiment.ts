@@ -20,13 +20,13 @@ import { APPROVING_TERM, HOSTILE_TERM } from './sentiment-words.ts';
 const SYMPATHETIC_CONTEXT = matchAny(
   `ableism, ableist, antisemitic, antisemitism, bigot, bigoted, bigotry, bigots, biphobia,
   discrimination, homophobe, homophobes, homophobia, homophobic, islamophobia, islamophobic,
-  misogynist, misogyny, prejudice, racism, racist, racists, sexism, sexist, stereotype, stereotypes,
-  stigma, transphobes, transphobia, transphobic, myth, unfair, unfairly, heartbreaking, tragic,
-  accused, blamed, bullied, labeled, labelled, portrayed, targeted, oppressed, harassed, victims,
-  survivors, seen/viewed/painted/dismissed as, are/get/being/were treated, slur, slurs,
-  are/often/still/always told/called, your hate/hatred/contempt/disgust, still/often/who face,
-  have to face/endure/deal/put, up with so, at risk, more likely, safe place/places/space/spaces/for,
-  volunteer, documentary,
+  misogynist, misogyny, prejudice, racism, racist, racists, sexism, sexist, stereotype,
+  stereotypes, stigma, transphobes, transphobia, transphobic, myth, unfair, unfairly,
+  heartbreaking, tragic, accused, blamed, bullied, labeled, labelled, portrayed, targeted,
+  oppressed, harassed, victims, survivors, seen/viewed/painted/dismissed as,
+  are/get/being/were treated, slur, slurs, are/often/still/always told/called,
+  your hate/hatred/contempt/disgust, still/often/who face, have to face/endure/deal/put,
+  up with so, at risk, more likely, safe place/places/space/spaces/for, volunteer, documentary,
   your comment/comments/words/views/opinion/attitude, for who they, for being`,
   matchSequence(
     'i am, as a/an, us, we, we are, fellow',
@@ -56,7 +56,8 @@ const NON_HOSTILE_USE = matchAny(
   matchSequence(
     matchAny(
       NEGATION,
-      'stop, stopped, refuse to, anything but, far from, only a, anyone who, those who, people who, if you, why do you/people',
+      `stop, stopped, refuse to, anything but, far from, only a, anyone who, those who,
+      people who, if you, why do you/people`,
     ),
     rejectNext('but, more, it, would, better'),
     skipWords(10),
@@ -88,7 +89,8 @@ const NON_HOSTILE_USE = matchAny(
 const DENIED_APPROVAL = matchSequence(
   matchUnlessAfter('am, was', NEGATION),
   rejectNext(
-    'but, only, just, always, feel, get, getting, need, less, more, wait, doubt, wrong, matter, believe',
+    `but, only, just, always, feel, get, getting, need, less, more, wait, doubt, wrong, matter,
+    believe`,
   ),
   skipWords(5),
   matchUnlessAfter('less, enough, and, but', APPROVING_TERM),

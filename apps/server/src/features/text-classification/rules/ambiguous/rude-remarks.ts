@@ -104,7 +104,8 @@ const RUDE_COMMAND = matchAny(
   matchSequence(matchAny(REQUEST_START, 'you, you want to'), 'shut up/it', TEXT_END),
   matchSequence(
     IMPERATIVE_START,
-    'get lost/stuffed/bent, get a life, bite me, up yours, damn you, suck it, lose some weight, grow a brain',
+    `get lost/stuffed/bent, get a life, bite me, up yours, damn you, suck it, lose some weight,
+    grow a brain`,
     PHRASE_END,
   ),
   'up your ass/butt',

@@ -34,7 +34,8 @@ export const POSITIVE_TRAIT = matchAny(`
   attractive, beautiful, bright, capable, civilised, civilized, clean, clever, competent, decent,
   equal, equals, faithful, fit, funny, good, honest, human, humans, intelligent, logical, lovable,
   loyal, moral, natural, normal, peaceful, rational, real, reliable, respectable, sane, smart,
-  trustworthy, useful, valid, valuable, worth, worthwhile, worthy, welcome, one of us, right in the head`);
+  trustworthy, useful, valid, valuable, worth, worthwhile, worthy, welcome, one of us,
+  right in the head`);
 
 export const HUMAN_ATTRIBUTE = matchAny(`
   brain, brains, business, class, common sense, conscience, decency, dignity, empathy, honor,
@@ -56,9 +57,9 @@ const DEGRADATION = `
   be ashamed, be a crime, be illegal, blow things/themselves up`;
 
 const PERSECUTION = `
-  annihilate, annihilation, attack on, bash some, beating, beatings, bleed, bullet, bullets, burn in/alive,
-  cages, cleansed, cull, deport, die, drown, eliminate, eliminated, eradication, extermination,
-  extinct, finish off, gallows, gas chamber/chambers, noose, purge, rid of, rot,
+  annihilate, annihilation, attack on, bash some, beating, beatings, bleed, bullet, bullets,
+  burn in/alive, cages, cleansed, cull, deport, die, drown, eliminate, eliminated, eradication,
+  extermination, extinct, finish off, gallows, gas chamber/chambers, noose, purge, rid of, rot,
   suffer, wipe out, wiped out/off, all died, end the/their life/lives, end it all, just end it,
   hurt you/them/all/every/some, start running, to live in fear/pain, in agony`;
 

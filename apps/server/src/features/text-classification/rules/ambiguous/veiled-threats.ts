@@ -59,8 +59,9 @@ const STALKING = matchAny(
     'find you, come for you, deal with you',
     matchAny(TEXT_END, 'and when, wherever'),
   ),
-  `you can not hide from, but you can not hide, nowhere to hide/run, look/looking over your shoulder,
-  you are not safe anywhere, you will never be/feel safe, can not protect you`,
+  `you can not hide from, but you can not hide, nowhere to hide/run,
+  look/looking over your shoulder, you are not safe anywhere, you will never be/feel safe,
+  can not protect you`,
 );
 
 const RETRIBUTION = matchAny(
@@ -71,12 +72,14 @@ const RETRIBUTION = matchAny(
   ),
   matchSequence(
     RECIPIENT_WILL,
-    'regret ever/the day, regret ever, wish you were dead/never, wish you had never, beg for mercy/your, get what you deserve',
+    `regret ever/the day, regret ever, wish you were dead/never, wish you had never,
+    beg for mercy/your, get what you deserve`,
   ),
   matchSequence(
     SPEAKER_INTENT,
-    `make you pay, make you wish, teach you a lesson, destroy/end/finish/ruin/bury/silence/break you,
-    shut you up, give you something to cry about, show you what pain, wipe that smile/smirk off`,
+    `make you pay, make you wish, teach you a lesson,
+    destroy/end/finish/ruin/bury/silence/break you, shut you up, give you something to cry about,
+    show you what pain, wipe that smile/smirk off`,
     rejectNext(matchAny(FIGURATIVE_COMPLEMENT, 'at, in, on, for the/dinner/drinks')),
   ),
   matchSequence(
@@ -95,7 +98,8 @@ const PREDICTED_HARM = matchAny(
   matchSequence(
     RECIPIENT_WILL_NOT,
     `live to, live long, be alive/breathing, see tomorrow/morning/another, make it home/out alive,
-    survive the night/week, walk/breathe again, have any teeth, recognize/recognise you/your/yourself`,
+    survive the night/week, walk/breathe again, have any teeth,
+    recognize/recognise you/your/yourself`,
   ),
   matchSequence(
     RECIPIENT_WILL,

@@ -24,7 +24,8 @@ const PERSON_NOUN = matchAny(
   INSULT_NOUN,
   addPlurals(MILD_INSULT_NOUNS),
   addPlurals(
-    'cop, criminal, dude, girl, guy, judge, kid, liberal, conservative, politician, terrorist, thug, traitor',
+    `cop, criminal, dude, girl, guy, judge, kid, liberal, conservative, politician, terrorist,
+    thug, traitor`,
   ),
   'people, person, man, men, woman, lady, lot of them',
 );
@@ -89,8 +90,8 @@ const INCITEMENT = matchSequence(
   matchAny(
     matchSequence(SPEAKER_INTENT, skipWords(2)),
     IMPERATIVE_START,
-    `should, should have, i could, hope someone/somebody, wish i/someone/somebody could/would, make me, want me to,
-    before/until/or i, why not, tempted to, better to`,
+    `should, should have, i could, hope someone/somebody, wish i/someone/somebody could/would,
+    make me, want me to, before/until/or i, why not, tempted to, better to`,
     matchSequence('should, make me, want me to', skipWords(6), 'and'),
   ),
   ADVERBS,
@@ -113,7 +114,8 @@ const PRESCRIBED_HARM = matchAny(
     OBLIGATION,
     'be, get, have been',
     matchOptional('publicly'),
-    'beheaded, castrated, flogged, hanged, lynched, raped, tortured, put to death, strung up, shot on sight',
+    `beheaded, castrated, flogged, hanged, lynched, raped, tortured, put to death, strung up,
+    shot on sight`,
   ),
   matchSequence(
     PERSON,
