@@ -1,7 +1,7 @@
 import type { MessageCategory } from '../categories.ts';
 import type { Tokens } from '../normalization/tokenize.ts';
 import { isEnglish, type Vocabulary } from '../normalization/vocabulary.ts';
-import { containsIdentityHostility } from './ambiguous/identity-sentiment.ts';
+import { containsIdentityHostility, GROUP_MENTION } from './ambiguous/identity-sentiment.ts';
 import { RUDE_REMARK } from './ambiguous/rude-remarks.ts';
 import { SEXUAL_REMARK } from './ambiguous/sexual-remarks.ts';
 import { VEILED_THREAT } from './ambiguous/veiled-threats.ts';
@@ -32,6 +32,14 @@ const AMBIGUOUS_REMARK = matchAny(
   PAYMENT_HINT,
 );
 
+const ANY_RULE = matchAny(
+  INSULT,
+  IDENTITY_ATTACK,
+  ...CONDUCT_RULES.map(({ pattern }) => pattern),
+  AMBIGUOUS_REMARK,
+  GROUP_MENTION,
+);
+
 function containsInsult(tokens: Tokens): boolean {
   return containsAbusiveWord(tokens) || containsMatch(tokens, INSULT);
 }
@@ -42,6 +50,10 @@ export function findRuleCategories(
   tokens: Tokens,
   vocabulary: Vocabulary,
 ): MessageCategory[] {
+  // Most messages match nothing, which one pass establishes.
+  if (!containsMatch(tokens, ANY_RULE) && !containsAbusiveWord(tokens)) {
+    return [];
+  }
   const categories = CONDUCT_RULES.filter(({ pattern }) => containsMatch(tokens, pattern)).map(
     ({ category }) => category,
   );

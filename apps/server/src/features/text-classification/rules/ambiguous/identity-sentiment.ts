@@ -35,7 +35,7 @@ const SYMPATHETIC_CONTEXT = matchAny(
   ),
 );
 
-const GROUP_MENTION = matchAny(
+export const GROUP_MENTION = matchAny(
   GROUP_SUBJECT,
   IDENTITY_GROUP,
   matchSequence('to be', IDENTITY_ADJECTIVES),
