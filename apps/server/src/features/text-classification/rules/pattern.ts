@@ -7,6 +7,8 @@ export interface Pattern {
   /** The words that a non-empty match can start with, or undefined for any word. */
   firstWords: ReadonlySet<string> | undefined;
   canBeEmpty: boolean;
+  /** Set by `matchAny`, so that nested alternations share one index. */
+  alternatives?: readonly Pattern[];
 }
 
 /** A string is a comma-separated phrase list; "/" separates alternatives for one word. */
@@ -74,7 +76,9 @@ function mergeFirstWords(patterns: readonly Pattern[]): ReadonlySet<string> | un
 
 /** Indexes the alternatives by first word, so that most tokens cost one map lookup. */
 export function matchAny(...sources: PatternSource[]): Pattern {
-  const patterns = sources.map(compilePattern);
+  const patterns = sources
+    .map(compilePattern)
+    .flatMap((pattern) => pattern.alternatives ?? pattern);
   const unindexedPatterns = patterns.filter((pattern) => pattern.canBeEmpty || !pattern.firstWords);
   const patternsByWord = new Map<string, Pattern[]>();
   for (const pattern of patterns.filter((candidate) => !unindexedPatterns.includes(candidate))) {
@@ -92,6 +96,7 @@ export function matchAny(...sources: PatternSource[]): Pattern {
     },
     firstWords: mergeFirstWords(patterns),
     canBeEmpty: patterns.some((pattern) => pattern.canBeEmpty),
+    alternatives: patterns,
   };
 }
 
@@ -114,7 +119,8 @@ export function memoizePattern(pattern: Pattern): Pattern {
   let cachedTokens: Tokens | undefined;
   let cachedEndIndexes: (readonly number[])[] = [];
   return {
-    ...pattern,
+    firstWords: pattern.firstWords,
+    canBeEmpty: pattern.canBeEmpty,
     findEndIndexes: (tokens, index) => {
       if (tokens !== cachedTokens) {
         cachedTokens = tokens;

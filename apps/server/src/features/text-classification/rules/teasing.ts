@@ -1,6 +1,6 @@
 import type { Tokens } from '../normalization/tokenize.ts';
 import { addPlurals, AMBIGUOUS_SLURS, SLURS } from './hostile-words.ts';
-import { containsMatch, maskMatches, matchAny, matchSequence, skipWords } from './pattern.ts';
+import { containsMatch, maskMatches, matchAny, matchRepeated, matchSequence } from './pattern.ts';
 
 // Tokenization reduces every emoji to a clause separator, so this applies to the original text.
 const PLAYFUL_MARKER =
@@ -24,7 +24,7 @@ const AFFECTIONATE_USE = matchAny(
   'you/cheeky little shit/fucker/bastard',
   matchSequence(
     'i am, as a, us, we, fellow',
-    skipWords(2),
+    matchRepeated('a, big, happy, old, proud, total', 3),
     matchAny(addPlurals(SLURS), addPlurals(AMBIGUOUS_SLURS), 'bitch, bitches, tranny'),
   ),
 );
