@@ -3,11 +3,12 @@ import { CITY_TABLE } from './data/cities.generated.js';
 import { createLazyGetter } from './lazy-getter.ts';
 import { readRegion, type Region } from './region-table.ts';
 import {
+  findContainingRowOffset,
   findNextRowOffset,
   listRowOffsets,
+  listRowOffsetsByPrefix,
   parseInteger,
   readRow,
-  ROW_SEPARATOR,
 } from './text-table.ts';
 
 const citiesById = new Map<number, City>();
@@ -41,7 +42,7 @@ function findRowOffset(id: number): number | undefined {
   let endOffset = CITY_TABLE.length;
   while (startOffset < endOffset) {
     const middleOffset = Math.floor((startOffset + endOffset) / 2);
-    const rowOffset = CITY_TABLE.lastIndexOf(ROW_SEPARATOR, middleOffset - 1) + 1;
+    const rowOffset = findContainingRowOffset(CITY_TABLE, middleOffset);
     const rowId = parseInteger(readRow(CITY_TABLE, rowOffset)[0]);
     if (rowId === id) {
       return rowOffset;
@@ -75,6 +76,17 @@ export function getCityById(id: number): City {
     throw new RangeError(`No city has id ${id}`);
   }
   return city;
+}
+
+/** Returns the cities within one degree of the integer `centerLatitude`, without parsing the rest. */
+export function listCitiesInLatitudeBand(centerLatitude: number): City[] {
+  // For 48, these are "47." and "48.". For 0, they are "-0." and "0.".
+  const prefixes = [-0.5, 0.5].map((offset) => String(centerLatitude + offset).slice(0, -1));
+  // A prefix also matches longitudes.
+  const rowOffsets = prefixes.flatMap((prefix) => listRowOffsetsByPrefix(CITY_TABLE, prefix));
+  return [...new Set(rowOffsets)]
+    .map(readCity)
+    .filter(({ latitude }) => Math.abs(latitude - centerLatitude) < 1);
 }
 
 /** Returns every city, by population descending. The first call parses the whole table. */

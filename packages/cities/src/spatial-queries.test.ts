@@ -6,6 +6,7 @@ import {
   findCityByCoordinates,
   listCities,
 } from './index.ts';
+import { buildSpatialIndex, findDominantCity, findNearestPoint } from './spatial-index.ts';
 
 const PARIS_ID = 2988507;
 
@@ -102,5 +103,18 @@ test('returns exactly the cities and distances of a brute-force scan', async () 
       expect(actual.sort((left, right) => left.cityId - right.cityId)).toEqual(expected);
     }),
     { ...PROPERTY_OPTIONS, numRuns: 15 },
+  );
+});
+
+test('a lookup in a latitude band equals a lookup among all cities', () => {
+  const index = buildSpatialIndex(listCities());
+  const origins = listCities()
+    .filter(({ latitude }, cityIndex) => cityIndex % 100 === 0 || Math.abs(latitude) < 1)
+    .map(({ latitude, longitude }) => ({ latitude: latitude + 0.2, longitude }));
+
+  const cities = origins.map((origin) => findCityByCoordinates(origin.latitude, origin.longitude));
+
+  expect(cities).toEqual(
+    origins.map((origin) => findDominantCity(index, origin) ?? findNearestPoint(index, origin)),
   );
 });

@@ -1,4 +1,4 @@
-import { getCityById, listCities } from './city-table.ts';
+import { getCityById, listCities, listCitiesInLatitudeBand } from './city-table.ts';
 import type { City } from './city.ts';
 import { createLazyGetter } from './lazy-getter.ts';
 import {
@@ -6,9 +6,22 @@ import {
   findDominantCity,
   findNearestPoint,
   findNeighbors,
+  type SpatialIndex,
 } from './spatial-index.ts';
 
 const getCityIndex = createLazyGetter(() => buildSpatialIndex(listCities()));
+const bandIndexesByLatitude = new Map<number, SpatialIndex<City>>();
+
+/** Covers at least 55 km north and south of `latitude`. Indexing every city would stall a phone. */
+function getBandIndex(latitude: number): SpatialIndex<City> {
+  const centerLatitude = Math.round(latitude);
+  let index = bandIndexesByLatitude.get(centerLatitude);
+  if (index === undefined) {
+    index = buildSpatialIndex(listCitiesInLatitudeBand(centerLatitude));
+    bandIndexesByLatitude.set(centerLatitude, index);
+  }
+  return index;
+}
 
 function assertDegreesInRange(parameterName: string, degrees: number, maxDegrees: number): void {
   if (!Number.isFinite(degrees) || Math.abs(degrees) > maxDegrees) {
@@ -21,7 +34,9 @@ export function findCityByCoordinates(latitude: number, longitude: number): City
   assertDegreesInRange('latitude', latitude, 90);
   assertDegreesInRange('longitude', longitude, 180);
   const origin = { latitude, longitude };
-  return findDominantCity(getCityIndex(), origin) ?? findNearestPoint(getCityIndex(), origin);
+  return (
+    findDominantCity(getBandIndex(latitude), origin) ?? findNearestPoint(getCityIndex(), origin)
+  );
 }
 
 /** Returns the cities at most `maxDistanceKm` from `cityId`, itself included, nearest first. */

@@ -12,6 +12,23 @@ export function findNextRowOffset(table: string, rowOffset: number): number {
   return table.indexOf(ROW_SEPARATOR, rowOffset) + 1;
 }
 
+/** Returns the offset of the row that contains the character at `characterOffset`. */
+export function findContainingRowOffset(table: string, characterOffset: number): number {
+  return table.lastIndexOf(ROW_SEPARATOR, characterOffset - 1) + 1;
+}
+
+/** Lists the rows in which a field other than the first starts with `prefix`. */
+export function listRowOffsetsByPrefix(table: string, prefix: string): number[] {
+  const pattern = FIELD_SEPARATOR + prefix;
+  const rowOffsets: number[] = [];
+  let matchOffset = table.indexOf(pattern);
+  while (matchOffset !== -1) {
+    rowOffsets.push(findContainingRowOffset(table, matchOffset));
+    matchOffset = table.indexOf(pattern, findNextRowOffset(table, matchOffset));
+  }
+  return rowOffsets;
+}
+
 /** Returns the fields of the row whose first character is at `rowOffset`. */
 export function readRow(table: string, rowOffset: number): string[] {
   return table.slice(rowOffset, table.indexOf(ROW_SEPARATOR, rowOffset)).split(FIELD_SEPARATOR);
