@@ -20,7 +20,23 @@ async function convertToJpeg(sourceUri: string): Promise<LocalPhoto> {
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   context.release();
   image.release();
-  return { uri, content: await new File(uri).bytes() };
+  // The preview is a data URI, because a file would stay in the cache directory after sign-out.
+  const file = new File(uri);
+  try {
+    return { uri: `data:image/jpeg;base64,${await file.base64()}`, content: await file.bytes() };
+  } finally {
+    file.delete();
+  }
+}
+
+/** Deletes the module's full-size copy, which can hold GPS coordinates. */
+function convertTemporaryFile(uri: string): Promise<LocalPhoto> {
+  return convertToJpeg(uri).finally(() => new File(uri).delete());
+}
+
+function convertPickedAsset({ type, uri }: ImagePicker.ImagePickerAsset): Promise<LocalPhoto> {
+  // For an unknown media type, Android returns the member's own file instead of a copy.
+  return type === 'image' ? convertTemporaryFile(uri) : convertToJpeg(uri);
 }
 
 function SelfieView({ ref, onReady, onError }: SelfieViewProps): ReactElement {
@@ -31,9 +47,7 @@ function SelfieView({ ref, onReady, onError }: SelfieViewProps): ReactElement {
       if (!picture) {
         throw new Error('the camera view is not mounted');
       }
-      const photo = await convertToJpeg(picture.uri);
-      new File(picture.uri).delete();
-      return photo;
+      return convertTemporaryFile(picture.uri);
     },
   }));
   return (
@@ -56,7 +70,7 @@ export const camera: Camera = {
     const { assets } = await ImagePicker.launchCameraAsync({
       cameraType: ImagePicker.CameraType.front,
     });
-    return assets?.[0] && convertToJpeg(assets[0].uri);
+    return assets?.[0] && convertPickedAsset(assets[0]);
   },
   SelfieView,
 };
@@ -69,6 +83,6 @@ export const gallery: Gallery = {
       orderedSelection: true,
     });
     // Android's fallback picker ignores `selectionLimit`.
-    return Promise.all((assets ?? []).slice(0, maxCount).map(({ uri }) => convertToJpeg(uri)));
+    return Promise.all((assets ?? []).slice(0, maxCount).map(convertPickedAsset));
   },
 };

@@ -8,7 +8,7 @@ import { DateTimePicker } from './date-time-picker.tsx';
 import { device, random, subscribeToUncaughtErrors } from './device.ts';
 import { dialogs } from './dialogs.ts';
 import { location } from './location.ts';
-import { createNetwork, deepLinks } from './network.ts';
+import { createDeepLinks, createNetwork } from './network.ts';
 import { PinMap } from './pin-map.tsx';
 import { createPush } from './push.ts';
 import { storage } from './storage.ts';
@@ -20,7 +20,7 @@ export function createNativeServices(apiUrl: string, paymentProvider: PaymentPro
     appLock,
     calendar,
     camera,
-    deepLinks,
+    deepLinks: createDeepLinks(),
     device,
     dialogs,
     gallery,
