@@ -41,16 +41,21 @@ export function persistQueries(
   storage: AccountStorage,
   appVersion: string,
 ): Unsubscribe {
+  // A refetch that changes nothing keeps the identity of its data, and needs no write.
+  const writtenData = new Map<string, unknown>();
   return queryClient.getQueryCache().subscribe((event) => {
     const { queryHash, queryKey, meta, state } = event.query;
     if (!meta?.isPersisted) {
       return;
     }
     const key = getStorageKey(NAME_PREFIX + queryHash);
+    const isSuccess = event.type === 'updated' && event.action.type === 'success';
     if (event.type === 'removed' || (event.type === 'updated' && state.data === undefined)) {
       storage.removeValue(key);
-    } else if (event.type === 'updated' && event.action.type === 'success') {
+      writtenData.delete(queryHash);
+    } else if (isSuccess && state.data !== writtenData.get(queryHash)) {
       storage.writeValue(key, { appVersion, queryKey, data: state.data });
+      writtenData.set(queryHash, state.data);
     }
   });
 }

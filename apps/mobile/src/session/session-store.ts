@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Services } from '../platform/services.ts';
+import type { Device } from '../platform/device.ts';
+import type { DeviceStorage } from '../platform/storage.ts';
 import { createAccountStorage, type StorageArea } from '../storage/account-storage.ts';
 import type { Credentials, Session, SessionEndReason } from './session-context.ts';
 
@@ -16,8 +17,16 @@ export type SessionStore = StoreApi<{
   startSession: (credentials: Credentials) => Promise<void>;
 }>;
 
+interface SessionServices {
+  storage: DeviceStorage;
+  device: Pick<Device, 'clearImageCache'>;
+}
+
 /** Restores the stored session without a request, so that the app opens offline. */
-export async function loadSessionStore({ storage, device }: Services): Promise<SessionStore> {
+export async function loadSessionStore({
+  storage,
+  device,
+}: SessionServices): Promise<SessionStore> {
   const [store, storedToken] = await Promise.all([
     storage.openEncryptedStore(),
     storage.readSecret(TOKEN_SECRET_NAME),
