@@ -65,3 +65,16 @@ test('without an ad, Discover continues', async () => {
 
   expect(phone.getByRole('button', { name: 'Pass' })).toBeEnabled();
 });
+
+test('a swipe that the paywall refuses does not count toward an ad', async () => {
+  await insertAd();
+  await Promise.all([server.createMember(), server.createMember()]);
+  const phone = await launchApp(server, await server.createMember());
+  await phone.press('Super Like');
+  await phone.findByText(/0 Super Likes left/);
+
+  await phone.press('Super Like');
+  await phone.press('Close');
+
+  expect(await phone.findByRole('button', { name: 'Pass' })).toBeEnabled();
+});

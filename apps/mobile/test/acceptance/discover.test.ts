@@ -84,3 +84,42 @@ test('blocking from the profile removes the card', async () => {
 
   expect(await phone.findByLabelText("View Cleo's profile")).toBeOnTheScreen();
 });
+
+test('a like lowers the displayed allowance', async () => {
+  const phone = await launchWithTwoCards();
+
+  await phone.press('Like');
+
+  expect(await phone.findByText('49 likes and 1 Super Like left today')).toBeOnTheScreen();
+});
+
+test('a deck that runs out before its refill arrives is loading, not empty', async () => {
+  const cardCount = 13;
+  await Promise.all(Array.from({ length: cardCount }, () => server.createMember()));
+  const phone = await launchApp(server, await server.createMember());
+  await phone.findByLabelText('Like');
+  // The refill never completes.
+  jest
+    .spyOn(phone.services.network, 'fetch')
+    .mockImplementation((request, options) =>
+      request.url.endsWith('/cards') ? new Promise(() => {}) : fetch(request, options),
+    );
+
+  for (let likeCount = 1; likeCount <= cardCount; likeCount++) {
+    await phone.press('Like');
+    await phone.findByText(`${50 - likeCount} likes and 1 Super Like left today`);
+  }
+
+  expect(phone.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('after a restart, a new and more compatible member precedes the cached card', async () => {
+  await server.createMember({ name: 'Cleo', goals: ['friendship'] });
+  const phone = await launchApp(server, await server.createMember());
+  await phone.findByLabelText("View Cleo's profile");
+  await server.createMember({ name: 'Ben' });
+
+  await phone.restartApp();
+
+  expect(await phone.findByLabelText("View Ben's profile")).toBeOnTheScreen();
+});

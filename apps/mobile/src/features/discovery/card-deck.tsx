@@ -1,47 +1,28 @@
 import type { SwipeKind } from '@overlap/domain';
-import { useMutation } from '@tanstack/react-query';
-import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsOffline } from '../../api/api-context.ts';
-import { useRootNavigation } from '../../navigation/root-stack.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { layoutStyles } from '../../ui/layout.tsx';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { Text } from '../../ui/text.tsx';
 import { useSponsoredCard } from '../ads/use-sponsored-card.tsx';
+import { EmptyDeck } from './empty-deck.tsx';
+import { describeAllowance, isLimitReached } from './like-allowance.ts';
 import { OfflineCards } from './offline-cards.tsx';
 import { PhotoPrefetcher } from './photo-prefetcher.tsx';
 import { ProfileCard } from './profile-card.tsx';
 import { CardSwipeButtons } from './swipe-buttons.tsx';
 import { excludeSwiped, useSwipeHistory } from './swipe-history.ts';
 import { SwipeableCard } from './swipeable-card.tsx';
-import type { DiscoveryCards } from './use-cards.ts';
+import { useCards, type DiscoveryCards } from './use-cards.ts';
 import { useSwipe, useUndoPass } from './use-swipe.ts';
 
-interface CardDeckProps {
+interface LoadedDeckProps {
   data: DiscoveryCards;
-  refetchCards: () => Promise<unknown>;
+  emptyState: ReactElement;
 }
 
-function EmptyDeck({ refetchCards }: Pick<CardDeckProps, 'refetchCards'>): ReactElement {
-  const navigation = useRootNavigation();
-  const refresh = useMutation({ mutationFn: refetchCards });
-  return (
-    <ScrollView
-      contentContainerStyle={styles.empty}
-      refreshControl={
-        <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />
-      }
-    >
-      <EmptyState
-        icon={Compass}
-        title="No one new nearby — widen your filters."
-        action={{ label: 'Change filters', onPress: () => navigation.navigate('Filters') }}
-      />
-    </ScrollView>
-  );
-}
-
-export function CardDeck({ data, refetchCards }: CardDeckProps): ReactElement {
+function LoadedDeck({ data, emptyState }: LoadedDeckProps): ReactElement {
   const isOffline = useIsOffline();
   const history = useSwipeHistory();
   const swipe = useSwipe();
@@ -50,10 +31,15 @@ export function CardDeck({ data, refetchCards }: CardDeckProps): ReactElement {
   const cards = excludeSwiped(data.cards, history);
   const [topCard, nextCard] = cards;
   const [lastSwipe] = history;
+  const allowanceText = describeAllowance(data.allowance);
 
   const swipeTopCard = (kind: SwipeKind): void => {
-    if (topCard) {
-      swipe.mutate({ profile: topCard, kind });
+    if (!topCard) {
+      return;
+    }
+    swipe.mutate({ profile: topCard, kind });
+    // Counting at the response instead would put an ad under a finger aimed at the next card.
+    if (!isLimitReached(data.allowance, kind)) {
       countSwipe();
     }
   };
@@ -67,7 +53,7 @@ export function CardDeck({ data, refetchCards }: CardDeckProps): ReactElement {
     sponsoredCard ?? (
       <>
         <View style={layoutStyles.fill}>
-          {topCard ? <PhotoPrefetcher cards={cards} /> : <EmptyDeck refetchCards={refetchCards} />}
+          {topCard ? <PhotoPrefetcher cards={cards} /> : emptyState}
           {stackedCards.map((card) => (
             <SwipeableCard
               key={card.id}
@@ -85,9 +71,21 @@ export function CardDeck({ data, refetchCards }: CardDeckProps): ReactElement {
           canUndo={lastSwipe?.kind === 'pass' && !undoPass.isPending}
           onUndo={() => lastSwipe && undoPass.mutate(lastSwipe.profile)}
         />
+        {allowanceText && (
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
+            {allowanceText}
+          </Text>
+        )}
       </>
     )
   );
 }
 
-const styles = StyleSheet.create({ empty: { flexGrow: 1 } });
+export function CardDeck(): ReactElement {
+  const query = useCards();
+  return (
+    <QueryContent query={query}>
+      {(data) => <LoadedDeck data={data} emptyState={<EmptyDeck query={query} />} />}
+    </QueryContent>
+  );
+}

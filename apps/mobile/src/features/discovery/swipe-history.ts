@@ -19,17 +19,27 @@ export function getSwipeHistory(queryClient: QueryClient): RecentSwipe[] {
 }
 
 export function useSwipeHistory(): RecentSwipe[] {
-  return (
-    useQuery<RecentSwipe[]>({ queryKey: SWIPE_HISTORY_KEY, queryFn: skipToken }).data ??
-    EMPTY_HISTORY
-  );
+  const { data } = useQuery<RecentSwipe[]>({
+    queryKey: SWIPE_HISTORY_KEY,
+    queryFn: skipToken,
+    // The default compares by index, so each swipe would copy every earlier profile.
+    structuralSharing: false,
+  });
+  return data ?? EMPTY_HISTORY;
 }
 
 function listOtherSwipes(queryClient: QueryClient, userId: string): RecentSwipe[] {
   return getSwipeHistory(queryClient).filter(({ profile }) => profile.id !== userId);
 }
 
+/** A swipe that is already in the history keeps its position. */
 export function addSwipe(queryClient: QueryClient, { profile, kind }: RecentSwipe): void {
+  const earlierSwipe = getSwipeHistory(queryClient).find(
+    (swipe) => swipe.profile.id === profile.id,
+  );
+  if (earlierSwipe?.kind === kind) {
+    return;
+  }
   const history = [{ profile, kind }, ...listOtherSwipes(queryClient, profile.id)];
   queryClient.setQueryData(SWIPE_HISTORY_KEY, history.slice(0, MAX_HISTORY_LENGTH));
 }

@@ -6,8 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  Easing,
   useAnimatedStyle,
   useSharedValue,
+  withSequence,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
@@ -21,6 +23,8 @@ const VELOCITY_PROJECTION_SECONDS = 0.12;
 const DEGREES_PER_POINT = 0.04;
 // In window widths and heights.
 const EXIT_OFFSETS = { pass: [-1.5, 0], like: [1.5, 0], super_like: [0, -1] } as const;
+// The default easing starts from rest, which would halt a thrown card.
+const EXIT_TIMING = { easing: Easing.out(Easing.quad) };
 
 interface SwipeableCardProps {
   /** While it is set, the card is off the screen in that swipe's direction. */
@@ -45,22 +49,28 @@ export function SwipeableCard({
   const offsetY = useSharedValue(targetY);
 
   useEffect(() => {
-    offsetX.set(withTiming(targetX));
-    offsetY.set(withTiming(targetY));
+    offsetX.set(withTiming(targetX, EXIT_TIMING));
+    offsetY.set(withTiming(targetY, EXIT_TIMING));
   }, [offsetX, offsetY, targetX, targetY]);
 
   const panGesture = usePanGesture({
+    testID: isTopCard ? 'top-card' : undefined,
     enabled: onSwipe !== undefined,
     activeOffsetX: [-12, 12],
     onUpdate: ({ translationX }) => {
       offsetX.set(translationX);
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
-      offsetX.set(withSpring(0, { velocity: velocityX }));
       const projectedX = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       const isSwipe = Math.abs(projectedX) > SWIPE_DISTANCE && projectedX * translationX > 0;
       if (onSwipe && isSwipe && !canceled) {
-        scheduleOnRN(onSwipe, projectedX > 0 ? 'like' : 'pass');
+        const kind = projectedX > 0 ? 'like' : 'pass';
+        // The card leaves without waiting for React, and returns unless `exitKind` is then set.
+        const exitAnimation = withTiming(EXIT_OFFSETS[kind][0] * width, EXIT_TIMING);
+        offsetX.set(withSequence(exitAnimation, withSpring(0)));
+        scheduleOnRN(onSwipe, kind);
+      } else {
+        offsetX.set(withSpring(0, { velocity: velocityX }));
       }
     },
   });

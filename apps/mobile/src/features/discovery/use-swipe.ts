@@ -1,4 +1,3 @@
-import type { SwipeKind } from '@overlap/domain';
 import {
   useMutation,
   useQueryClient,
@@ -13,9 +12,10 @@ import { useServices } from '../../platform/services.ts';
 import { useShowPaywall } from '../premium/use-show-paywall.ts';
 import { useScreenedRequest } from '../screening/use-screened-request.ts';
 import { useTrackEvent } from '../telemetry/use-track-event.ts';
+import { isLimitReached } from './like-allowance.ts';
 import type { CommentSubject } from './routes.ts';
 import { addSwipe, removeSwipe, type RecentSwipe } from './swipe-history.ts';
-import { CARDS_QUERY_KEY, getCachedCards, updateCachedCards } from './use-cards.ts';
+import { CARDS_QUERY_KEY, getCachedCards, removeCard, updateCachedCards } from './use-cards.ts';
 import { getMemberQueryKey, type MemberProfile } from './use-member-profile.ts';
 import { RECEIVED_LIKES_QUERY_KEY } from './use-received-likes.ts';
 
@@ -27,7 +27,6 @@ interface Swipe extends RecentSwipe {
   onSaved?: () => void;
 }
 
-const REFILL_CARD_COUNT = 12;
 // One scope runs the mutations in order, so an undo cannot overtake its pass.
 const SWIPE_SCOPE = { id: 'swipe' };
 const ERROR_MESSAGES = {
@@ -35,23 +34,8 @@ const ERROR_MESSAGES = {
   comment_subject_missing: 'They have just changed that part of their profile. Pick another.',
 };
 
-function isLimitExpected(queryClient: QueryClient, kind: SwipeKind): boolean {
-  const allowance = getCachedCards(queryClient)?.allowance;
-  const remainingCounts = {
-    pass: null,
-    like: allowance?.remainingLikeCount,
-    super_like: allowance?.remainingSuperLikeCount,
-  };
-  return remainingCounts[kind] === 0;
-}
-
-function removeCard(queryClient: QueryClient, userId: string): void {
-  updateCachedCards(queryClient, ({ cards }) => ({
-    cards: cards.filter(({ id }) => id !== userId),
-  }));
-  if ((getCachedCards(queryClient)?.cards.length ?? 0) <= REFILL_CARD_COUNT) {
-    void queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY });
-  }
+function discardProfile(queryClient: QueryClient, userId: string): void {
+  removeCard(queryClient, userId);
   void queryClient.invalidateQueries({ queryKey: getMemberQueryKey(userId), refetchType: 'none' });
 }
 
@@ -90,16 +74,18 @@ export function useSwipe(): UseMutationResult<SwipeResult | undefined, Error, Sw
     mutationFn: sendSwipe,
     onMutate(swipe) {
       device.playHaptic(swipe.kind === 'pass' ? 'selection' : 'impact');
-      if (!swipe.comment && !isLimitExpected(queryClient, swipe.kind)) {
+      const allowance = getCachedCards(queryClient)?.allowance;
+      if (!swipe.comment && allowance && !isLimitReached(allowance, swipe.kind)) {
         addSwipe(queryClient, swipe);
       }
     },
-    onSuccess(result, { profile, onSaved }) {
+    onSuccess(result, { profile, kind, onSaved }) {
       if (!result) {
         return;
       }
+      addSwipe(queryClient, { profile, kind });
       updateCachedCards(queryClient, () => ({ allowance: result.allowance }));
-      removeCard(queryClient, profile.id);
+      discardProfile(queryClient, profile.id);
       onSaved?.();
       if (result.matchId) {
         void queryClient.invalidateQueries({ queryKey: RECEIVED_LIKES_QUERY_KEY });
@@ -110,7 +96,7 @@ export function useSwipe(): UseMutationResult<SwipeResult | undefined, Error, Sw
     },
     onError(error, { profile }) {
       if (hasErrorCode(error, 'not_found')) {
-        removeCard(queryClient, profile.id);
+        discardProfile(queryClient, profile.id);
       }
     },
     meta: { errorMessages: ERROR_MESSAGES },
