@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ApiProvider } from './api/api-provider.tsx';
 import { SignInNavigator } from './features/auth/sign-in-navigator.tsx';
@@ -72,7 +72,7 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar />
             <CrashBoundary>

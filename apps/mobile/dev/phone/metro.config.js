@@ -1,0 +1,1 @@
+module.exports = require('../../config/build-metro-config.cjs')(__dirname);
