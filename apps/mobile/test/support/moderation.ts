@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CaseDecision, CaseKind } from '@overlap/domain';
-import { fetchFirstCaseId } from '../../src/features/moderation/use-decide-case.ts';
+import { fetchFirstCaseId } from '../../src/features/moderation/use-queues.ts';
 import type { AcceptanceServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
 

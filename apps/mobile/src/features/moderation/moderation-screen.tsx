@@ -21,8 +21,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { TabScreen } from '../../ui/screen.tsx';
 import { QUEUE_LABELS } from './labels.ts';
-import { fetchFirstCaseId } from './use-decide-case.ts';
-import { useQueueCounts } from './use-queues.ts';
+import { fetchFirstCaseId, useQueueCounts } from './use-queues.ts';
 
 type QueueCount = ApiSchemas['QueueCount'];
 

@@ -1,5 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ApiSchemas } from '../../api/api-client.ts';
 import { useRootNavigation, type ScreenProps } from '../../navigation/root-stack.ts';
 import { Chip } from '../../ui/chip.tsx';
@@ -7,9 +8,10 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatRecentTime } from '../../ui/format-time.ts';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { PaginatedList } from '../../ui/paginated-list.tsx';
-import { Avatar } from '../../ui/photo-image.tsx';
+import { Avatar, PhotoImage } from '../../ui/photo-image.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { RADII } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { CATEGORY_LABELS, UNNAMED_MEMBER_LABEL } from './labels.ts';
@@ -34,7 +36,11 @@ function CaseRow({ summary, currentTime }: CaseRowProps): ReactElement {
       onPress={() => navigation.navigate('ModerationCase', { caseKind: kind, caseId: id })}
     >
       <Row gap={12}>
-        <Avatar photo={target?.photo} />
+        {kind === 'photo' && target?.photo ? (
+          <PhotoImage photo={target.photo} cachePolicy="memory" style={styles.thumbnail} />
+        ) : (
+          <Avatar photo={target?.photo} />
+        )}
         <Column style={layoutStyles.fill}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {name}
@@ -69,3 +75,7 @@ export function QueueScreen({ route }: ScreenProps<'ModerationQueue'>): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 70, borderRadius: RADII.field },
+});

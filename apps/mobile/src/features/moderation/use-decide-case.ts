@@ -1,4 +1,4 @@
-import type { CaseDecision, CaseKind } from '@overlap/domain';
+import type { CaseDecision } from '@overlap/domain';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { readBody, type ApiClient } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
@@ -13,12 +13,6 @@ import { useReasonDraft } from './use-reason-draft.ts';
 interface DecisionOutcome {
   message: string;
   nextCaseId: string | null;
-}
-
-export async function fetchFirstCaseId(api: ApiClient, caseKind: CaseKind): Promise<string | null> {
-  const params = { path: { caseKind }, query: { limit: 1 } };
-  const { items } = await readBody(api.GET('/v1/moderation/cases/{caseKind}', { params }));
-  return items[0]?.id ?? null;
 }
 
 async function sendDecision(
@@ -44,7 +38,7 @@ async function sendDecision(
     }
     return {
       message: "That case was already closed, so your decision wasn't applied.",
-      nextCaseId: await fetchFirstCaseId(api, caseKind),
+      nextCaseId: null,
     };
   }
 }

@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { readBody, type ApiSchemas } from '../../api/api-client.ts';
+import { readBody, type ApiClient, type ApiSchemas } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
 import { CURSOR_PAGINATION } from '../../api/query-client.ts';
 import { useCurrentUser } from '../../session/use-current-user.ts';
@@ -65,4 +65,10 @@ export function useAuditLog(): UseInfiniteQueryResult<
       readBody(api.GET('/v1/moderation/audit-log', { params: { query: { cursor } } })),
     gcTime: 0,
   });
+}
+
+export async function fetchFirstCaseId(api: ApiClient, caseKind: CaseKind): Promise<string | null> {
+  const params = { path: { caseKind }, query: { limit: 1 } };
+  const { items } = await readBody(api.GET('/v1/moderation/cases/{caseKind}', { params }));
+  return items[0]?.id ?? null;
 }

@@ -86,6 +86,23 @@ export function listOpenCases(
   );
 }
 
+/** Returns the id of the open case that follows the given one in its queue. */
+export async function findNextCaseId(
+  transaction: Transaction,
+  { kind, id, queueTime }: OpenCase,
+): Promise<string | null> {
+  const nextCase = await selectOpenCases(transaction, kind)
+    .select('id')
+    .where((expression) =>
+      expression(expression.refTuple('queueTime', 'id'), '>', expression.tuple(queueTime, id)),
+    )
+    .orderBy('queueTime')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
+  return nextCase?.id ?? null;
+}
+
 export function countOpenCases(
   transaction: Transaction,
   caseKind: CaseKind,

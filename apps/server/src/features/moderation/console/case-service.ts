@@ -41,10 +41,15 @@ export async function listCaseSummaries(
     context,
     items.map(({ targetId }) => targetId),
   );
-  return {
-    items: items.map((item) => ({ ...item, target: targets.get(item.targetId) ?? null })),
-    nextCursor,
+  const buildSummary = (openCase: OpenCase): CaseSummary => {
+    const { kind, id, targetId } = openCase;
+    const target = targets.get(targetId) ?? null;
+    // The row of a photo case displays the photo under review.
+    return target && kind === 'photo'
+      ? { ...openCase, target: { ...target, photo: buildPhoto(context, targetId, id) } }
+      : { ...openCase, target };
   };
+  return { items: items.map(buildSummary), nextCursor };
 }
 
 async function getEvidence(

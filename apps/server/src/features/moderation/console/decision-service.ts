@@ -14,7 +14,7 @@ import { decideReport, isFinalStrike } from '../reports/review-service.ts';
 import { listActiveSanctions } from '../sanctions/repository.ts';
 import { applySanction, decideBan, type NewSanction } from '../sanctions/review-service.ts';
 import { decideVerification } from '../verification/review-service.ts';
-import { findOpenCase, listOpenCases, type CaseKey, type OpenCase } from './case-repository.ts';
+import { findNextCaseId, findOpenCase, type CaseKey, type OpenCase } from './case-repository.ts';
 import { findDecision, insertDecision, type DecisionRow } from './decision-repository.ts';
 import type { DecisionResult } from './schemas.ts';
 
@@ -129,9 +129,10 @@ export async function decideCase(
     );
   }
   const openCase = await lockOpenCase(context.transaction, caseKey);
-  const { sanctionKind } = openCase
-    ? await applyDecision(context, openCase, decision)
-    : await getRetriedDecision(context, caseKey, decision);
-  const nextCases = await listOpenCases(context.transaction, caseKind, { limit: 1 });
-  return { sanctionKind, nextCaseId: nextCases.items[0]?.id ?? null };
+  if (!openCase) {
+    const { sanctionKind } = await getRetriedDecision(context, caseKey, decision);
+    return { sanctionKind, nextCaseId: null };
+  }
+  const { sanctionKind } = await applyDecision(context, openCase, decision);
+  return { sanctionKind, nextCaseId: await findNextCaseId(context.transaction, openCase) };
 }

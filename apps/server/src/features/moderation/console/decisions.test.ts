@@ -103,12 +103,19 @@ test('a moderator cannot change their decision', async () => {
   );
 });
 
-test('a decision returns the next case', async () => {
+test('a decision returns the case that follows it, although an older one is open', async () => {
   const { member, moderator } = await createPhotoCase();
   await uploadPhoto(member);
-  const caseIds = await listCaseIds(moderator, 'photo');
+  await uploadPhoto(member);
+  const [, secondId, thirdId] = await listCaseIds(moderator, 'photo');
 
-  expect((await decideFirstCase(moderator, 'photo', 'approve')).nextCaseId).toBe(caseIds[1]);
+  const response = await sendDecision(
+    moderator,
+    `/v1/moderation/cases/photo/${secondId}`,
+    'approve',
+  );
+
+  expect(response.json().nextCaseId).toBe(thirdId);
 });
 
 test('the audit log records a decision', async () => {

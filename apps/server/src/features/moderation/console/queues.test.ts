@@ -138,3 +138,12 @@ test('a moderator does not review a ban that their report led to', async () => {
 
   expect(await listCaseIds(moderator, 'ban')).toEqual([]);
 });
+
+test('the summary of a photo case has the pending photo', async () => {
+  await uploadPhoto(await createMember(server));
+  const moderator = await createModerator(server);
+
+  const [summary] = (await moderator.get('/v1/moderation/cases/photo')).json().items;
+
+  expect(summary.target.photo.id).toBe(summary.id);
+});
