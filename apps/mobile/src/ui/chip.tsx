@@ -76,6 +76,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: 4,
     maxWidth: '100%',
     paddingHorizontal: 16,
+    paddingVertical: 8,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: RADII.pill,

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme.ts';
 
@@ -12,7 +12,8 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+// An icon is about nine components, and parses its SVG paths at each render.
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 22,
   color = 'text',
@@ -25,4 +26,4 @@ export function Icon({
       <Glyph size={size} color={colorValue} fill={isFilled ? colorValue : 'none'} />
     </View>
   );
-}
+});

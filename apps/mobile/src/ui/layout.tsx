@@ -10,7 +10,7 @@ interface StackProps extends ViewProps {
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   /** Lets text in a row wrap or truncate instead of overflowing. */
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   wrap: { flexWrap: 'wrap' },
 });
 

@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
+import { AccessoryRow } from './accessory-row.tsx';
 import { Card } from './card.tsx';
 import { Icon } from './icon.tsx';
-import { Column, layoutStyles, Row } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { SectionTitle, Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -14,31 +15,37 @@ interface RowContentProps {
   description?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
+  accessory?: ReactNode;
 }
 
-function RowContent({ label, description, icon, isDestructive }: RowContentProps): ReactElement {
+function RowContent({
+  label,
+  description,
+  icon,
+  isDestructive,
+  accessory,
+}: RowContentProps): ReactElement {
   const color = isDestructive ? 'primary' : 'text';
   return (
     <>
       {icon && <Icon icon={icon} color={color} />}
-      <Column style={layoutStyles.fill}>
+      <AccessoryRow minTextWidth={96} accessory={accessory}>
         <Text color={color}>{label}</Text>
         {description ? (
           <Text variant="small" color="textMuted">
             {description}
           </Text>
         ) : null}
-      </Column>
+      </AccessoryRow>
     </>
   );
 }
 
 interface ListRowProps extends RowContentProps {
   onPress: () => void;
-  accessory?: ReactNode;
 }
 
-export function ListRow({ onPress, accessory, ...content }: ListRowProps): ReactElement {
+export function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
   return (
     <Touchable
       label={content.label}
@@ -47,7 +54,6 @@ export function ListRow({ onPress, accessory, ...content }: ListRowProps): React
       style={styles.row}
     >
       <RowContent {...content} />
-      {accessory}
       <Icon icon={ChevronRight} size={18} color="textMuted" />
     </Touchable>
   );

@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { AccessoryRow } from './accessory-row.tsx';
 import { Button } from './button.tsx';
+import { IconButton } from './icon-button.tsx';
 import { Icon } from './icon.tsx';
-import { layoutStyles, Row } from './layout.tsx';
+import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { createStylesHook, RADII } from './theme.ts';
 
@@ -12,6 +15,8 @@ interface NoticeProps {
   icon?: LucideIcon;
   color?: 'primary' | 'accent';
   action?: { label: string; onPress: () => void };
+  /** Adds a close button, which replaces the icon. */
+  onDismiss?: () => void;
 }
 
 export function Notice({
@@ -19,17 +24,30 @@ export function Notice({
   icon = Info,
   color = 'accent',
   action,
+  onDismiss,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
     <Row gap={12} style={[styles.notice, styles[color]]}>
-      <Icon icon={icon} size={20} color={color} />
-      <Row gap={0} justify="flex-end" style={[layoutStyles.fill, layoutStyles.wrap]}>
+      {!onDismiss && <Icon icon={icon} size={20} color={color} />}
+      <AccessoryRow
+        minTextWidth={140}
+        accessory={action && <Button variant="text" isCompact {...action} />}
+      >
         <Text variant="small" style={styles.message}>
           {message}
         </Text>
-        {action && <Button variant="text" isCompact {...action} />}
-      </Row>
+      </AccessoryRow>
+      {onDismiss && (
+        <IconButton
+          label="Not now"
+          icon={X}
+          size={18}
+          color="textMuted"
+          onPress={onDismiss}
+          style={styles.closeButton}
+        />
+      )}
     </Row>
   );
 }
@@ -38,6 +56,6 @@ const useStyles = createStylesHook((colors) => ({
   notice: { paddingHorizontal: 12, borderRadius: RADII.field },
   primary: { backgroundColor: colors.primaryContainer },
   accent: { backgroundColor: colors.accentContainer },
-  // Below this width, as with large text, the action moves to its own line.
-  message: { flexBasis: 150, flexGrow: 1, paddingVertical: 12 },
+  closeButton: { marginHorizontal: -12 },
+  message: { paddingVertical: 12 },
 }));

@@ -109,3 +109,19 @@ test('turning discovery off displays a notice on the You tab', async () => {
 
   expect(await phone.findByText(/Discovery is off/)).toBeOnTheScreen();
 });
+
+test('a prompt that a moderator removed can be replaced', async () => {
+  const member = await server.createMember();
+  await server.query('update profile_descriptions set prompts = prompts - 2');
+  const phone = await launchApp(server, member);
+  await openChapterEditor(phone, 'About');
+
+  await phone.press('Prompt 3');
+  await phone.press('How my mornings begin');
+  await phone.typeText('Answer 3', 'With a swim.');
+  await phone.press('Save');
+
+  await phone.findByText('Bio, prompts and interests');
+  const { about } = await readBody(server.createApiClient(member).GET('/v1/me/profile'));
+  expect(about?.prompts[2]?.answer).toBe('With a swim.');
+});

@@ -29,7 +29,7 @@ test('permission is requested only after the explanation, and registers the toke
   await phone.findByText('Know when a match writes');
   expect(phone.services.push.requestPermission).not.toHaveBeenCalled();
 
-  await phone.press('Notify me');
+  await phone.press('Allow');
 
   await expectRegisteredToken(phone.services.push.deviceToken);
 });

@@ -2,6 +2,7 @@ import { APP_NAME, MIN_AGE } from '@overlap/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAppConfig } from '../../api/use-app-config.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
@@ -11,8 +12,12 @@ import { LegalLinks } from '../settings/legal-links.tsx';
 import type { SignInScreenProps } from './routes.ts';
 import { WelcomeArtwork } from './welcome-artwork.tsx';
 
+// On a shorter screen, a large title would push the terms out of view.
+const MIN_LARGE_TITLE_HEIGHT = 640;
+
 export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): ReactElement {
   const hasPhoneSignIn = useAppConfig().data?.signInMethods.includes('phone') ?? true;
+  const isShortScreen = useWindowDimensions().height < MIN_LARGE_TITLE_HEIGHT;
   return (
     <Screen header={null}>
       <Text variant="heading" color="primary" align="center">
@@ -20,7 +25,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): Rea
       </Text>
       <WelcomeArtwork />
       <Column gap={8}>
-        <Text variant="title" align="center">
+        <Text variant={isShortScreen ? 'heading' : 'title'} align="center">
           For people who know what they want
         </Text>
         <Text color="textMuted" align="center">

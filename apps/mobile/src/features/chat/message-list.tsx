@@ -38,6 +38,12 @@ function hasTextField(message: Message): boolean {
   return message.kind === 'game' && ['roulette', 'emoji_story'].includes(message.game.kind);
 }
 
+/** For 100 ms after an insertion, FlashList would ignore the scroll event of `scrollToOffset`. */
+function scrollToItem(list: FlashListRef<ChatItem> | null, index: number): void {
+  // Nothing precedes the first item, but an inverted list in a browser measures an offset for it.
+  void list?.scrollToIndex({ index, viewOffset: -list.getFirstItemOffset() });
+}
+
 export function MessageList(props: MessageListProps): ReactElement {
   const { conversation, outboxEntries, introduction } = props;
   const { match, hasOlderMessages } = conversation;
@@ -53,8 +59,7 @@ export function MessageList(props: MessageListProps): ReactElement {
   );
   const olderPage = useMutation({ mutationFn: () => chatClient.loadOlderMessages(match.id) });
 
-  // After an insertion, FlashList ignores the scroll event of `scrollToOffset` and keeps a stale offset.
-  const scrollToNewest = (): void => void listRef.current?.scrollToIndex({ index: 0 });
+  const scrollToNewest = (): void => scrollToItem(listRef.current, 0);
   const handleNewItem = useEffectEvent(() => {
     const [item] = items;
     if (!isScrolledBack || item?.type === 'unsent' || item?.layout.isOwn) {
@@ -70,7 +75,7 @@ export function MessageList(props: MessageListProps): ReactElement {
         return <UnsentMessageRow entry={item.entry} />;
       }
       // The keyboard shortens the list from the top, which could hide the focused field.
-      const scrollToRow = (): void => void listRef.current?.scrollToIndex({ index });
+      const scrollToRow = (): void => scrollToItem(listRef.current, index);
       return (
         <View onFocus={hasTextField(item.layout.message) ? scrollToRow : undefined}>
           <MessageRow {...item.layout} partnerId={partnerId} partnerName={partnerName} />

@@ -81,5 +81,5 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
-  time: { marginLeft: 'auto', paddingLeft: 4 },
+  time: { flexShrink: 0, marginLeft: 'auto', paddingLeft: 4 },
 });

@@ -1,17 +1,20 @@
 import { CITY_DATA_CREDIT } from '@overlap/cities';
 import { APP_NAME } from '@overlap/domain';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
 import { ListRow, ListSection } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useColors } from '../../ui/theme.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { DiscoverySwitch } from '../profile/discovery-switch.tsx';
 import { useOpenLegalPage } from './use-open-legal-page.ts';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { device } = useServices();
+  const colors = useColors();
   const openLegalPage = useOpenLegalPage();
   const signOut = useSignOut();
   return (
@@ -39,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow label="Download my data" onPress={() => navigation.navigate('ExportData')} />
         <ListRow
           label="Sign out"
-          description={signOut.isPending ? 'Signing out…' : undefined}
+          accessory={signOut.isPending && <ActivityIndicator color={colors.textMuted} />}
           onPress={signOut.mutate}
         />
         <ListRow
