@@ -2,13 +2,14 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Compass from 'lucide-react-native/icons/compass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Shield from 'lucide-react-native/icons/shield';
-import type { ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DatesScreen } from '../features/dates/dates-screen.tsx';
 import { usePendingDateCount } from '../features/dates/use-pending-date-count.ts';
@@ -41,16 +42,20 @@ function buildTabOptions(
   };
 }
 
-export function TabNavigator(): ReactElement {
+interface BadgeCounts {
+  unreadCount: number;
+  pendingDateCount: number;
+  openCaseCount: number;
+}
+
+const BadgedTabs = memo(function BadgedTabs({
+  unreadCount,
+  pendingDateCount,
+  openCaseCount,
+}: BadgeCounts): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { role } = useCurrentUser();
-  const unreadCount = useUnreadCount();
-  const pendingDateCount = usePendingDateCount();
-  const openCaseCount = useOpenCaseCount();
-  useNotificationHandling();
-  usePurchaseRecovery();
-  useTimeZoneSynchronization();
 
   return (
     <Tabs.Navigator
@@ -96,5 +101,33 @@ export function TabNavigator(): ReactElement {
         />
       )}
     </Tabs.Navigator>
+  );
+});
+
+/** Under an open chat, each message would otherwise render the hidden tabs twice: unread, then read. */
+function useDisplayedUnreadCount(): number {
+  const unreadCount = useUnreadCount();
+  const isFocused = useIsFocused();
+  const [displayedCount, setDisplayedCount] = useState(unreadCount);
+  if (isFocused && displayedCount !== unreadCount) {
+    setDisplayedCount(unreadCount);
+  }
+  return displayedCount;
+}
+
+export function TabNavigator(): ReactElement {
+  const unreadCount = useDisplayedUnreadCount();
+  const pendingDateCount = usePendingDateCount();
+  const openCaseCount = useOpenCaseCount();
+  useNotificationHandling();
+  usePurchaseRecovery();
+  useTimeZoneSynchronization();
+
+  return (
+    <BadgedTabs
+      unreadCount={unreadCount}
+      pendingDateCount={pendingDateCount}
+      openCaseCount={openCaseCount}
+    />
   );
 }
