@@ -14,6 +14,20 @@ interface SwipeButtonProps {
   onSwipe: (kind: SwipeKind) => void;
 }
 
+function SuperLikeButton({ isDisabled, onSwipe }: SwipeButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <IconButton
+      label="Super Like"
+      icon={Star}
+      color="accent"
+      isDisabled={isDisabled}
+      onPress={() => onSwipe('super_like')}
+      style={styles.circle}
+    />
+  );
+}
+
 export function CardSwipeButtons({
   isDisabled,
   onSwipe,
@@ -48,14 +62,7 @@ export function CardSwipeButtons({
         onPress={() => onSwipe('like')}
         style={[styles.circle, styles.large, styles.filled]}
       />
-      <IconButton
-        label="Super Like"
-        icon={Star}
-        color="accent"
-        isDisabled={isDisabled}
-        onPress={() => onSwipe('super_like')}
-        style={styles.circle}
-      />
+      <SuperLikeButton isDisabled={isDisabled} onSwipe={onSwipe} />
     </Row>
   );
 }
@@ -81,14 +88,7 @@ export function ProfileSwipeButtons({
         onPress={() => onSwipe('like')}
         style={layoutStyles.fill}
       />
-      <IconButton
-        label="Super Like"
-        icon={Star}
-        color="accent"
-        isDisabled={isDisabled}
-        onPress={() => onSwipe('super_like')}
-        style={styles.circle}
-      />
+      <SuperLikeButton isDisabled={isDisabled} onSwipe={onSwipe} />
     </Row>
   );
 }
