@@ -1,15 +1,16 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
 import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { DB } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
+import { buildOwnSideFilter } from '../matches/index.ts';
 import type { MatchSummary } from './schemas.ts';
 
 export type MatchRow = Omit<MatchSummary, 'partner' | 'lastMessage'> & { partnerId: string };
 
-function selectActiveMatches({
-  transaction,
-  userId,
-}: RequestContext): SelectQueryBuilder<DB, 'matchMembers' | 'matches', MatchRow> {
+function selectActiveMatches(
+  transaction: Transaction,
+): SelectQueryBuilder<DB, 'matchMembers' | 'matches', MatchRow> {
   return transaction
     .selectFrom('matchMembers')
     .innerJoin('matches', 'matches.id', 'matchMembers.matchId')
@@ -24,7 +25,6 @@ function selectActiveMatches({
         .$asScalar()
         .as('partnerReadSequence'),
     )
-    .where('userId', '=', userId)
     .where('matchEndedAt', 'is', null);
 }
 
@@ -33,15 +33,15 @@ export function selectMatchPage(
   pageQuery: PageQuery,
 ): Promise<Page<MatchRow>> {
   return selectPage(
-    selectActiveMatches(context),
+    selectActiveMatches(context.transaction).where('userId', '=', context.userId),
     { timeColumn: 'lastActivityAt', idColumn: 'matchId', direction: 'desc' },
     pageQuery,
   );
 }
 
 export function selectMatchRows(context: RequestContext, matchIds: string[]): Promise<MatchRow[]> {
-  return selectActiveMatches(context)
-    .where('matchId', '=', sql<string>`any (${matchIds})`)
+  return selectActiveMatches(context.transaction)
+    .where(buildOwnSideFilter(context.userId, matchIds))
     .execute();
 }
 

@@ -3,6 +3,7 @@ import { sql, type Selectable } from 'kysely';
 import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { JournalNotes, MatchMembers } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
+import { buildOwnSideFilter } from '../matches/index.ts';
 import type { JournalNoteRequest } from './schemas.ts';
 
 export type NoteRow = Selectable<JournalNotes>;
@@ -108,7 +109,6 @@ export function listPartners(
   return transaction
     .selectFrom('matchMembers')
     .select(['matchId', 'partnerId', 'matchEndedAt', 'formerPartnerName'])
-    .where('userId', '=', userId)
-    .where('matchId', '=', sql<string>`any(${matchIds})`)
+    .where(buildOwnSideFilter(userId, matchIds))
     .execute();
 }

@@ -1,5 +1,6 @@
 export { registerMatchRoutes } from './routes.ts';
 export {
+  buildOwnSideFilter,
   findMatchForUpdate,
   getActiveMatch,
   getActiveMatchForUpdate,

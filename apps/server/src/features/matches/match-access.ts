@@ -1,4 +1,10 @@
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import type { DB, Matches } from '../../database/schema.generated.ts';
 import { NotFoundError } from '../../http/api-error.ts';
@@ -17,6 +23,12 @@ export function sortPair(
   return userId < otherId
     ? { firstUserId: userId, secondUserId: otherId }
     : { firstUserId: otherId, secondUserId: userId };
+}
+
+/** Restricts `match_members` to the member's side of each of `matchIds`. */
+export function buildOwnSideFilter(userId: string, matchIds: string[]): RawBuilder<SqlBool> {
+  // With `=`, the planner prefers an index on `user_id`, and reads all of the member's matches.
+  return sql`match_id = any (${matchIds}) and user_id is not distinct from ${userId}`;
 }
 
 function selectActiveMatch(
