@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sendText } from '../../../../test/chat.ts';
+import { insertHistory, sendText } from '../../../../test/chat.ts';
 import { createProposedDate } from '../../../../test/date-plans.ts';
 import { sendSwipe } from '../../../../test/discovery.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
@@ -93,6 +93,18 @@ test('the evidence is the last 100 messages and those around an older reported o
 
   const sequences = (await listEvidenceMessages()).map(({ sequence }) => sequence);
   expect([sequences.length, sequences[0], sequences[10], sequences[11]]).toEqual([111, 1, 11, 17]);
+});
+
+test('the evidence starts 10 messages before an older reported one', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  await insertHistory(server, matchId, partner, 150);
+  const response = await member.get(`/v1/matches/${matchId}/messages?cursor=31&limit=1`);
+  const [message] = response.json().items;
+
+  await sendReport(member, partner, { messageId: message.id });
+
+  const [firstMessage] = await listEvidenceMessages();
+  expect(firstMessage?.sequence).toBe(message.sequence - 10);
 });
 
 test("another pair's message is not copied", async () => {
