@@ -201,7 +201,7 @@ export const DEFINER_FUNCTION_ROLES: Record<string, string[]> = {
   delete_referencing_jobs: ['system'],
   enqueue_device_jobs: ['member', 'moderator', 'system'],
   enqueue_job: ['member', 'moderator', 'system'],
-  find_user_key: ['member'],
+  find_user_key: ['member', 'system'],
   get_member_relations: ['member'],
   insert_report: ['member'],
   is_case_participant: ['moderator'],

@@ -29,6 +29,8 @@ create table match_members (
   match_id uuid not null references matches on delete cascade,
   user_id uuid not null,
   partner_id uuid not null,
+  -- A copy of `users.user_key`. Discover and the liked-you list read it for each of the matches.
+  partner_key integer not null,
   read_sequence integer not null default 0,
   unread_count integer not null default 0,
   last_activity_at timestamptz(3) not null,

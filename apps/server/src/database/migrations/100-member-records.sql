@@ -38,7 +38,7 @@ language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return (select user_key from users where id = target_id);
 end $$;
-grant execute on function find_user_key to overlap_member;
+grant execute on function find_user_key to overlap_member, overlap_system;
 
 -- Planning the view's joins takes longer than executing them, so one generic plan is reused.
 create function list_member_records(user_keys integer[]) returns setof member_records

@@ -1,13 +1,14 @@
 -- Each row keeps `other_id` out of the cards, swipes and received likes of `viewer_id`.
-create view member_exclusions (viewer_id, other_id) with (security_invoker) as
-select blocker_id, blocked_id from blocks
+create view member_exclusions (viewer_id, other_id, other_key) with (security_invoker) as
+select blocker_id, blocked_id, (select user_key from users where id = blocked_id) from blocks
 union all
-select blocked_id, blocker_id from blocks
+select blocked_id, blocker_id, (select user_key from users where id = blocker_id) from blocks
 union all
-select user_id, partner_id from match_members
+select user_id, partner_id, partner_key from match_members
 union all
 -- One direction only: a change in what the hiding member sees would identify the contact.
-select identifiers.user_id, hidden_contacts.user_id
+select identifiers.user_id, hidden_contacts.user_id,
+  (select user_key from users where users.id = hidden_contacts.user_id)
 from identifiers join hidden_contacts using (identifier_hash);
 
 -- Returns the current member's relations with `only_id`, or with everyone if it is null.
@@ -20,7 +21,7 @@ declare
   own_key integer := find_user_key(own_id);
   only_key integer := find_user_key(only_id);
 begin
-  select json_agg((select user_key from users where id = other_id)) into excluded_keys
+  select json_agg(other_key) into excluded_keys
   from member_exclusions
   where viewer_id = own_id and (only_id is null or other_id = only_id);
 

@@ -1,4 +1,5 @@
 import type { Compatibility } from '@overlap/domain';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { MatchEndReason } from '../../database/schema.generated.ts';
 import type { TransactionContext } from '../../database/transaction.ts';
@@ -40,6 +41,7 @@ export async function insertMatch(
         matchId: match.id,
         userId,
         partnerId: getPartnerId(match, userId),
+        partnerKey: sql<number>`find_user_key(${getPartnerId(match, userId)})`,
         lastActivityAt: currentTime,
       })),
     )
