@@ -17,10 +17,10 @@ async function openNewChat() {
 test('sending the opener about a shared interest replaces the suggestions', async () => {
   const phone = await openNewChat();
 
-  await phone.press(/^We.re both into hiking/);
+  await phone.press(/^We're both into hiking/);
   await phone.press('Send');
 
-  expect(await phone.findByLabelText(/^You: We.re both into hiking/)).toBeOnTheScreen();
+  expect(await phone.findByLabelText(/^You: We're both into hiking/)).toBeOnTheScreen();
   expect(phone.queryByHintText(OPENER_HINT)).toBeNull();
 });
 

@@ -24,7 +24,7 @@ test('names shared and additional goals', () => {
   const comparison = buildComparison({}, { goals: ['partnership', 'casual'] });
 
   expect(explainAxis('goals', comparison)).toBe(
-    'You’re both looking for partnership. Maya is also open to something casual.',
+    "You're both looking for partnership. Maya is also open to something casual.",
   );
 });
 
@@ -32,14 +32,14 @@ test('names the largest lifestyle difference with both answers', () => {
   const comparison = buildComparison({ lifestyle: { smoking: 0 } }, { lifestyle: { smoking: 4 } });
 
   expect(explainAxis('lifestyle', comparison)).toBe(
-    'You’re close on drinking, activity, social energy and kids. You differ most on smoking: you said “Never” and Maya said “Every day”.',
+    "You're close on drinking, activity, social energy and kids. You differ most on smoking: you said “Never” and Maya said “Every day”.",
   );
 });
 
 test.each([
-  [0, 'Maya lives nearby, well within the distance you’d both travel.'],
-  [40, 'Maya lives about 40 km away. That’s in range for you both'],
-  [80, 'Maya lives about 80 km away. That’s a long way'],
+  [0, "Maya lives nearby, well within the distance you'd both travel."],
+  [40, "Maya lives about 40 km away. That's in range for you both"],
+  [80, "Maya lives about 80 km away. That's a long way"],
 ])('describes a distance of %i km against a limit of 50 km', (distanceKm, expectedText) => {
   expect(explainAxis('proximity', buildComparison({}, {}, distanceKm))).toContain(expectedText);
 });
@@ -48,7 +48,7 @@ test('names shared interests and those of the other member', () => {
   const comparison = buildComparison({ interests: ['tea'] }, { interests: ['tea', 'thai_food'] });
 
   expect(explainAxis('interests', comparison)).toBe(
-    'You’re both into tea. Maya could tell you about Thai food.',
+    "You're both into tea. Maya could tell you about Thai food.",
   );
 });
 

@@ -57,12 +57,12 @@ function explainGoals(comparison: Comparison): string {
   const { shared, viewerOnly, otherOnly } = partitionGoals(comparison);
   const verbPhrase = shared.length > 0 ? 'also open to' : 'looking for';
   const differences = [
-    viewerOnly.length > 0 && `You’re ${verbPhrase} ${formatGoals(viewerOnly)}`,
+    viewerOnly.length > 0 && `You're ${verbPhrase} ${formatGoals(viewerOnly)}`,
     otherOnly.length > 0 && `${otherName} is ${verbPhrase} ${formatGoals(otherOnly)}`,
   ].filter((clause) => clause !== false);
   return joinSentences([
     shared.length > 0
-      ? `You’re both looking for ${formatGoals(shared)}.`
+      ? `You're both looking for ${formatGoals(shared)}.`
       : 'You chose different goals.',
     differences.length > 0 && `${differences.join(', while ')}.`,
   ]);
@@ -83,7 +83,7 @@ function explainLifestyle(comparison: Comparison): string {
     .map((difference) => difference.dimension);
   return joinSentences([
     similarDimensions.length > 0
-      ? `You’re close on ${formatDimensions(similarDimensions)}.`
+      ? `You're close on ${formatDimensions(similarDimensions)}.`
       : 'Your everyday lives look quite different.',
     `You differ most on ${topic}: ${answers}.`,
   ]);
@@ -92,11 +92,11 @@ function explainLifestyle(comparison: Comparison): string {
 function explainProximity({ otherName, distanceKm, axisScores }: Comparison): string {
   const location = distanceKm === 0 ? 'nearby' : `about ${formatDistance(distanceKm)}`;
   if (axisScores.proximity >= MIN_HIGH_PROXIMITY_SCORE) {
-    return `${otherName} lives ${location}, well within the distance you’d both travel.`;
+    return `${otherName} lives ${location}, well within the distance you'd both travel.`;
   }
   return axisScores.proximity > 0
-    ? `${otherName} lives ${location}. That’s in range for you both, though meeting may take some planning.`
-    : `${otherName} lives ${location}. That’s a long way for at least one of you.`;
+    ? `${otherName} lives ${location}. That's in range for you both, though meeting may take some planning.`
+    : `${otherName} lives ${location}. That's a long way for at least one of you.`;
 }
 
 function explainInterests(comparison: Comparison): string {
@@ -106,9 +106,9 @@ function explainInterests(comparison: Comparison): string {
   const sharedSentence =
     shared.length > MAX_NAMED_INTEREST_COUNT
       ? `You share ${shared.length} interests, including ${sharedNames}.`
-      : `You’re both into ${sharedNames}.`;
+      : `You're both into ${sharedNames}.`;
   return joinSentences([
-    shared.length > 0 ? sharedSentence : 'You haven’t listed any of the same interests.',
+    shared.length > 0 ? sharedSentence : "You haven't listed any of the same interests.",
     otherOnly.length > 0 && `${comparison.otherName} could tell you about ${otherNames}.`,
   ]);
 }

@@ -42,7 +42,7 @@ function describeDisjointGoals(comparison: Comparison): DifferenceToDiscuss | un
   }
   return {
     topic: COMPATIBILITY_AXIS_LABELS.goals,
-    description: `You’re looking for ${formatGoals(viewerOnly)}, while ${comparison.otherName} is looking for ${formatGoals(otherOnly)}.`,
+    description: `You're looking for ${formatGoals(viewerOnly)}, while ${comparison.otherName} is looking for ${formatGoals(otherOnly)}.`,
   };
 }
 

@@ -46,6 +46,6 @@ test('names social protection on the goals axis when both profiles carry it', ()
   const goals = ['social_protection'] as const;
 
   expect(explainAxis('goals', buildComparison({ goals }, { goals }))).toBe(
-    'You’re both looking for social protection.',
+    "You're both looking for social protection.",
   );
 });

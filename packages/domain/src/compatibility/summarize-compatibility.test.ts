@@ -12,13 +12,13 @@ test('names interests when that axis scores above values', () => {
     { interests, topValues: ['honesty', 'family', 'faith'] },
   );
 
-  expect(summarizeCompatibility(comparison)).toBe('You’re both into hiking and K-pop.');
+  expect(summarizeCompatibility(comparison)).toBe("You're both into hiking and K-pop.");
 });
 
 test('names a goal when no value or interest is shared', () => {
   const comparison = buildComparison({ topValues: DISJOINT_TOP_VALUES });
 
-  expect(summarizeCompatibility(comparison)).toBe('You’re both looking for partnership.');
+  expect(summarizeCompatibility(comparison)).toBe("You're both looking for partnership.");
 });
 
 test('does not name social protection when it is the only shared answer', () => {
@@ -35,5 +35,5 @@ test('claims no similarity when the pair have none', () => {
     lifestyle: { smoking: 4 },
   });
 
-  expect(summarizeCompatibility(comparison)).toBe('You’d each bring something different.');
+  expect(summarizeCompatibility(comparison)).toBe("You'd each bring something different.");
 });

@@ -28,11 +28,11 @@ function listReasons(comparison: Comparison): Reason[] {
   };
   const interestsReason = {
     itemCount: interests.length,
-    text: `You’re both into ${formatInterests(interests)}.`,
+    text: `You're both into ${formatInterests(interests)}.`,
   };
   const goalsReason = {
     itemCount: goals.length,
-    text: `You’re both looking for ${formatGoals(goals)}.`,
+    text: `You're both looking for ${formatGoals(goals)}.`,
   };
 
   // Goals come last whatever their score: most highly ranked cards would otherwise read the same.
@@ -54,5 +54,5 @@ export function summarizeCompatibility(comparison: Comparison): string {
   }
   return comparison.distanceKm === 0
     ? 'You live close to each other.'
-    : 'You’d each bring something different.';
+    : "You'd each bring something different.";
 }

@@ -26,7 +26,7 @@ export function suggestGame(pair: ProfilePair): GameSuggestion {
   if (creativeInterest) {
     return {
       kind: 'emoji_story',
-      reason: `You’re both into ${creativeInterest.name}, so make something up together.`,
+      reason: `You're both into ${creativeInterest.name}, so make something up together.`,
     };
   }
 
@@ -36,7 +36,7 @@ export function suggestGame(pair: ProfilePair): GameSuggestion {
   if (explorationInterest) {
     return {
       kind: 'would_you_rather',
-      reason: `You’re both into ${explorationInterest.name}. See if you’d choose the same path.`,
+      reason: `You're both into ${explorationInterest.name}. See if you'd choose the same path.`,
     };
   }
 
@@ -50,5 +50,5 @@ export function suggestGame(pair: ProfilePair): GameSuggestion {
 
   return getMinLevel(pair, 'socialEnergy') <= MAX_LOW_LEVEL
     ? { kind: 'this_or_that', reason: 'One tap each is an easy way to find common ground.' }
-    : { kind: 'two_truths', reason: 'There’s plenty your profiles don’t say. Start with a guess.' };
+    : { kind: 'two_truths', reason: "There's plenty your profiles don't say. Start with a guess." };
 }

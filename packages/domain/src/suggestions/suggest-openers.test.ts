@@ -10,7 +10,7 @@ import { suggestOpeners, type OpenerInput } from './suggest-openers.ts';
 
 const PROMPTS = [
   { question: 'A perfect Sunday', answer: 'A long ridge walk, then cooking for too many people.' },
-  { question: 'I’m looking for', answer: 'Social protection, and a friend.' },
+  { question: "I'm looking for", answer: 'Social protection, and a friend.' },
 ];
 
 const inputArbitrary = fc
@@ -28,7 +28,7 @@ test('draws on a shared interest, a prompt answer and a shared value', () => {
   );
 
   expect(suggestOpeners(buildInput({ ...pair, otherPrompts: PROMPTS.slice(0, 1) }))).toEqual([
-    'We’re both into hiking! Which trail would you happily do again?',
+    "We're both into hiking! Which trail would you happily do again?",
     'Your answer to “A perfect Sunday” had me at cooking. Tell me more?',
     'I like that we both picked growth. What have you been learning lately?',
   ]);

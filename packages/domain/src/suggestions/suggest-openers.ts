@@ -32,7 +32,7 @@ function getInterestQuestion(interest: Interest): string {
 }
 
 function buildSharedInterestOpener(interest: Interest): string {
-  return `We’re both into ${interest.name}! ${getInterestQuestion(interest)}`;
+  return `We're both into ${interest.name}! ${getInterestQuestion(interest)}`;
 }
 
 function buildProfileInterestOpener(interest: Interest): string {
@@ -52,7 +52,7 @@ function buildPromptOpener(
   const interest = interests.find(({ id }) => mentionedIds.includes(id));
   return interest
     ? `Your answer to “${question}” had me at ${interest.name}. Tell me more?`
-    : `I liked your answer to “${question}”. What’s the story behind it?`;
+    : `I liked your answer to “${question}”. What's the story behind it?`;
 }
 
 /** Returns three distinct first messages from the viewer to the other member. */

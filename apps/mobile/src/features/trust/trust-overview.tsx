@@ -92,7 +92,7 @@ export function TrustOverview({ summary }: { summary: ApiSchemas['TrustSummary']
         </ListSection>
       )}
       <Text variant="small" color="textMuted">
-        Sending a message after a "Be respectful" warning can cost{' '}
+        Sending a message after a “Be respectful” warning can cost{' '}
         {-TRUST_RULES.message_flagged.points} points. A report that a moderator upholds costs{' '}
         {-TRUST_RULES.report_actioned.points}.
       </Text>

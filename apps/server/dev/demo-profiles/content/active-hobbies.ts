@@ -5,29 +5,29 @@ export const ACTIVE_HOBBIES: Hobby[] = [
     matchesTraits: ({ lifestyle }) => lifestyle.activity >= 2,
     weight: 30,
     sundayMorning: 'An early hike',
-    sundayEvening: 'picking next weekend’s hike off a paper map',
+    sundayEvening: "picking next weekend's hike off a paper map",
     pleasures: [
       'taking my boots off after a hike',
       'an orange halfway through a hike',
       'an empty hiking trail',
     ],
     bioSentences: [
-      'Most Saturdays I’m hiking, usually with far too many snacks.',
+      "Most Saturdays I'm hiking, usually with far too many snacks.",
       'I hike slowly and stop for every view.',
-      'There’s a pair of hiking boots by my door that has never been fully dry.',
+      "There's a pair of hiking boots by my door that has never been fully dry.",
       'If I say the hike is “mostly flat”, ask a follow-up question.',
       'I started hiking to get away from my phone and it stuck.',
       'Happiest about two hours into a hike, when everyone has stopped talking about work.',
-      'I’m working through a hiking guide from 1994. Some of the paths still exist.',
-      'Will hike in any weather if there’s lunch at the end.',
+      "I'm working through a hiking guide from 1994. Some of the paths still exist.",
+      "Will hike in any weather if there's lunch at the end.",
       'On days off I hike, as far out as the bus will take me.',
       'My dad made us hike every weekend and, annoyingly, he was right.',
       'I hike for the sandwich at the top.',
-      'Give me a free day and I’ll spend it hiking up something.',
-      'I’ve done the same hike in every month of the year. November wins.',
-      'Outside work it’s hiking, or checking the weather for hiking.',
-      'On group hikes I’m at the back, keeping the slowest person company.',
-      'A good hike fixes most of what’s wrong with me.',
+      "Give me a free day and I'll spend it hiking up something.",
+      "I've done the same hike in every month of the year. November wins.",
+      "Outside work it's hiking, or checking the weather for hiking.",
+      "On group hikes I'm at the back, keeping the slowest person company.",
+      "A good hike fixes most of what's wrong with me.",
     ],
     answers: {
       worth_waking_early: 'Hiking up through fog and coming out on top of it.',
@@ -37,7 +37,7 @@ export const ACTIVE_HOBBIES: Hobby[] = [
       quietly_proud: 'My first solo hike. Four days, one wrong turn, no one to blame.',
       small_luxury: 'Expensive hiking socks. I was a skeptic too.',
       good_first_date:
-        'A short, busy hike. It’s easier to talk when you’re both facing the same way.',
+        "A short, busy hike. It's easier to talk when you're both facing the same way.",
       changed_my_mind: 'Reaching the top. Some of my best hikes ended at a nice rock halfway up.',
     },
   },
@@ -56,7 +56,7 @@ export const ACTIVE_HOBBIES: Hobby[] = [
     answers: {
       quietly_proud: 'Finishing a marathon just behind a man dressed as a pineapple.',
       morning_ritual: 'Running shoes on before my brain can file an objection.',
-      tradition_i_keep: 'Running on New Year’s Day, when the whole town is asleep.',
+      tradition_i_keep: "Running on New Year's Day, when the whole town is asleep.",
     },
   },
   {
@@ -74,7 +74,7 @@ export const ACTIVE_HOBBIES: Hobby[] = [
       long_way_round:
         'Cycling the Danube, forty kilometers a day, stopping at anything with a terrace.',
       could_teach_you: 'How to fix a flat in ten minutes. Years of cycling over broken glass.',
-      never_outgrow: 'Shouting a little when I’m cycling downhill.',
+      never_outgrow: "Shouting a little when I'm cycling downhill.",
     },
   },
   {
@@ -89,9 +89,9 @@ export const ACTIVE_HOBBIES: Hobby[] = [
       'I do yoga in my living room, with occasional damage to the lamp.',
     ],
     answers: {
-      happily_bad_at: 'Balancing in yoga. I take the spot by the wall for everyone’s safety.',
+      happily_bad_at: "Balancing in yoga. I take the spot by the wall for everyone's safety.",
       after_long_day: 'Roll out the yoga mat. Sometimes I even do something on it.',
-      changed_my_mind: 'Yoga. I went once to prove I’d hate it and now I own two mats.',
+      changed_my_mind: "Yoga. I went once to prove I'd hate it and now I own two mats.",
     },
   },
   {
@@ -102,12 +102,12 @@ export const ACTIVE_HOBBIES: Hobby[] = [
     pleasures: ['a swimming lane to myself', 'a warm towel after a swim'],
     bioSentences: [
       'I swim in cold water all year and yes, I will tell you about it.',
-      'I keep a towel in my bag in case there’s somewhere to swim.',
+      "I keep a towel in my bag in case there's somewhere to swim.",
       'Swimming laps is where I do my best thinking.',
     ],
     answers: {
       quietly_proud: 'Learning to swim as an adult, in a class where everyone else was seven.',
-      worth_waking_early: 'A swim while there’s still mist on the water.',
+      worth_waking_early: "A swim while there's still mist on the water.",
       favorite_season:
         'Early September. Still warm enough to swim and everyone else has gone home.',
     },
@@ -115,18 +115,18 @@ export const ACTIVE_HOBBIES: Hobby[] = [
   {
     matchesTraits: ({ lifestyle }) => lifestyle.activity >= 3,
     weight: 4,
-    sundayMorning: 'Bouldering while it’s quiet',
+    sundayMorning: "Bouldering while it's quiet",
     sundayEvening: 'an hour of bouldering',
     pleasures: ['finishing a bouldering problem', 'tired arms after bouldering'],
     bioSentences: [
       'I go bouldering twice a week, which is mostly sitting on a mat and pointing.',
       'Scared of heights, took up rock climbing anyway.',
-      'My hands are a mess from bouldering and I’m weirdly proud of it.',
+      "My hands are a mess from bouldering and I'm weirdly proud of it.",
     ],
     answers: {
       lose_track_of_time:
-        'I’m one move from the top of a bouldering problem. I’ve been one move away since March.',
-      try_together: 'Bouldering. Everyone looks silly the first time, so it’s a fair start.',
+        "I'm one move from the top of a bouldering problem. I've been one move away since March.",
+      try_together: "Bouldering. Everyone looks silly the first time, so it's a fair start.",
     },
   },
   {
@@ -138,7 +138,7 @@ export const ACTIVE_HOBBIES: Hobby[] = [
     bioSentences: [
       'Thursdays are for dancing. I still count under my breath.',
       'First one dancing at every wedding, last to find my shoes.',
-      'A friend dragged me to a dance class two years ago. She quit, I didn’t.',
+      "A friend dragged me to a dance class two years ago. She quit, I didn't.",
     ],
     answers: {
       could_teach_you: 'Enough dancing to survive a wedding. Give me one song.',
@@ -151,10 +151,10 @@ export const ACTIVE_HOBBIES: Hobby[] = [
     weight: 4,
     sundayMorning: 'Waking up on a camping trip',
     sundayEvening: 'plotting the next camping trip',
-    pleasures: ['breakfast when you’re camping', 'a sweater that still smells of camping'],
+    pleasures: ["breakfast when you're camping", 'a sweater that still smells of camping'],
     bioSentences: [
       'From May to October I go camping whenever the forecast is merely bad.',
-      'I like camping, but I bring a real pillow and won’t apologize.',
+      "I like camping, but I bring a real pillow and won't apologize.",
       'My camping gear is better organized than anything else I own.',
     ],
     answers: {
@@ -170,18 +170,18 @@ export const ACTIVE_HOBBIES: Hobby[] = [
     pleasures: ['a new can of tennis balls', 'one clean tennis serve'],
     bioSentences: [
       'I play tennis with great commitment and no backhand.',
-      'I’ve lost at tennis to the same friend every week for three years.',
+      "I've lost at tennis to the same friend every week for three years.",
     ],
     answers: {
       happily_bad_at: 'Tennis. I apologize after nearly every shot, including the good ones.',
-      try_together: 'Doubles tennis. You’ll learn everything about me in one set.',
+      try_together: "Doubles tennis. You'll learn everything about me in one set.",
     },
   },
   {
     weight: 6,
     sundayMorning: 'Taking the dog somewhere muddy',
     sundayEvening: 'the sofa with the dog on my feet',
-    pleasures: ['my dog’s enormous sighs', 'being greeted by my dog'],
+    pleasures: ["my dog's enormous sighs", 'being greeted by my dog'],
     bioSentences: [
       'I live with an elderly dog named Walter, who has the final say.',
       'My dog is more popular in the neighborhood than I am.',

@@ -28,7 +28,7 @@ export const GENERAL_PLEASURES = [
 export const GENERAL_ANSWERS: AnswersByPrompt = {
   friends_rely_on_me: [
     'Airport pickups and help wording difficult messages.',
-    'Flat-pack furniture. I find it calming, which I’m told is unusual.',
+    "Flat-pack furniture. I find it calming, which I'm told is unusual.",
   ],
   quietly_proud: [
     'Keeping a friendship going by post since we were eleven.',
@@ -39,11 +39,11 @@ export const GENERAL_ANSWERS: AnswersByPrompt = {
     'Olives. I wasted so many years.',
   ],
   always_makes_me_laugh: [
-    'Two people trying to get out of each other’s way and both going left.',
+    "Two people trying to get out of each other's way and both going left.",
     'Anyone laughing too hard to finish their own story.',
   ],
   surprising_fact: [
-    'I’m an identical twin. You have the right one.',
+    "I'm an identical twin. You have the right one.",
     'I was once on the local news, described only as “a passerby”.',
     'I can name every country in the world but still mix up left and right.',
   ],
@@ -53,26 +53,26 @@ export const GENERAL_ANSWERS: AnswersByPrompt = {
   ],
   harmless_opinion: [
     'The big ceiling light should be for emergencies only.',
-    'Sandwiches taste better cut diagonally. I can’t explain it, but they do.',
+    "Sandwiches taste better cut diagonally. I can't explain it, but they do.",
   ],
   as_a_child: [
     'Lent out my toys with due dates and late fees.',
     'Came home with pockets full of rocks, each one important.',
   ],
   kindness_remembered: [
-    'A bus driver saw I’d been crying and waited while I pretended to look for my pass.',
+    "A bus driver saw I'd been crying and waited while I pretended to look for my pass.",
     'The week I moved in, a neighbor lent me two chairs and never asked for them back.',
   ],
   show_i_care: [
     'Quietly. Your phone is charged, your umbrella is in your bag, and I know nothing about it.',
-    'I show up. Moving day, waiting room, your cousin’s terrible play.',
+    "I show up. Moving day, waiting room, your cousin's terrible play.",
   ],
   feel_at_ease: [
     'They tell me something slightly embarrassing in the first ten minutes.',
-    'I notice I’ve stopped rehearsing my sentences.',
+    "I notice I've stopped rehearsing my sentences.",
   ],
   first_thing_i_notice: [
-    'How they talk about people who aren’t in the room.',
+    "How they talk about people who aren't in the room.",
     'Their real laugh, the one that comes after the polite one.',
   ],
   when_we_disagree: [
@@ -80,12 +80,12 @@ export const GENERAL_ANSWERS: AnswersByPrompt = {
     'Ask a lot of questions. Half the time it turns out we meant the same thing.',
   ],
   my_pace: [
-    'A few days of messages, then let’s meet. I’m better in person.',
-    'Slow and steady. I’d rather be sure than swept away.',
+    "A few days of messages, then let's meet. I'm better in person.",
+    "Slow and steady. I'd rather be sure than swept away.",
   ],
   good_to_know: [
     'I reply in either four seconds or six hours, and neither means anything.',
-    'I’ll say I don’t want fries. Please order the large.',
+    "I'll say I don't want fries. Please order the large.",
   ],
   ask_me_about: [
     'The summer I worked as a mascot. I was an otter.',
@@ -104,7 +104,7 @@ export const GENERAL_ANSWERS: AnswersByPrompt = {
     'Eight hours of sleep and, ideally, one new person.',
   ],
   good_life: [
-    'Enough sleep, work I don’t dread and someone who’s glad I’m home.',
+    "Enough sleep, work I don't dread and someone who's glad I'm home.",
     'Being a regular somewhere, and never being too busy for a friend.',
   ],
   never_outgrow: ['Waving at people on boats.', 'Getting excited when it snows.'],
@@ -113,9 +113,9 @@ export const GENERAL_ANSWERS: AnswersByPrompt = {
     'One picture on the same bench every year until we need help getting up from it.',
   ],
   ordinary_day_someday:
-    'A kitchen with morning sun, a short trip to work and a joke that’s been going for a decade.',
+    "A kitchen with morning sun, a short trip to work and a joke that's been going for a decade.",
   favorite_season: 'The first cold week of fall, when I get my good coat back.',
-  small_luxury: 'Taking a taxi home when it’s raining, with no guilt at all.',
+  small_luxury: "Taking a taxi home when it's raining, with no guilt at all.",
   free_month: 'Visit every friend I keep promising to visit, three nights each.',
   comfort_meal: 'Dumplings, folded badly by me and refolded by my aunt.',
   rainy_day: 'I rearrange the furniture, then put it all back by dinner.',

@@ -12,17 +12,17 @@ export const HOME_HOBBIES: Hobby[] = [
     ],
     bioSentences: [
       'I love cooking and have never once made the right amount of rice.',
-      'Cooking is how I unwind. You’d be on chopping duty.',
+      "Cooking is how I unwind. You'd be on chopping duty.",
       'I cook like my grandmother: no measurements, lots of opinions.',
-      'I’m at my best cooking dinner out of a nearly empty fridge.',
-      'By lunchtime I’m usually thinking about what to cook tonight.',
+      "I'm at my best cooking dinner out of a nearly empty fridge.",
+      "By lunchtime I'm usually thinking about what to cook tonight.",
       'I cook one new thing every week, with about a 70% success rate.',
       'I only know how to cook for six, so there are always leftovers.',
       'Good cook, terrible at cleaning as I go.',
-      'Most nights you’ll find me cooking with a towel over my shoulder.',
+      "Most nights you'll find me cooking with a towel over my shoulder.",
       'I learned to cook out of homesickness and got pretty good.',
       'When I cook, I double the garlic and hope for the best.',
-      'I’ll happily cook if you’ll sit on the counter and talk to me.',
+      "I'll happily cook if you'll sit on the counter and talk to me.",
       'My cooking is going through a noodle phase.',
       'I cook for friends on Fridays and hover while they take the first bite.',
       'I love cooking, in a kitchen the size of a closet.',
@@ -30,7 +30,7 @@ export const HOME_HOBBIES: Hobby[] = [
     ],
     answers: {
       comfort_meal: [
-        'My mother’s lentil soup. I cook it exactly the way she says and hers is still better.',
+        "My mother's lentil soup. I cook it exactly the way she says and hers is still better.",
         'Rice, a fried egg and too much chili. The first thing I ever learned to cook.',
       ],
       show_i_care: 'I cook. If you mention a dish once, expect it within the month.',
@@ -38,9 +38,9 @@ export const HOME_HOBBIES: Hobby[] = [
       harmless_opinion: 'Any recipe that says onions cook in five minutes is lying to you.',
       tradition_to_start:
         'Cooking a dish from a different country each month, in alphabetical order.',
-      after_long_day: 'Cook something with a lot of chopping. By the second carrot I’m fine.',
+      after_long_day: "Cook something with a lot of chopping. By the second carrot I'm fine.",
       someday_project:
-        'Getting my family’s cooking down on paper while there’s still someone to ask what “enough” means.',
+        "Getting my family's cooking down on paper while there's still someone to ask what “enough” means.",
     },
   },
   {
@@ -53,25 +53,25 @@ export const HOME_HOBBIES: Hobby[] = [
       'coffee someone else made',
     ],
     bioSentences: [
-      'I weigh my coffee beans, but I won’t judge yours.',
+      "I weigh my coffee beans, but I won't judge yours.",
       'Friendly before coffee, interesting after.',
       'The coffee place on my corner starts my order when I cross the street.',
       'On a long, unscientific search for the best coffee in town.',
       'I own four ways to make coffee and one frying pan.',
-      'I can make one coffee last an entire afternoon if the company’s good.',
-      'I’ll cross town for good coffee and call it exercise.',
-      'I make coffee in a dented pot that’s older than I am.',
+      "I can make one coffee last an entire afternoon if the company's good.",
+      "I'll cross town for good coffee and call it exercise.",
+      "I make coffee in a dented pot that's older than I am.",
       'I love coffee so much that I look forward to it at bedtime.',
       'Most of my friendships are conducted over coffee.',
-      'I’m one stamp away from a free coffee in about six places.',
-      'Fancy coffee or gas station coffee, I’m happy either way.',
-      'My four o’clock coffee is a mistake I make daily.',
+      "I'm one stamp away from a free coffee in about six places.",
+      "Fancy coffee or gas station coffee, I'm happy either way.",
+      "My four o'clock coffee is a mistake I make daily.",
       'I like my coffee strong and sitting down.',
     ],
     answers: {
       morning_ritual:
         'Coffee by the window, ten minutes, no phone. Then mild panic about the time.',
-      small_luxury: 'Good coffee beans. I’ve added it up and I’d rather not discuss it.',
+      small_luxury: "Good coffee beans. I've added it up and I'd rather not discuss it.",
       good_first_date: 'Coffee at three, with nothing planned after in case it goes well.',
       show_i_care: 'I learn how you take your coffee and never ask again.',
       usual_spot:
@@ -83,28 +83,28 @@ export const HOME_HOBBIES: Hobby[] = [
     weight: 6,
     sundayMorning: 'Baking in my pajamas',
     sundayEvening: 'baking something for the week',
-    pleasures: ['the smell of baking', 'licking the spoon when I’m baking'],
+    pleasures: ['the smell of baking', "licking the spoon when I'm baking"],
     bioSentences: [
-      'I bake when I’m stressed, so my friends have mixed feelings about my wellbeing.',
-      'I rarely show up anywhere without something I’ve been baking.',
-      'Currently baking the same lemon cake over and over until it’s right.',
+      "I bake when I'm stressed, so my friends have mixed feelings about my wellbeing.",
+      "I rarely show up anywhere without something I've been baking.",
+      "Currently baking the same lemon cake over and over until it's right.",
     ],
     answers: {
       made_myself:
-        'My best friend’s wedding cake. Three days of baking and the slowest taxi ride of my life.',
+        "My best friend's wedding cake. Three days of baking and the slowest taxi ride of my life.",
       learning_now: 'Baking croissants. Attempt five had a visible layer.',
-      friends_rely_on_me: 'Birthday cakes. I’ll bake any shape, though the hedgehog was a mistake.',
+      friends_rely_on_me: "Birthday cakes. I'll bake any shape, though the hedgehog was a mistake.",
     },
   },
   {
     weight: 5,
     sundayMorning: 'An hour of gardening',
-    sundayEvening: 'gardening until it’s too dark to see',
+    sundayEvening: "gardening until it's too dark to see",
     pleasures: ['dirty hands from gardening', 'the first tomato from my garden'],
     bioSentences: [
       'My garden is one balcony and I run it like an estate.',
-      'Last year’s gardening produced eleven tomatoes and I remember each of them.',
-      'I’ve reached the stage of gardening where I have enemies. They’re slugs.',
+      "Last year's gardening produced eleven tomatoes and I remember each of them.",
+      "I've reached the stage of gardening where I have enemies. They're slugs.",
     ],
     answers: {
       favorite_season: 'March, when the garden is all seed packets and nothing has gone wrong yet.',
@@ -125,7 +125,7 @@ export const HOME_HOBBIES: Hobby[] = [
     ],
     answers: {
       could_teach_you: 'Any board game in five minutes, and then lose to you at it.',
-      tradition_i_keep: 'Board games on New Year’s Eve, with a scorebook that goes back years.',
+      tradition_i_keep: "Board games on New Year's Eve, with a scorebook that goes back years.",
       try_together: 'A cooperative board game. Better to find out early how we handle a crisis.',
     },
   },
@@ -133,7 +133,7 @@ export const HOME_HOBBIES: Hobby[] = [
     weight: 5,
     sundayMorning: 'Sleeping as late as the cat allows',
     sundayEvening: 'being pinned to the sofa by the cat',
-    pleasures: ['a cat asleep on my legs', 'being chosen by a stranger’s cat'],
+    pleasures: ['a cat asleep on my legs', "being chosen by a stranger's cat"],
     bioSentences: [
       'I pay rent on behalf of a cat named Biscuit.',
       'I have two cats. One will love you and one will need time.',
@@ -143,13 +143,13 @@ export const HOME_HOBBIES: Hobby[] = [
       home_feels_like: 'A cat sitting on whatever I was about to use.',
       always_makes_me_laugh: 'My cat missing a jump and acting like that was the plan.',
       good_to_know:
-        'If I’m late, it’s because the cat fell asleep on me and there was nothing I could do.',
+        "If I'm late, it's because the cat fell asleep on me and there was nothing I could do.",
     },
   },
   {
     weight: 3,
     sundayMorning: 'A few hours of pottery',
-    sundayEvening: 'glazing this week’s pottery',
+    sundayEvening: "glazing this week's pottery",
     pleasures: ['eating off my own pottery', 'pottery that survives the kiln'],
     bioSentences: [
       'I do pottery on Monday nights. Everyone I love owns a heavy bowl.',
@@ -167,12 +167,12 @@ export const HOME_HOBBIES: Hobby[] = [
     sundayEvening: 'a few rows of knitting',
     pleasures: ['knitting on the train', 'casting off my knitting'],
     bioSentences: [
-      'I take my knitting everywhere. Stick around and you’ll get a hat.',
-      'I’ve been knitting the same sweater for two winters.',
+      "I take my knitting everywhere. Stick around and you'll get a hat.",
+      "I've been knitting the same sweater for two winters.",
     ],
     answers: {
       made_myself: 'A cardigan. Eight months of knitting, and one sleeve is only slightly longer.',
-      show_i_care: 'Knitting. If I ask your favorite color, it’s getting serious.',
+      show_i_care: "Knitting. If I ask your favorite color, it's getting serious.",
     },
   },
   {
@@ -187,7 +187,7 @@ export const HOME_HOBBIES: Hobby[] = [
       'Always up for splitting a bottle of wine neither of us can pronounce.',
     ],
     answers: {
-      learning_now: 'Wine. So far I can reliably tell you whether I’d like some more.',
+      learning_now: "Wine. So far I can reliably tell you whether I'd like some more.",
       free_month: 'Work a wine harvest in Portugal, then lie down for the last week.',
     },
   },
@@ -202,7 +202,7 @@ export const HOME_HOBBIES: Hobby[] = [
     ],
     answers: {
       tradition_i_keep: 'The Saturday crossword with my aunt, over the phone. She cheats.',
-      lose_track_of_time: 'There’s one crossword clue left and I refuse to look it up.',
+      lose_track_of_time: "There's one crossword clue left and I refuse to look it up.",
     },
   },
 ];

@@ -62,7 +62,7 @@ const UNREAD_TEXT: Conversation = {
   messages: [
     ['partner', 'Hello! What was the best part of your week?'],
     ['account', 'A long dinner with friends I had not seen in a year. And yours?'],
-    ['partner', 'My neighbour’s dog finally decided to trust me.'],
+    ['partner', "My neighbour's dog finally decided to trust me."],
     ['partner', 'It only took eight months and a lot of cheese.'],
   ],
 };

@@ -13,7 +13,7 @@ export const ALCOHOL_IDEAS: readonly InterestDateIdea[] = [
     interestIds: ['craft_beer'],
   },
   {
-    title: 'Order a cocktail you’ve never tried',
+    title: "Order a cocktail you've never tried",
     place: 'A cocktail bar',
     interestIds: ['cocktails', 'nightlife'],
   },

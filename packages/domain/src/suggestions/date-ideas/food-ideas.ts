@@ -24,7 +24,7 @@ export const FOOD_IDEAS: readonly InterestDateIdea[] = [
     interestIds: ['baking', 'bread_making', 'desserts', 'chocolate'],
   },
   {
-    title: 'Pick each other’s flavor',
+    title: "Pick each other's flavor",
     place: 'An ice cream shop',
     interestIds: ['ice_cream', 'desserts'],
   },

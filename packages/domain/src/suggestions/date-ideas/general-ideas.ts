@@ -6,7 +6,7 @@ export const HIGH_ACTIVITY_IDEA: DateIdea = {
 };
 
 export const HIGH_SOCIAL_ENERGY_IDEA: DateIdea = {
-  title: 'See what’s on this weekend',
+  title: "See what's on this weekend",
   place: 'The main square',
 };
 
