@@ -14,4 +14,7 @@ export async function captureScreens({ createDemoMember, openApp }: Scenario): P
   await app.page.reload();
   await app.press('You');
   await app.capture('crash', 'Restart');
+
+  const warnedApp = await openApp(await createDemoMember({ status: 'warned' }));
+  await warnedApp.capture('warning-missing', 'No warning to read');
 }

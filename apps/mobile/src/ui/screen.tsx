@@ -60,7 +60,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="always"
-            style={{ maxHeight: maxFooterHeight }}
+            style={{ flexGrow: 0, maxHeight: maxFooterHeight }}
             contentContainerStyle={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
