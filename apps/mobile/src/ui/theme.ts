@@ -15,7 +15,7 @@ export const LIGHT_COLORS = {
   onScrim: '#FFFFFF',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 export const DARK_COLORS: Colors = {

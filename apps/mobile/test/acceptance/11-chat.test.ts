@@ -29,6 +29,14 @@ async function submitRejectedMessage(phone: Phone, body: string) {
   fetchSpy.mockRestore();
 }
 
+function getScrollView(descendant: ReturnType<Phone['getByText']>) {
+  let element = descendant;
+  while (element.parent && element.type !== 'RCTScrollView') {
+    element = element.parent;
+  }
+  return element;
+}
+
 async function blockFromChat(phone: Phone) {
   await phone.press('More options');
   await phone.pressMenuItem('Block');
@@ -159,7 +167,7 @@ test('scrolling back loads the older messages', async () => {
   await openChat(phone, 'Ben');
 
   // Under Jest, each row is 100 points high.
-  await fireEvent.scroll(await phone.findByLabelText('Ben: Message 52'), {
+  await fireEvent.scroll(getScrollView(await phone.findByLabelText('Ben: Message 52')), {
     nativeEvent: { contentOffset: { x: 0, y: 4500 } },
   });
 

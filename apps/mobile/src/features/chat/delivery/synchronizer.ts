@@ -13,7 +13,7 @@ interface SynchronizerOptions {
   onUnreadCount: (unreadCount: number) => void;
 }
 
-export interface Synchronizer {
+interface Synchronizer {
   /** Loads the changes of `matchIds`, and of every match whose last attempt failed. */
   synchronizeMatches: (matchIds: string[]) => Promise<void>;
   hasStaleMatches: () => boolean;
