@@ -6,7 +6,7 @@ import { DatabaseError, type Pool, type PoolClient, type QueryResult } from 'pg'
 export const MAX_STATEMENT_COUNT = 500;
 
 /** Whether a migration has changed the result columns of a statement since it was prepared. */
-function isStaleStatementError(error: unknown): boolean {
+export function isStaleStatementError(error: unknown): boolean {
   return error instanceof DatabaseError && error.routine === 'RevalidateCachedQuery';
 }
 

@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
+import { MINUTE_MS, SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { RequestContext } from './request-context.ts';
@@ -16,7 +16,8 @@ function computeSignature(secretKey: string, path: string, expires: string): Buf
 /** Creates a short-lived absolute URL of `path`, whose route has `access: 'signed_url'`. */
 export function createSignedUrl(context: RequestContext, path: string): string {
   const expiryTimeMs = context.currentTime.getTime() + SIGNED_URL_LIFETIME_MS;
-  const expires = String(Math.floor(expiryTimeMs / 1000));
+  // Whole minutes keep the URL stable across refetches. A new URL restarts an image's download.
+  const expires = String(Math.floor(expiryTimeMs / MINUTE_MS) * 60);
   const signature = computeSignature(context.settings.secretKey, path, expires).toString('hex');
   return `${context.baseUrl}${path}?expires=${expires}&signature=${signature}`;
 }

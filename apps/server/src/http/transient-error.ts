@@ -1,4 +1,5 @@
 import { DatabaseError } from 'pg';
+import { isStaleStatementError } from '../database/prepared-statements.ts';
 
 /** Connection exception, insufficient resources, and operator intervention (statement timeout). */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|53|57)/;
@@ -26,7 +27,11 @@ const DRIVER_ERROR_MESSAGES = new Set([
 export function isTransientError(error: NodeJS.ErrnoException): boolean {
   const { code = '', message, syscall } = error;
   if (error instanceof DatabaseError) {
-    return error.severity === 'FATAL' || TRANSIENT_SQLSTATE_PATTERN.test(code);
+    return (
+      error.severity === 'FATAL' ||
+      TRANSIENT_SQLSTATE_PATTERN.test(code) ||
+      isStaleStatementError(error)
+    );
   }
   return (
     syscall === 'connect' || NETWORK_ERROR_CODES.has(code) || DRIVER_ERROR_MESSAGES.has(message)
