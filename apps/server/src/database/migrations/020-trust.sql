@@ -7,7 +7,7 @@ create table trust_adjustments (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
   reason trust_reason not null,
-  -- No foreign key: an adjustment stands after its source is purged.
+  -- No foreign key: an adjustment persists after its source is purged.
   source_id uuid not null,
   points integer not null,
   created_at timestamptz(3) not null,

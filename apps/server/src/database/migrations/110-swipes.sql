@@ -23,7 +23,7 @@ grant select, insert, update (kind, comment_text, quoted_text, is_comment_flagge
 create policy owner_access on swipes to overlap_member
   using (swiper_key = (select find_user_key(current_user_id())));
 
--- Runs with its owner's rights. A function would read every like to return one page.
+-- Runs with its owner's privileges. A function would read every like to return one page.
 create view received_likes as
 select swipes.id, users.id as sender_id, swiper_key, comment_text, quoted_text, is_comment_flagged,
   swipes.created_at

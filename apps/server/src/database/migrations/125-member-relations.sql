@@ -1,4 +1,4 @@
--- Each row keeps `other_id` out of the cards, swipes and received likes of `viewer_id`.
+-- Each row excludes `other_id` from the cards, swipes and received likes of `viewer_id`.
 create view member_exclusions (viewer_id, other_id, other_key) with (security_invoker) as
 select blocker_id, blocked_id, (select user_key from users where id = blocked_id) from blocks
 union all

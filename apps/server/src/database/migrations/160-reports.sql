@@ -42,7 +42,7 @@ grant select on report_messages to overlap_moderator;
 create policy moderator_access on report_messages to overlap_moderator
   using (exists (select from reports where id = report_id and state = 'open'));
 
--- One row for each reporter with an actioned report. It stands after the reporter's purge.
+-- One row for each reporter with an actioned report. It persists after the reporter's purge.
 create table report_strikes (
   id uuid primary key default gen_random_uuid(),
   target_id uuid not null references users on delete cascade,

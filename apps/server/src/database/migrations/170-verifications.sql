@@ -28,7 +28,7 @@ grant select, update (state, rejection_reason) on verifications to overlap_moder
 create policy moderator_access on verifications to overlap_moderator
   using (user_id <> (select current_user_id()));
 
--- A trigger, because photos is a lower feature and a job would leave the tick on for a while.
+-- A trigger, because photos cannot import moderation, and a job would leave `is_verified` stale.
 create function lapse_verification() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare

@@ -1,6 +1,6 @@
 create type sanction_kind as enum ('warning', 'ban');
 
--- A sanction references neither its case nor its moderator, so it stands after their purge.
+-- A sanction references neither its case nor its moderator, so it persists after their purge.
 create table sanctions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
