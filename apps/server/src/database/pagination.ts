@@ -38,7 +38,7 @@ interface PageOrder<Column> {
 }
 
 /** Executes `query` for one page, by keyset pagination. */
-export async function selectPage<Tables, Alias extends keyof Tables, Row>(
+export async function executePageQuery<Tables, Alias extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Alias, Row>,
   { timeColumn, idColumn, direction }: PageOrder<StringReference<Tables, Alias>>,
   { cursor, limit }: PageQuery,

@@ -1,4 +1,4 @@
-import { SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
+import { SECOND_MS, SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
 import { z } from 'zod';
 import { NotFoundError } from './api-error.ts';
 import type { RequestContext } from './request-context.ts';
@@ -26,7 +26,7 @@ export function registerFileRoutes(app: App): void {
       }
       return reply
         .type('image/jpeg')
-        .header('cache-control', `private, max-age=${SIGNED_URL_LIFETIME_MS / 1000}`)
+        .header('cache-control', `private, max-age=${SIGNED_URL_LIFETIME_MS / SECOND_MS}`)
         .send(content);
     },
   );

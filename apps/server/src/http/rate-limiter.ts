@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@overlap/domain';
 import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
@@ -39,7 +40,7 @@ export function createRateLimiter(pool: Pool): RateLimiter {
           429,
           'rate_limited',
           `rate limit ${name} allows ${maxRequestCount} requests in ${windowSeconds} s`,
-          { retryAfterSeconds: Math.ceil(counter.msBeforeNext / 1000) },
+          { retryAfterSeconds: Math.ceil(counter.msBeforeNext / SECOND_MS) },
         );
       }
     },

@@ -36,6 +36,9 @@ export const NO_CONTENT_RESPONSE = { 204: z.void() };
 /** An id in a request. PostgreSQL ignores its case, so comparisons in TypeScript must too. */
 export const idSchema = z.uuid().toLowerCase();
 
+export const matchParamsSchema = z.object({ matchId: idSchema });
+export const memberParamsSchema = z.object({ userId: idSchema });
+
 declare module 'fastify' {
   interface FastifyInstance {
     dependencies: Dependencies;

@@ -1,6 +1,6 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { Sessions } from '../../database/schema.generated.ts';
 import type { Session } from '../../http/route-types.ts';
 
@@ -29,7 +29,7 @@ export function listSessionsUsedAfter(
   time: Date,
   pageQuery: PageQuery,
 ): Promise<Page<Omit<Selectable<Sessions>, 'userId' | 'tokenHash'>>> {
-  return selectPage(
+  return executePageQuery(
     transaction
       .selectFrom('sessions')
       .select(['id', 'deviceName', 'createdAt', 'lastUsedAt'])

@@ -1,6 +1,7 @@
 import type { DevicePlatform } from '@overlap/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import { acquireAdvisoryLock } from '../../database/locks.ts';
 import type { StoreSubscriptions, UserStatus } from '../../database/schema.generated.ts';
 
 type SubscriptionRow = Selectable<StoreSubscriptions>;
@@ -10,9 +11,7 @@ type SubscriptionRow = Selectable<StoreSubscriptions>;
  * and one write can change the entitlements of several members.
  */
 export async function lockSubscriptions(transaction: Transaction): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('store_subscriptions', 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, 'store_subscriptions');
 }
 
 export function findSubscriptionRow(

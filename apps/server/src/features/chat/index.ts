@@ -4,5 +4,5 @@ export {
   findMessageByClientId,
   markMessageChanged,
   type Message,
-} from './message-log.ts';
+} from './message-repository.ts';
 export { baseMessageSchema, sequenceSchema, textMessageSchema } from './schemas.ts';

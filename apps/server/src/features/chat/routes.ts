@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction, type RequestContext } from '../../http/request-context.ts';
-import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
+import { matchParamsSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
 import { getActiveMatch, getPartnerId } from '../matches/index.ts';
-import { advanceReadMarker } from './read-markers.ts';
+import { sendMessage } from './message-service.ts';
+import { advanceReadMarker } from './read-marker-service.ts';
 import { messageInputSchema, sequenceSchema, textMessageSchema } from './schemas.ts';
-import { sendMessage } from './send-message.ts';
 
 export const MESSAGE_RATE_LIMIT: RateLimit = {
   name: 'message',
@@ -14,9 +14,7 @@ export const MESSAGE_RATE_LIMIT: RateLimit = {
 };
 const TYPING_RATE_LIMIT: RateLimit = { name: 'typing', maxRequestCount: 60, windowSeconds: 60 };
 
-const params = z.object({ matchId: idSchema });
-
-async function signalTyping(context: RequestContext, matchId: string): Promise<void> {
+async function queueTypingSignal(context: RequestContext, matchId: string): Promise<void> {
   const match = await getActiveMatch(context, matchId);
   context.queueSignal(getPartnerId(match, context.userId), { type: 'typing', matchId });
 }
@@ -26,7 +24,11 @@ export function registerChatRoutes(app: App): void {
     '/v1/matches/:matchId/messages',
     {
       config: { rateLimit: MESSAGE_RATE_LIMIT },
-      schema: { params, body: messageInputSchema, response: { 200: textMessageSchema } },
+      schema: {
+        params: matchParamsSchema,
+        body: messageInputSchema,
+        response: { 200: textMessageSchema },
+      },
     },
     (request) =>
       runRequestTransaction(request, (context) =>
@@ -38,7 +40,7 @@ export function registerChatRoutes(app: App): void {
     '/v1/matches/:matchId/read-marker',
     {
       schema: {
-        params,
+        params: matchParamsSchema,
         body: z.object({ sequence: sequenceSchema }),
         response: NO_CONTENT_RESPONSE,
       },
@@ -51,8 +53,13 @@ export function registerChatRoutes(app: App): void {
 
   app.post(
     '/v1/matches/:matchId/typing',
-    { config: { rateLimit: TYPING_RATE_LIMIT }, schema: { params, response: NO_CONTENT_RESPONSE } },
+    {
+      config: { rateLimit: TYPING_RATE_LIMIT },
+      schema: { params: matchParamsSchema, response: NO_CONTENT_RESPONSE },
+    },
     (request) =>
-      runRequestTransaction(request, (context) => signalTyping(context, request.params.matchId)),
+      runRequestTransaction(request, (context) =>
+        queueTypingSignal(context, request.params.matchId),
+      ),
   );
 }

@@ -1,6 +1,6 @@
 import type { RequestContext } from '../../http/request-context.ts';
-import { countUnreadChanges, selectMatchRows } from './match-repository.ts';
-import { selectChangedMessages, selectLatestMessages } from './message-repository.ts';
+import { countUnreadChanges, listMatchRowsById } from './match-repository.ts';
+import { listChangedMessages, listLatestMessages } from './message-repository.ts';
 import type { ChangeCursor, Changes, MatchChange, MatchSummary } from './schemas.ts';
 import { listIds, loadMatchSummaries, loadMessageViews } from './views.ts';
 
@@ -24,26 +24,36 @@ async function loadDeltas(
   matches: MatchSummary[],
   sequences: CursorSequences,
 ): Promise<MatchChange[]> {
-  const messages = await selectChangedMessages(
+  const messages = await listChangedMessages(
     context.transaction,
     matches.map(({ id }) => ({ matchId: id, sequence: sequences.get(id) ?? null })),
     MAX_CHANGED_MESSAGE_COUNT,
   );
-  const views = Map.groupBy(await loadMessageViews(context, messages), ({ matchId }) => matchId);
-  return matches.map((match) => ({ type: 'delta', match, messages: views.get(match.id) ?? [] }));
+  const viewsByMatchId = Map.groupBy(
+    await loadMessageViews(context, messages),
+    ({ matchId }) => matchId,
+  );
+  return matches.map((match) => ({
+    type: 'delta',
+    match,
+    messages: viewsByMatchId.get(match.id) ?? [],
+  }));
 }
 
 async function loadSnapshots(
   context: RequestContext,
   matches: MatchSummary[],
 ): Promise<MatchChange[]> {
-  const messages = await selectLatestMessages(context.transaction, listIds(matches), {
+  const messages = await listLatestMessages(context.transaction, listIds(matches), {
     orderColumn: 'sequence',
     limit: MAX_CHANGED_MESSAGE_COUNT + 1,
   });
-  const views = Map.groupBy(await loadMessageViews(context, messages), ({ matchId }) => matchId);
+  const viewsByMatchId = Map.groupBy(
+    await loadMessageViews(context, messages),
+    ({ matchId }) => matchId,
+  );
   return matches.map((match) => {
-    const latestViews = views.get(match.id) ?? [];
+    const latestViews = viewsByMatchId.get(match.id) ?? [];
     return {
       type: 'snapshot',
       match,
@@ -60,17 +70,17 @@ export async function listChanges(
   const sequences = new Map(cursors.map(({ matchId, sequence }) => [matchId, sequence]));
   const matchIds = [...sequences.keys()];
   // Matches are read before messages: a concurrent change is then repeated, never skipped.
-  const rows = await selectMatchRows(context, matchIds);
+  const rows = await listMatchRowsById(context, matchIds);
   const changedRows = rows.filter(({ id, lastSequence }) => lastSequence !== sequences.get(id));
-  const { delta = [], snapshot = [] } = Object.groupBy(
+  const { delta: deltaMatches = [], snapshot: snapshotMatches = [] } = Object.groupBy(
     await loadMatchSummaries(context, changedRows),
     (match) => getChangeType(match, sequences),
   );
   const activeMatchIds = new Set(listIds(rows));
   return {
     changes: [
-      ...(await loadDeltas(context, delta, sequences)),
-      ...(await loadSnapshots(context, snapshot)),
+      ...(await loadDeltas(context, deltaMatches, sequences)),
+      ...(await loadSnapshots(context, snapshotMatches)),
     ],
     endedMatchIds: matchIds.filter((matchId) => !activeMatchIds.has(matchId)),
     unreadCount: await countUnreadChanges(context),

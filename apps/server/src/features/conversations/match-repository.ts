@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { DB } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { buildOwnSideFilter } from '../matches/index.ts';
@@ -28,18 +28,21 @@ function selectActiveMatches(
     .where('matchEndedAt', 'is', null);
 }
 
-export function selectMatchPage(
+export function listMatchRows(
   context: RequestContext,
   pageQuery: PageQuery,
 ): Promise<Page<MatchRow>> {
-  return selectPage(
+  return executePageQuery(
     selectActiveMatches(context.transaction).where('userId', '=', context.userId),
     { timeColumn: 'lastActivityAt', idColumn: 'matchId', direction: 'desc' },
     pageQuery,
   );
 }
 
-export function selectMatchRows(context: RequestContext, matchIds: string[]): Promise<MatchRow[]> {
+export function listMatchRowsById(
+  context: RequestContext,
+  matchIds: string[],
+): Promise<MatchRow[]> {
   return selectActiveMatches(context.transaction)
     .where(buildOwnSideFilter(context.userId, matchIds))
     .execute();

@@ -10,8 +10,8 @@ interface LatestMessageOptions {
   beforeSequence?: number;
 }
 
-/** Selects the latest messages of each match, newest first. */
-export async function selectLatestMessages(
+/** Lists the latest messages of each match, newest first. */
+export async function listLatestMessages(
   transaction: Transaction,
   matchIds: string[],
   { orderColumn, limit, beforeSequence }: LatestMessageOptions,
@@ -30,8 +30,8 @@ export async function selectLatestMessages(
   return rows;
 }
 
-/** Selects the first `limit` messages of each match that changed after its cursor. */
-export async function selectChangedMessages(
+/** Lists the first `limit` messages of each match that changed after its cursor. */
+export async function listChangedMessages(
   transaction: Transaction,
   cursors: ChangeCursor[],
   limit: number,

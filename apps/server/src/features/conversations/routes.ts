@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
-import { idSchema, type App } from '../../http/route-types.ts';
+import { matchParamsSchema, type App } from '../../http/route-types.ts';
 import { listChanges } from './changes.ts';
 import { countUnreadChanges } from './match-repository.ts';
 import {
@@ -12,8 +12,6 @@ import {
   messageViewSchema,
 } from './schemas.ts';
 import { getMatchSummary, listMatches, listMessages } from './service.ts';
-
-const params = z.object({ matchId: idSchema });
 
 export function registerConversationRoutes(app: App): void {
   app.get(
@@ -43,7 +41,7 @@ export function registerConversationRoutes(app: App): void {
 
   app.get(
     '/v1/matches/:matchId',
-    { schema: { params, response: { 200: matchSummarySchema } } },
+    { schema: { params: matchParamsSchema, response: { 200: matchSummarySchema } } },
     (request) =>
       runRequestTransaction(request, (context) => getMatchSummary(context, request.params.matchId)),
   );
@@ -52,7 +50,7 @@ export function registerConversationRoutes(app: App): void {
     '/v1/matches/:matchId/messages',
     {
       schema: {
-        params,
+        params: matchParamsSchema,
         querystring: historyQuerySchema,
         response: { 200: createPageSchema(messageViewSchema) },
       },

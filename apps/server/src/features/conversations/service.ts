@@ -2,8 +2,8 @@ import type { Page, PageQuery } from '../../database/pagination.ts';
 import { NotFoundError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { getActiveMatch } from '../matches/index.ts';
-import { selectMatchPage, selectMatchRows } from './match-repository.ts';
-import { selectLatestMessages } from './message-repository.ts';
+import { listMatchRows, listMatchRowsById } from './match-repository.ts';
+import { listLatestMessages } from './message-repository.ts';
 import type { HistoryQuery, MatchSummary, MessageView } from './schemas.ts';
 import { loadMatchSummaries, loadMessageViews } from './views.ts';
 
@@ -11,7 +11,7 @@ export async function listMatches(
   context: RequestContext,
   pageQuery: PageQuery,
 ): Promise<Page<MatchSummary>> {
-  const { items, nextCursor } = await selectMatchPage(context, pageQuery);
+  const { items, nextCursor } = await listMatchRows(context, pageQuery);
   return { items: await loadMatchSummaries(context, items), nextCursor };
 }
 
@@ -19,7 +19,7 @@ export async function getMatchSummary(
   context: RequestContext,
   matchId: string,
 ): Promise<MatchSummary> {
-  const [summary] = await loadMatchSummaries(context, await selectMatchRows(context, [matchId]));
+  const [summary] = await loadMatchSummaries(context, await listMatchRowsById(context, [matchId]));
   if (!summary) {
     throw new NotFoundError('matchId', matchId);
   }
@@ -33,7 +33,7 @@ export async function listMessages(
   { cursor, limit }: HistoryQuery,
 ): Promise<Page<MessageView>> {
   await getActiveMatch(context, matchId);
-  const messages = await selectLatestMessages(context.transaction, [matchId], {
+  const messages = await listLatestMessages(context.transaction, [matchId], {
     orderColumn: 'sequence',
     limit: limit + 1,
     beforeSequence: cursor,

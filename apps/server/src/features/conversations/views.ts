@@ -4,7 +4,7 @@ import { loadDatePlanViews } from '../date-plans/index.ts';
 import { loadGameViews } from '../games/index.ts';
 import { loadMemberSummaries } from '../profiles/index.ts';
 import type { MatchRow } from './match-repository.ts';
-import { selectLatestMessages } from './message-repository.ts';
+import { listLatestMessages } from './message-repository.ts';
 import type { MatchSummary, MessageView } from './schemas.ts';
 
 /** Omits a card whose match ended during the request, since its row is no longer readable. */
@@ -38,7 +38,7 @@ export async function loadMatchSummaries(
 ): Promise<MatchSummary[]> {
   const partnerIds = rows.map(({ partnerId }) => partnerId);
   const partners = await loadMemberSummaries(context, partnerIds);
-  const lastMessages = await selectLatestMessages(context.transaction, listIds(rows), {
+  const lastMessages = await listLatestMessages(context.transaction, listIds(rows), {
     orderColumn: 'changeSequence',
     limit: 1,
   });

@@ -3,7 +3,7 @@ import type { TransactionContext } from '../../database/transaction.ts';
 import { sendNotification } from '../notifications/index.ts';
 
 /**
- * Tells the member which time is off. The notification has no `matchId`: it must outlive the
+ * Notifies the member of the slot. The notification has no `matchId`: it must outlive the
  * match, and must not disclose whether the partner cancelled, unmatched or blocked.
  */
 export function sendCancellation(

@@ -5,7 +5,7 @@ import {
   type DatePlan,
 } from '@overlap/domain';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import { selectPage, type Page } from '../../database/pagination.ts';
+import { executePageQuery, type Page } from '../../database/pagination.ts';
 import type { DatePlans } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { selectDatePlans } from './repository.ts';
@@ -64,11 +64,11 @@ function selectSection(
   return sql`(${sql.join(branches, sql` union all `)})`;
 }
 
-export function selectDatePlanPage(
+export function listSectionDatePlans(
   context: RequestContext,
   { section, ...pageQuery }: DatePlanListQuery,
 ): Promise<Page<DatePlan>> {
-  return selectPage(
+  return executePageQuery(
     selectDatePlans(context.transaction, selectSection(context, section)),
     { timeColumn: 'latestSlot', idColumn: 'id', direction: SECTION_DIRECTIONS[section] },
     pageQuery,

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { createPageSchema } from '../../database/pagination.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction, type RequestContext } from '../../http/request-context.ts';
-import { idSchema, type App } from '../../http/route-types.ts';
+import { matchParamsSchema, type App } from '../../http/route-types.ts';
 import { registerCalendarRoutes } from './calendar-routes.ts';
 import { countUnansweredDatePlans } from './list-repository.ts';
 import {
@@ -43,7 +43,7 @@ const DATE_PLAN_ROUTE_SCHEMA = {
 };
 
 /** Runs `operation` in the request's transaction, and returns the member's view of its result. */
-function respondWithView(
+function runDatePlanOperation(
   request: FastifyRequest,
   operation: (context: RequestContext) => Promise<DatePlan>,
 ): Promise<DatePlanView> {
@@ -71,7 +71,7 @@ function registerReadRoutes(app: App): void {
   );
 
   app.get('/v1/date-plans/:datePlanId', { schema: DATE_PLAN_ROUTE_SCHEMA }, (request) =>
-    respondWithView(request, (context) => getDatePlan(context, request.params.datePlanId)),
+    runDatePlanOperation(request, (context) => getDatePlan(context, request.params.datePlanId)),
   );
 }
 
@@ -81,13 +81,13 @@ function registerTransitionRoutes(app: App): void {
     {
       config: { rateLimit: PROPOSAL_RATE_LIMIT },
       schema: {
-        params: z.object({ matchId: idSchema }),
+        params: matchParamsSchema,
         body: proposalRequestSchema,
         response: { 200: datePlanViewSchema },
       },
     },
     (request) =>
-      respondWithView(request, (context) =>
+      runDatePlanOperation(request, (context) =>
         submitProposal(context, request.params.matchId, request.body),
       ),
   );
@@ -96,7 +96,7 @@ function registerTransitionRoutes(app: App): void {
     '/v1/date-plans/:datePlanId/accept',
     { schema: { ...DATE_PLAN_ROUTE_SCHEMA, body: datePlanAcceptSchema } },
     (request) =>
-      respondWithView(request, (context) =>
+      runDatePlanOperation(request, (context) =>
         submitAcceptance(context, request.params.datePlanId, request.body),
       ),
   );
@@ -105,7 +105,7 @@ function registerTransitionRoutes(app: App): void {
     '/v1/date-plans/:datePlanId/counter',
     { schema: { ...DATE_PLAN_ROUTE_SCHEMA, body: datePlanCounterSchema } },
     (request) =>
-      respondWithView(request, (context) =>
+      runDatePlanOperation(request, (context) =>
         submitCounter(context, request.params.datePlanId, request.body),
       ),
   );
@@ -114,20 +114,22 @@ function registerTransitionRoutes(app: App): void {
     '/v1/date-plans/:datePlanId/decline',
     { schema: { ...DATE_PLAN_ROUTE_SCHEMA, body: datePlanDeclineSchema } },
     (request) =>
-      respondWithView(request, (context) =>
+      runDatePlanOperation(request, (context) =>
         submitDecline(context, request.params.datePlanId, request.body.revision),
       ),
   );
 
   app.post('/v1/date-plans/:datePlanId/cancel', { schema: DATE_PLAN_ROUTE_SCHEMA }, (request) =>
-    respondWithView(request, (context) => submitCancellation(context, request.params.datePlanId)),
+    runDatePlanOperation(request, (context) =>
+      submitCancellation(context, request.params.datePlanId),
+    ),
   );
 
   app.put(
     '/v1/date-plans/:datePlanId/meeting-answer',
     { schema: { ...DATE_PLAN_ROUTE_SCHEMA, body: z.object({ hasMet: z.boolean() }) } },
     (request) =>
-      respondWithView(request, (context) =>
+      runDatePlanOperation(request, (context) =>
         submitMeetingAnswer(context, request.params.datePlanId, request.body.hasMet),
       ),
   );

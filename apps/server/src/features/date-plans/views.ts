@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Page } from '../../database/pagination.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { loadMemberSummaries } from '../profiles/index.ts';
-import { selectDatePlanPage } from './list-repository.ts';
+import { listSectionDatePlans } from './list-repository.ts';
 import { selectDatePlans } from './repository.ts';
 import type { DatePlanListItem, DatePlanListQuery } from './schemas.ts';
 
@@ -31,7 +31,7 @@ export async function listDatePlans(
   const getPartnerId = ({ proposerId, recipientId }: DatePlan): string =>
     proposerId === userId ? recipientId : proposerId;
 
-  const { items: datePlans, nextCursor } = await selectDatePlanPage(context, query);
+  const { items: datePlans, nextCursor } = await listSectionDatePlans(context, query);
   const partners = await loadMemberSummaries(context, datePlans.map(getPartnerId));
   const items = datePlans.flatMap((datePlan) => {
     const partner = partners.get(getPartnerId(datePlan));

@@ -1,5 +1,6 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import { acquireAdvisoryLock } from '../../database/locks.ts';
 import type { DailyLikeCounts } from '../../database/schema.generated.ts';
 
 export type LikeCounts = Selectable<DailyLikeCounts>;
@@ -17,8 +18,7 @@ export function findLikeCounts(
 
 /** An advisory lock, because the row does not exist before the member's first like. */
 export async function lockLikeCounts(transaction: Transaction, userId: string): Promise<void> {
-  const lockName = `daily_like_counts:${userId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, `daily_like_counts:${userId}`);
 }
 
 export async function upsertLikeCounts(

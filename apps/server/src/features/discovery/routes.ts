@@ -1,10 +1,9 @@
 import { discoveryFiltersSchema } from '@overlap/domain';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
 import { pageQuerySchema } from '../../database/pagination.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
-import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
+import { memberParamsSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
 import { getCards, getMemberDetail } from './card-service.ts';
 import { getFilters, saveFilters } from './filter-service.ts';
 import type { DiscoveryContext } from './member-access.ts';
@@ -22,8 +21,6 @@ import { recordSwipe } from './swipe-service.ts';
 
 const SWIPE_RATE_LIMIT: RateLimit = { name: 'swipe', maxRequestCount: 300, windowSeconds: 60 };
 const FILTER_RATE_LIMIT: RateLimit = { name: 'filters', maxRequestCount: 60, windowSeconds: 60 };
-
-const memberParamsSchema = z.object({ userId: idSchema });
 
 export function registerDiscoveryRoutes(app: App, rankingIndex: RankingIndex): void {
   async function runDiscoveryTransaction<Result>(

@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { DB, Swipes } from '../../database/schema.generated.ts';
 
 type Swipe = Selectable<Swipes>;
@@ -90,7 +90,7 @@ export function listReceivedLikes(
   swiperKeys: number[],
   pageQuery: PageQuery,
 ): Promise<Page<Like>> {
-  return selectPage(
+  return executePageQuery(
     selectReceivedLikes(transaction).where('swiperKey', '=', sql<number>`any (${swiperKeys})`),
     { timeColumn: 'createdAt', idColumn: 'id', direction: 'desc' },
     pageQuery,

@@ -1,14 +1,11 @@
 import { gameViewSchema } from '@overlap/domain';
-import { z } from 'zod';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
-import { idSchema, type App } from '../../http/route-types.ts';
+import { idSchema, matchParamsSchema, type App } from '../../http/route-types.ts';
 import { gameMoveRequestSchema, newGameRequestSchema, promptUsageSchema } from './schemas.ts';
 import { createGame, getPromptUsage, playGameMove } from './service.ts';
 
 const GAME_RATE_LIMIT: RateLimit = { name: 'game', maxRequestCount: 60, windowSeconds: 60 };
-
-const matchParamsSchema = z.object({ matchId: idSchema });
 
 export function registerGameRoutes(app: App): void {
   app.post(

@@ -1,20 +1,10 @@
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { HiddenContacts } from '../../database/schema.generated.ts';
 import type { HiddenContact } from './schemas.ts';
 
 const CONTACT_COLUMNS = ['id', 'kind', 'hint', 'label', 'createdAt'] as const;
-
-/** Serializes a member's additions, which would otherwise not count each other. */
-export async function lockHiddenContacts(transaction: Transaction, userId: string): Promise<void> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
 
 /** A repeated identifier keeps its entry, and its label unless a new one is given. */
 export function upsertHiddenContact(
@@ -50,7 +40,7 @@ export function listHiddenContacts(
   userId: string,
   pageQuery: PageQuery,
 ): Promise<Page<HiddenContact>> {
-  return selectPage(
+  return executePageQuery(
     transaction.selectFrom('hiddenContacts').select(CONTACT_COLUMNS).where('userId', '=', userId),
     { timeColumn: 'createdAt', idColumn: 'id', direction: 'desc' },
     pageQuery,

@@ -3,10 +3,11 @@ import {
   type HiddenContactInput,
   type Identifier,
 } from '@overlap/domain';
+import { lockUserRow } from '../../database/locks.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { hashIdentifier, requireIdentifier } from '../auth/index.ts';
-import { countHiddenContacts, lockHiddenContacts, upsertHiddenContact } from './repository.ts';
+import { countHiddenContacts, upsertHiddenContact } from './repository.ts';
 import type { HiddenContact } from './schemas.ts';
 
 const MASK = '•••';
@@ -28,7 +29,8 @@ export async function addHiddenContact(
   input: HiddenContactInput,
 ): Promise<HiddenContact> {
   const identifier = requireIdentifier(input);
-  await lockHiddenContacts(transaction, userId);
+  // Lock first, or concurrent additions would not count each other.
+  await lockUserRow(transaction, userId);
   const contact = await upsertHiddenContact(transaction, {
     userId,
     identifierHash: hashIdentifier(settings, identifier),

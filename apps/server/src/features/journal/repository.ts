@@ -1,6 +1,6 @@
 import type { JournalNoteInput } from '@overlap/domain';
 import { sql, type Selectable } from 'kysely';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { JournalNotes, MatchMembers } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { buildOwnSideFilter } from '../matches/index.ts';
@@ -11,16 +11,6 @@ type PartnerRow = Pick<
   Selectable<MatchMembers>,
   'matchId' | 'partnerId' | 'matchEndedAt' | 'formerPartnerName'
 >;
-
-/** Serializes the member's saves, so that neither a retry nor the note limit is subject to a race. */
-export async function lockJournal({ transaction, userId }: RequestContext): Promise<void> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
 
 export async function countNotes({ transaction, userId }: RequestContext): Promise<number> {
   const { noteCount } = await transaction
@@ -75,14 +65,14 @@ export async function deleteNote(
     .execute();
 }
 
-/** Selects the notes of `matchId`, or all of the member's without it, newest first. */
-export function selectNotePage(
+/** Lists the notes of `matchId`, or all of the member's without it, newest first. */
+export function listNoteRows(
   { transaction, userId }: RequestContext,
   pageQuery: PageQuery,
   matchId?: string,
 ): Promise<Page<NoteRow>> {
   const query = transaction.selectFrom('journalNotes').selectAll().where('ownerId', '=', userId);
-  return selectPage(
+  return executePageQuery(
     matchId ? query.where('matchId', '=', matchId) : query,
     { timeColumn: 'createdAt', idColumn: 'id', direction: 'desc' },
     pageQuery,

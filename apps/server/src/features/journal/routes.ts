@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
-import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
+import {
+  idSchema,
+  matchParamsSchema,
+  NO_CONTENT_RESPONSE,
+  type App,
+} from '../../http/route-types.ts';
 import { deleteNote } from './repository.ts';
 import { journalNoteRequestSchema, journalNoteSchema } from './schemas.ts';
 import { listNotes, saveNote } from './service.ts';
@@ -23,7 +28,7 @@ export function registerJournalRoutes(app: App): void {
     '/v1/matches/:matchId/journal-notes',
     {
       schema: {
-        params: z.object({ matchId: idSchema }),
+        params: matchParamsSchema,
         querystring: pageQuerySchema,
         response: { 200: notePageSchema },
       },

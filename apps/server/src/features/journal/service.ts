@@ -1,4 +1,5 @@
 import { MAX_JOURNAL_NOTE_COUNT } from '@overlap/domain';
+import { lockUserRow } from '../../database/locks.ts';
 import type { Page, PageQuery } from '../../database/pagination.ts';
 import { ApiError, NotFoundError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
@@ -7,9 +8,8 @@ import {
   countNotes,
   insertNote,
   isMatchMember,
+  listNoteRows,
   listPartners,
-  lockJournal,
-  selectNotePage,
   updateNote,
   type NoteRow,
 } from './repository.ts';
@@ -68,7 +68,8 @@ export async function saveNote(
   noteId: string,
   note: JournalNoteRequest,
 ): Promise<JournalNote> {
-  await lockJournal(context);
+  // Lock first, or a concurrent save could insert the same id or exceed the note limit.
+  await lockUserRow(context.transaction, context.userId);
   const row =
     (await updateNote(context, noteId, note)) ?? (await createNote(context, noteId, note));
   return buildNote(row, await loadPartnerNames(context, [row]));
@@ -83,7 +84,7 @@ export async function listNotes(
   if (matchId) {
     await assertMatchMember(context, matchId);
   }
-  const { items, nextCursor } = await selectNotePage(context, pageQuery, matchId);
+  const { items, nextCursor } = await listNoteRows(context, pageQuery, matchId);
   const partnerNames = await loadPartnerNames(context, items);
   return { items: items.map((row) => buildNote(row, partnerNames)), nextCursor };
 }

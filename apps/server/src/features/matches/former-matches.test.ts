@@ -4,7 +4,7 @@ import { endMatches, notifyMember } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
-import { endAllMatches } from './match-lifecycle.ts';
+import { endAllMatches } from './lifecycle-service.ts';
 
 const server = await setUpTestServer();
 

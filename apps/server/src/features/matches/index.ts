@@ -8,7 +8,7 @@ export {
   lockPair,
   sortPair,
   type Match,
-} from './match-access.ts';
+} from './repository.ts';
 export {
   createMatch,
   endAllMatches,
@@ -16,4 +16,4 @@ export {
   matchEndedJob,
   queueMatchSignal,
   restoreMatches,
-} from './match-lifecycle.ts';
+} from './lifecycle-service.ts';

@@ -3,7 +3,7 @@ import { createMatchedPair } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import type { UserStatus } from '../../database/schema.generated.ts';
 import { runTransaction } from '../../database/transaction.ts';
-import { endAllMatches, restoreMatches } from './match-lifecycle.ts';
+import { endAllMatches, restoreMatches } from './lifecycle-service.ts';
 
 const server = await setUpTestServer();
 const MODERATOR_SUBJECT = { role: 'overlap_moderator', authId: '' } as const;

@@ -3,9 +3,16 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
-import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
-import { blockMember, blockSchema, listBlocks, unblockMember } from './blocks.ts';
-import { formerMatchSchema, listFormerMatches, unmatchMember } from './former-matches.ts';
+import {
+  idSchema,
+  matchParamsSchema,
+  memberParamsSchema,
+  NO_CONTENT_RESPONSE,
+  type App,
+} from '../../http/route-types.ts';
+import { blockMember, listBlocks, unblockMember } from './block-service.ts';
+import { listFormerMatches, unmatchMember } from './former-match-service.ts';
+import { blockSchema, formerMatchSchema } from './schemas.ts';
 
 const MAX_BLOCKED_NAME_LENGTH = 200;
 const BLOCK_RATE_LIMIT: RateLimit = { name: 'block', maxRequestCount: 300, windowSeconds: 3600 };
@@ -13,7 +20,7 @@ const BLOCK_RATE_LIMIT: RateLimit = { name: 'block', maxRequestCount: 300, windo
 export function registerMatchRoutes(app: App): void {
   app.delete(
     '/v1/matches/:matchId',
-    { schema: { params: z.object({ matchId: idSchema }), response: NO_CONTENT_RESPONSE } },
+    { schema: { params: matchParamsSchema, response: NO_CONTENT_RESPONSE } },
     (request) =>
       runRequestTransaction(request, (context) => unmatchMember(context, request.params.matchId)),
   );
@@ -56,7 +63,7 @@ export function registerMatchRoutes(app: App): void {
 
   app.delete(
     '/v1/blocks/:userId',
-    { schema: { params: z.object({ userId: idSchema }), response: NO_CONTENT_RESPONSE } },
+    { schema: { params: memberParamsSchema, response: NO_CONTENT_RESPONSE } },
     (request) =>
       runRequestTransaction(request, (context) => unblockMember(context, request.params.userId)),
   );

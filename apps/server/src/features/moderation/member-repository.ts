@@ -1,14 +1,18 @@
-import { sql, type Selectable } from 'kysely';
+import type { PromptAnswer } from '@overlap/domain';
+import type { Selectable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import { acquireAdvisoryLock } from '../../database/locks.ts';
 import type { Users, UserStatus } from '../../database/schema.generated.ts';
 
 /**
  * Serializes the moderation of one member. Locking the `users` row instead could deadlock: a ban
  * goes on to lock matches, and a chat request locks its match before that row.
  */
-export async function lockMember(transaction: Transaction, userId: string): Promise<void> {
-  const lockName = `moderation:${userId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+export async function lockMemberModeration(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await acquireAdvisoryLock(transaction, `moderation:${userId}`);
 }
 
 export function getUser(transaction: Transaction, userId: string): Promise<Selectable<Users>> {
@@ -51,4 +55,32 @@ export async function listPhotoIds(transaction: Transaction, userId: string): Pr
     .orderBy('position')
     .execute();
   return photos.map(({ id }) => id);
+}
+
+export interface ProfileDescription {
+  bio: string;
+  prompts: PromptAnswer[];
+}
+
+export function findProfileBasics(
+  transaction: Transaction,
+  userId: string,
+): Promise<{ name: string; birthdate: string } | undefined> {
+  return transaction
+    .selectFrom('profiles')
+    .select(['name', 'birthdate'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+export function findProfileDescription(
+  transaction: Transaction,
+  userId: string,
+): Promise<ProfileDescription | undefined> {
+  return transaction
+    .selectFrom('profileDescriptions')
+    .select(['bio', 'prompts'])
+    .where('userId', '=', userId)
+    .$castTo<ProfileDescription>()
+    .executeTakeFirst();
 }

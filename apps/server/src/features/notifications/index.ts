@@ -1,3 +1,3 @@
 export { registerNotificationRoutes } from './routes.ts';
 export { notificationJobHandlers } from './jobs.ts';
-export { sendNotification } from './send-notification.ts';
+export { sendNotification } from './notification-service.ts';

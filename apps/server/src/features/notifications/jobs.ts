@@ -1,7 +1,7 @@
 import { addDuration, DAY_MS } from '@overlap/domain';
 import { runSystemTransaction } from '../../database/transaction.ts';
 import { createJobHandler, type JobHandler } from '../../jobs/job.ts';
-import { deleteNotificationsBefore } from './list-repository.ts';
+import { deleteNotificationsBefore } from './notification-repository.ts';
 import { attemptPush, sendPushJob } from './push-service.ts';
 
 const RETENTION_MS = 90 * DAY_MS;

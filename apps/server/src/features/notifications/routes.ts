@@ -7,7 +7,7 @@ import {
   countUnreadNotifications,
   listNotifications,
   markNotificationsRead,
-} from './list-repository.ts';
+} from './notification-repository.ts';
 import { getPreferences, updatePreferences } from './preference-repository.ts';
 import { registerPushToken } from './push-repository.ts';
 import { notificationSchema, pushTokenSchema } from './schemas.ts';

@@ -4,6 +4,8 @@ import { ApiError } from '../../http/api-error.ts';
 
 const MAX_IMAGE_BYTES = 15 * 1024 * 1024;
 
+export const IMAGE_MEDIA_TYPES = ['image/jpeg', 'image/png'];
+
 /** The body schema of a route in a scope that accepts image uploads. */
 export const imageBodySchema = z
   .instanceof(Buffer, { error: 'expected the bytes of an image' })

@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import { acquireAdvisoryLock } from '../../database/locks.ts';
 import type { Photos, PhotoState } from '../../database/schema.generated.ts';
 
 export interface PhotoRow {
@@ -23,8 +24,7 @@ export async function listPhotosForUpdate(
   userId: string,
 ): Promise<PhotoRow[]> {
   // Row locks would not cover the rows that concurrent uploads are about to insert.
-  const lockName = `photos:${userId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, `photos:${userId}`);
   return listPhotos(transaction, userId);
 }
 

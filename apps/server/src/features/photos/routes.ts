@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../http/request-context.ts';
 import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../http/route-types.ts';
-import { acceptImageUploads, imageBodySchema } from './image-uploads.ts';
+import { acceptImageUploads, IMAGE_MEDIA_TYPES, imageBodySchema } from './image-uploads.ts';
 import { normalizeImage } from './normalize-image.ts';
 import {
   ownPhotoListSchema,
@@ -26,7 +26,7 @@ export function registerPhotoRoutes(app: App): void {
       {
         config: { rateLimit: UPLOAD_RATE_LIMIT },
         schema: {
-          consumes: ['image/jpeg', 'image/png'],
+          consumes: IMAGE_MEDIA_TYPES,
           headers: uploadHeadersSchema,
           body: imageBodySchema,
           response: { 200: ownPhotoSchema },

@@ -1,2 +1,2 @@
 export { registerTrustRoutes } from './routes.ts';
-export { adjustTrust } from './adjust-trust.ts';
+export { adjustTrust } from './service.ts';

@@ -1,11 +1,8 @@
 import type { TrustReason } from '@overlap/domain';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 
-export async function getTrustSummary({
-  transaction,
-  userId,
-}: RequestContext): Promise<{
+export async function getTrustSummary({ transaction, userId }: RequestContext): Promise<{
   trustScore: number;
   isVerified: boolean;
   rewardedDateCount: number;
@@ -28,7 +25,7 @@ export function listTrustAdjustments(
   { transaction, userId }: RequestContext,
   pageQuery: PageQuery,
 ): Promise<Page<{ id: string; reason: TrustReason; points: number; createdAt: Date }>> {
-  return selectPage(
+  return executePageQuery(
     transaction
       .selectFrom('trustAdjustments')
       .select(['id', 'reason', 'points', 'createdAt'])

@@ -3,7 +3,7 @@ import type { TrustReason } from '@overlap/domain';
 import { createMember, queryAsMember, type TestMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
-import { adjustTrust } from './adjust-trust.ts';
+import { adjustTrust } from './service.ts';
 
 const server = await setUpTestServer();
 

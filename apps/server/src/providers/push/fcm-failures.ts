@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@overlap/domain';
 import { gaxios } from 'google-auth-library';
 import { z } from 'zod';
 import type { PushResult } from './push-sender.ts';
@@ -71,5 +72,5 @@ function parseRetryAfterSeconds(headerValue: string): number | undefined {
     return Number(headerValue);
   }
   const delayMs = Date.parse(headerValue) - Date.now();
-  return delayMs > 0 ? Math.ceil(delayMs / 1_000) : undefined;
+  return delayMs > 0 ? Math.ceil(delayMs / SECOND_MS) : undefined;
 }

@@ -1,7 +1,7 @@
 import type { CaseKind } from '@overlap/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../../database/pagination.ts';
 import type { DB } from '../../../database/schema.generated.ts';
 import type { CaseCategory, QueueCount } from './schemas.ts';
 
@@ -79,7 +79,7 @@ export function listOpenCases(
   caseKind: CaseKind,
   pageQuery: PageQuery,
 ): Promise<Page<OpenCase>> {
-  return selectPage(
+  return executePageQuery(
     selectOpenCases(transaction, caseKind).selectAll(),
     { timeColumn: 'queueTime', idColumn: 'id', direction: 'asc' },
     pageQuery,

@@ -1,4 +1,4 @@
-import { CASE_KINDS, computeAge, type CaseKind } from '@overlap/domain';
+import { CASE_KINDS, computeAge, formatUtcDate, type CaseKind } from '@overlap/domain';
 import type { Page, PageQuery } from '../../../database/pagination.ts';
 import { NotFoundError } from '../../../http/api-error.ts';
 import type { RequestContext } from '../../../http/request-context.ts';
@@ -6,8 +6,12 @@ import { buildPhoto } from '../../photos/index.ts';
 import { loadMemberSummaries } from '../../profiles/index.ts';
 import type { CaseEvidence } from '../evidence-schemas.ts';
 import { getFlaggedTextEvidence } from '../flagged-texts/review-service.ts';
-import { getUser, listPhotoIds } from '../member-repository.ts';
-import { findProfileBasics, findProfileDescription } from '../profile-repository.ts';
+import {
+  findProfileBasics,
+  findProfileDescription,
+  getUser,
+  listPhotoIds,
+} from '../member-repository.ts';
 import { getReportEvidence } from '../reports/review-service.ts';
 import { listStrikes } from '../reports/strike-repository.ts';
 import { getBanEvidence } from '../sanctions/review-service.ts';
@@ -81,7 +85,7 @@ async function getCaseTarget(context: RequestContext, userId: string): Promise<C
   return {
     id: userId,
     name: basics?.name ?? null,
-    age: basics ? computeAge(basics.birthdate, currentTime.toISOString().slice(0, 10)) : null,
+    age: basics ? computeAge(basics.birthdate, formatUtcDate(currentTime)) : null,
     status,
     isVerified,
     trustScore,

@@ -1,6 +1,6 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Transaction } from '../../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../../database/pagination.ts';
 import type { ModerationDecisions } from '../../../database/schema.generated.ts';
 import type { CaseKey } from './case-repository.ts';
 
@@ -34,7 +34,7 @@ export function listDecisions(
   transaction: Transaction,
   pageQuery: PageQuery,
 ): Promise<Page<DecisionRow>> {
-  return selectPage(
+  return executePageQuery(
     transaction.selectFrom('moderationDecisions').selectAll(),
     { timeColumn: 'createdAt', idColumn: 'id', direction: 'desc' },
     pageQuery,

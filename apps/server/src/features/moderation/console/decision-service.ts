@@ -9,7 +9,7 @@ import { ApiError, NotFoundError } from '../../../http/api-error.ts';
 import type { RequestContext } from '../../../http/request-context.ts';
 import { approvePhoto, rejectPhoto } from '../../photos/index.ts';
 import { decideFlaggedText } from '../flagged-texts/review-service.ts';
-import { lockMember } from '../member-repository.ts';
+import { lockMemberModeration } from '../member-repository.ts';
 import { decideReport, isFinalStrike } from '../reports/review-service.ts';
 import { listActiveSanctions } from '../sanctions/repository.ts';
 import { applySanction, decideBan, type NewSanction } from '../sanctions/review-service.ts';
@@ -28,7 +28,7 @@ async function lockOpenCase(
   if (!openCase) {
     return undefined;
   }
-  await lockMember(transaction, openCase.targetId);
+  await lockMemberModeration(transaction, openCase.targetId);
   // The previous holder of the lock may have decided the case.
   return findOpenCase(transaction, caseKey);
 }

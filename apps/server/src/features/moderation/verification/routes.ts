@@ -2,7 +2,12 @@ import { z } from 'zod';
 import type { RateLimit } from '../../../http/rate-limiter.ts';
 import { runRequestTransaction } from '../../../http/request-context.ts';
 import { idSchema, NO_CONTENT_RESPONSE, type App } from '../../../http/route-types.ts';
-import { acceptImageUploads, imageBodySchema, normalizeImage } from '../../photos/index.ts';
+import {
+  acceptImageUploads,
+  IMAGE_MEDIA_TYPES,
+  imageBodySchema,
+  normalizeImage,
+} from '../../photos/index.ts';
 import { poseChallengeSchema, verificationStatusSchema } from './schemas.ts';
 import { getVerificationStatus, issuePoseChallenge, submitSelfie } from './service.ts';
 
@@ -26,7 +31,7 @@ export function registerVerificationRoutes(app: App): void {
       {
         config: { rateLimit: SELFIE_RATE_LIMIT },
         schema: {
-          consumes: ['image/jpeg', 'image/png'],
+          consumes: IMAGE_MEDIA_TYPES,
           params: z.object({ verificationId: idSchema }),
           body: imageBodySchema,
           response: NO_CONTENT_RESPONSE,

@@ -3,7 +3,7 @@ import { addDuration, DAY_MS, MINUTE_MS, SECOND_MS, VERIFICATION_POSES } from '@
 import { ApiError, NotFoundError } from '../../../http/api-error.ts';
 import type { RequestContext } from '../../../http/request-context.ts';
 import { getUserDirectoryKey } from '../../photos/index.ts';
-import { getUser, listPhotoIds, lockMember } from '../member-repository.ts';
+import { getUser, listPhotoIds, lockMemberModeration } from '../member-repository.ts';
 import {
   getVerification,
   insertVerification,
@@ -25,9 +25,9 @@ export async function getVerificationStatus({
   transaction,
   userId,
 }: RequestContext): Promise<VerificationStatus> {
-  const [latest] = await listRecentVerifications(transaction, userId, 1);
-  if (latest && latest.state !== 'awaiting_selfie') {
-    return { state: latest.state, rejectionReason: latest.rejectionReason };
+  const [latestVerification] = await listRecentVerifications(transaction, userId, 1);
+  if (latestVerification && latestVerification.state !== 'awaiting_selfie') {
+    return { state: latestVerification.state, rejectionReason: latestVerification.rejectionReason };
   }
   const { isVerified } = await getUser(transaction, userId);
   return { state: isVerified ? 'approved' : 'unverified', rejectionReason: null };
@@ -43,8 +43,10 @@ function buildPoseChallenge(verification: Verification): PoseChallenge {
 }
 
 function assertBelowDailyLimit(recentVerifications: Verification[], currentTime: Date): void {
-  const oldest = recentVerifications[MAX_DAILY_POSE_COUNT - 1];
-  const retryAfterMs = oldest ? oldest.createdAt.getTime() + DAY_MS - currentTime.getTime() : 0;
+  const oldestVerification = recentVerifications[MAX_DAILY_POSE_COUNT - 1];
+  const retryAfterMs = oldestVerification
+    ? oldestVerification.createdAt.getTime() + DAY_MS - currentTime.getTime()
+    : 0;
   if (retryAfterMs > 0) {
     throw new ApiError(
       429,
@@ -55,7 +57,7 @@ function assertBelowDailyLimit(recentVerifications: Verification[], currentTime:
   }
 }
 
-async function requirePhotoIds({ transaction, userId }: RequestContext): Promise<string[]> {
+async function getRequiredPhotoIds({ transaction, userId }: RequestContext): Promise<string[]> {
   const photoIds = await listPhotoIds(transaction, userId);
   if (photoIds.length === 0) {
     throw new ApiError(409, 'verification_requires_photo', `userId ${userId} has no photo`);
@@ -66,19 +68,26 @@ async function requirePhotoIds({ transaction, userId }: RequestContext): Promise
 /** Returns the member's unexpired pose, or draws a new one. */
 export async function issuePoseChallenge(context: RequestContext): Promise<PoseChallenge> {
   const { transaction, userId, currentTime } = context;
-  await lockMember(transaction, userId);
+  await lockMemberModeration(transaction, userId);
   const { state } = await getVerificationStatus(context);
   if (state === 'pending' || state === 'approved') {
     throw new ApiError(409, 'verification_exists', `the verification has state ${state}`);
   }
-  await requirePhotoIds(context);
+  await getRequiredPhotoIds(context);
 
-  const recent = await listRecentVerifications(transaction, userId, MAX_DAILY_POSE_COUNT);
-  const [latest] = recent;
-  if (latest?.state === 'awaiting_selfie' && currentTime < getPoseExpiry(latest)) {
-    return buildPoseChallenge(latest);
+  const recentVerifications = await listRecentVerifications(
+    transaction,
+    userId,
+    MAX_DAILY_POSE_COUNT,
+  );
+  const [latestVerification] = recentVerifications;
+  if (
+    latestVerification?.state === 'awaiting_selfie' &&
+    currentTime < getPoseExpiry(latestVerification)
+  ) {
+    return buildPoseChallenge(latestVerification);
   }
-  assertBelowDailyLimit(recent, currentTime);
+  assertBelowDailyLimit(recentVerifications, currentTime);
   const pose = poseSchema.parse(VERIFICATION_POSES[randomInt(VERIFICATION_POSES.length)]);
   return buildPoseChallenge(
     await insertVerification(transaction, { userId, pose, createdAt: currentTime }),
@@ -92,7 +101,7 @@ export async function submitSelfie(
   normalizedImage: Uint8Array,
 ): Promise<void> {
   const { transaction, userId, currentTime } = context;
-  await lockMember(transaction, userId);
+  await lockMemberModeration(transaction, userId);
   const verification = await getVerification(transaction, verificationId);
   if (verification.userId !== userId) {
     throw new NotFoundError('verificationId', verificationId);
@@ -105,7 +114,7 @@ export async function submitSelfie(
   }
   await updateVerification(transaction, verificationId, {
     state: 'pending',
-    comparedPhotoIds: await requirePhotoIds(context),
+    comparedPhotoIds: await getRequiredPhotoIds(context),
     submittedAt: currentTime,
   });
   await context.providers.fileStorage.writeFile(getSelfieFileKey(verification), normalizedImage);

@@ -6,6 +6,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import { acquireAdvisoryLock } from '../../database/locks.ts';
 import type { DB, Matches } from '../../database/schema.generated.ts';
 import { NotFoundError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
@@ -77,7 +78,5 @@ export async function lockPair(
   otherId: string,
 ): Promise<void> {
   const { firstUserId, secondUserId } = sortPair(userId, otherId);
-  await sql`select pg_advisory_xact_lock(hashtextextended(${firstUserId + secondUserId}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, firstUserId + secondUserId);
 }

@@ -1,6 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import type { Notifications } from '../../database/schema.generated.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import type { Notification } from './schemas.ts';
@@ -35,7 +35,7 @@ export function listNotifications(
       )`.as('partnerName'),
     )
     .where('userId', '=', userId);
-  return selectPage(
+  return executePageQuery(
     query,
     { timeColumn: 'createdAt', idColumn: 'id', direction: 'desc' },
     pageQuery,

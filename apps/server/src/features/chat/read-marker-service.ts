@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { RequestContext } from '../../http/request-context.ts';
 import { getActiveMatchForUpdate } from '../matches/index.ts';
-import { prepareMatchChange } from './message-log.ts';
+import { prepareMatchChange } from './message-repository.ts';
 
 /** Marks every change up to `sequence` as read. The marker never moves back. */
 export async function advanceReadMarker(

@@ -1,5 +1,5 @@
 import type { TransactionContext } from '../../database/transaction.ts';
-import { insertNotification } from './list-repository.ts';
+import { insertNotification } from './notification-repository.ts';
 import type { PushSubject } from './push-message.ts';
 import { enqueuePushes } from './push-service.ts';
 

@@ -1,19 +1,9 @@
-import { z } from 'zod';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import { lockPair } from './match-access.ts';
-import { endMatch } from './match-lifecycle.ts';
-
-export const blockSchema = z
-  .object({
-    userId: z.uuid(),
-    /** The name that the blocker supplied, never the member's current one. It can be empty. */
-    name: z.string(),
-    createdAt: z.date(),
-  })
-  .meta({ id: 'Block' });
-type Block = z.infer<typeof blockSchema>;
+import { endMatch } from './lifecycle-service.ts';
+import { lockPair } from './repository.ts';
+import type { Block } from './schemas.ts';
 
 /** Behaves identically whether or not `blockedId` belongs to an account. */
 export async function blockMember(
@@ -43,7 +33,7 @@ export async function unblockMember(context: RequestContext, blockedId: string):
 }
 
 export function listBlocks(context: RequestContext, pageQuery: PageQuery): Promise<Page<Block>> {
-  return selectPage(
+  return executePageQuery(
     context.transaction
       .selectFrom('blocks')
       .select(['blockedId as userId', 'blockedName as name', 'createdAt'])

@@ -2,7 +2,7 @@ import type { RequestContext } from '../../http/request-context.ts';
 import { getActiveMatchForUpdate, getPartnerId, type Match } from '../matches/index.ts';
 import { sendNotification } from '../notifications/index.ts';
 import { screenText } from '../screening/index.ts';
-import { appendMessage, findMessageByClientId, type Message } from './message-log.ts';
+import { appendMessage, findMessageByClientId, type Message } from './message-repository.ts';
 import type { MessageInput, TextMessage } from './schemas.ts';
 
 async function createTextMessage(

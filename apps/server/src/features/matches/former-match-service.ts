@@ -1,20 +1,8 @@
-import { z } from 'zod';
-import { selectPage, type Page, type PageQuery } from '../../database/pagination.ts';
+import { executePageQuery, type Page, type PageQuery } from '../../database/pagination.ts';
 import { NotFoundError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import { endMatch } from './match-lifecycle.ts';
-
-/** Identical for an unmatch, a block, a ban and a deletion, by either member. */
-export const formerMatchSchema = z
-  .object({
-    id: z.uuid(),
-    partnerId: z.uuid(),
-    /** The name when the match ended. */
-    partnerName: z.string(),
-    createdAt: z.date(),
-  })
-  .meta({ id: 'FormerMatch' });
-type FormerMatch = z.infer<typeof formerMatchSchema>;
+import { endMatch } from './lifecycle-service.ts';
+import type { FormerMatch } from './schemas.ts';
 
 /** Succeeds for a match that has already ended, so that a retry does too. */
 export async function unmatchMember(context: RequestContext, matchId: string): Promise<void> {
@@ -30,7 +18,7 @@ export function listFormerMatches(
   context: RequestContext,
   pageQuery: PageQuery,
 ): Promise<Page<FormerMatch>> {
-  return selectPage(
+  return executePageQuery(
     context.transaction
       .selectFrom('matchMembers')
       .innerJoin('matches', 'matches.id', 'matchMembers.matchId')

@@ -6,7 +6,7 @@ import type { TransactionContext } from '../../database/transaction.ts';
 import type { RequestContext } from '../../http/request-context.ts';
 import { enqueueJobs, type JobDefinition } from '../../jobs/job.ts';
 import { sendNotification } from '../notifications/index.ts';
-import { getPartnerId, sortPair, type Match } from './match-access.ts';
+import { getPartnerId, sortPair, type Match } from './repository.ts';
 
 /** The date-plans feature handles this job: it cancels the pair's upcoming dates. */
 export const matchEndedJob: JobDefinition<{ matchId: string }> = {
