@@ -6,7 +6,7 @@ const SCREENSHOT_NAMES = [
   'discover-light',
   'profile-detail-light',
   'matches-light',
-  'revealed-cards-dark',
+  'chat-dark',
   'dates-unanswered-dark',
 ];
 const GAP_PIXELS = 24;

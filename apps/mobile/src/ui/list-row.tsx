@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 import { AccessoryRow } from './accessory-row.tsx';
@@ -43,18 +45,26 @@ function RowContent({
 
 interface ListRowProps extends RowContentProps {
   onPress: () => void;
+  /** Set for a row that expands in place instead of navigating. */
+  isExpanded?: boolean;
 }
 
-export function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
+export function ListRow({ onPress, isExpanded, ...content }: ListRowProps): ReactElement {
+  const expansionIcon = isExpanded ? ChevronUp : ChevronDown;
   return (
     <Touchable
       label={content.label}
       accessibilityHint={content.description}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       style={styles.row}
     >
       <RowContent {...content} />
-      <Icon icon={ChevronRight} size={18} color="textMuted" />
+      <Icon
+        icon={isExpanded === undefined ? ChevronRight : expansionIcon}
+        size={18}
+        color="textMuted"
+      />
     </Touchable>
   );
 }

@@ -35,6 +35,7 @@ function LifestyleRangeField({ dimension }: { dimension: LifestyleDimension }): 
       <ListRow
         label={LIFESTYLE_DIMENSION_LABELS[dimension]}
         description={max - min === MAX_LIFESTYLE_LEVEL ? 'Any' : rangeText}
+        isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

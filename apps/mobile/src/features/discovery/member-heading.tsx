@@ -6,8 +6,8 @@ import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { MemberProfile } from './use-member-profile.ts';
 
-// A long name or city is shortened in the middle, which keeps the age and the distance visible.
-const SINGLE_LINE = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
+// The card and the native header cannot scroll, so their text scales less than the rest.
+const MAX_FONT_SCALE = 1.3;
 
 export function MemberHeading({
   profile,
@@ -16,21 +16,34 @@ export function MemberHeading({
   profile: MemberProfile;
   isCompact?: boolean;
 }): ReactElement {
+  const variant = isCompact ? 'bodyStrong' : 'heading';
   return (
-    <Column style={layoutStyles.shrink}>
+    <Column accessible style={layoutStyles.shrink}>
       <Row gap={6}>
-        <Text
-          {...SINGLE_LINE}
-          variant={isCompact ? 'bodyStrong' : 'heading'}
-          style={layoutStyles.shrink}
-        >
-          {profile.name}, {profile.age}
-        </Text>
+        <Row gap={0} style={layoutStyles.shrink}>
+          <Text
+            variant={variant}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={layoutStyles.shrink}
+          >
+            {profile.name}
+          </Text>
+          <Text variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            , {profile.age}
+          </Text>
+        </Row>
         {profile.isVerified && (
           <Icon icon={BadgeCheck} size={isCompact ? 16 : 20} color="accent" label="Verified" />
         )}
       </Row>
-      <Text {...SINGLE_LINE} variant="small" color="textMuted">
+      <Text
+        variant="small"
+        color="textMuted"
+        numberOfLines={isCompact ? 1 : 2}
+        ellipsizeMode={isCompact ? 'middle' : 'tail'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {profile.cityName} · {formatDistance(profile.distanceKm)}
       </Text>
     </Column>

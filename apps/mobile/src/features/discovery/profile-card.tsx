@@ -17,6 +17,7 @@ import type { MemberDetail } from './use-member-profile.ts';
 const MAX_CHIP_COUNT = 3;
 // Below this window height, relative to the font scale, the chips would crowd out the photo.
 const MIN_HEIGHT_FOR_CHIPS = 660;
+const MAX_NARROW_WIDTH = 340;
 
 type ProfileCardProps = Pick<MemberDetail, 'profile' | 'viewer'>;
 
@@ -37,7 +38,8 @@ export const ProfileCard = memo(function ProfileCard({
 }: ProfileCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isNarrow = width <= MAX_NARROW_WIDTH;
   const { totalScore, axisScores } = profile.compatibility;
   const reason = summarizeCompatibility(buildComparison(viewer, profile));
   const openProfile = (): void => navigation.navigate('ProfileDetail', { userId: profile.id });
@@ -61,13 +63,19 @@ export const ProfileCard = memo(function ProfileCard({
         <Row justify="space-between">
           <MemberHeading profile={profile} />
           <Row gap={2}>
-            <RadarShape axisScores={axisScores} radius={24} />
-            <Text variant="heading" color="primary" maxFontSizeMultiplier={1.2}>
+            <RadarShape axisScores={axisScores} radius={isNarrow ? 17 : 24} />
+            <Text
+              variant={isNarrow ? 'subheading' : 'heading'}
+              color="primary"
+              maxFontSizeMultiplier={1.2}
+            >
               {totalScore}%
             </Text>
           </Row>
         </Row>
-        <Text numberOfLines={2}>{reason}</Text>
+        <Text numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {reason}
+        </Text>
         {height / fontScale >= MIN_HEIGHT_FOR_CHIPS && (
           <Row gap={6} style={styles.chips}>
             {listChipLabels({ profile, viewer }).map((label) => (

@@ -40,7 +40,6 @@ function ProfileContent(detail: MemberDetail): ReactElement {
         totalScore={profile.compatibility.totalScore}
         comparison={buildComparison(viewer, profile)}
       />
-      <AboutSection {...detail} />
       {Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => {
         const photo = profile.photos[index];
         const prompt = profile.prompts[index];
@@ -53,6 +52,7 @@ function ProfileContent(detail: MemberDetail): ReactElement {
                 onComment={getCommentHandler({ subject: 'photo', photoId: photo.id })}
               />
             )}
+            {index === 0 && <AboutSection {...detail} />}
             {prompt && (
               <PromptSection
                 prompt={prompt}

@@ -9,6 +9,7 @@ import { useApi } from '../../api/api-context.ts';
 import { hasErrorCode } from '../../api/api-error.ts';
 import { useRootNavigation } from '../../navigation/root-stack.ts';
 import { useServices } from '../../platform/services.ts';
+import { useSession } from '../../session/session-context.ts';
 import { useShowPaywall } from '../premium/use-show-paywall.ts';
 import { useScreenedRequest } from '../screening/use-screened-request.ts';
 import { useTrackEvent } from '../telemetry/use-track-event.ts';
@@ -39,12 +40,17 @@ function discardProfile(queryClient: QueryClient, userId: string): void {
   void queryClient.invalidateQueries({ queryKey: getMemberQueryKey(userId), refetchType: 'none' });
 }
 
+export function getCommentDraftName(userId: string): string {
+  return `like-comment/${userId}`;
+}
+
 /** Resolves to undefined if the member leaves the paywall or goes back to edit the comment. */
 export function useSwipe(): UseMutationResult<SwipeResult | undefined, Error, Swipe> {
   const api = useApi();
   const queryClient = useQueryClient();
   const navigation = useRootNavigation();
   const { device } = useServices();
+  const { storage } = useSession();
   const sendScreenedRequest = useScreenedRequest();
   const showPaywall = useShowPaywall();
   const trackEvent = useTrackEvent();
@@ -86,6 +92,7 @@ export function useSwipe(): UseMutationResult<SwipeResult | undefined, Error, Sw
       addSwipe(queryClient, { profile, kind });
       updateCachedCards(queryClient, () => ({ allowance: result.allowance }));
       discardProfile(queryClient, profile.id);
+      storage.removeValue({ area: 'unsent', name: getCommentDraftName(profile.id) });
       onSaved?.();
       if (result.matchId) {
         void queryClient.invalidateQueries({ queryKey: RECEIVED_LIKES_QUERY_KEY });
