@@ -40,7 +40,7 @@ create table match_members (
   former_partner_name text not null default '',
   primary key (match_id, user_id)
 );
-create index on match_members (user_id, partner_id);
+create index on match_members (user_id, partner_id) include (partner_key);
 create index on match_members (user_id, last_activity_at, match_id) where match_ended_at is null;
 create index on match_members (user_id, match_ended_at, match_id) where match_ended_at is not null;
 create index on match_members (user_id) where match_ended_at is null and unread_count > 0;
