@@ -1,7 +1,12 @@
 import { downloadExport } from '../../../test/accounts.ts';
 import { insertHistory, sendText } from '../../../test/chat.ts';
 import { createFinishedDate, createProposedDate } from '../../../test/date-plans.ts';
-import { createMatchedPair, createMember, SMALL_JPEG } from '../../../test/factories.ts';
+import {
+  createMatch,
+  createMatchedPair,
+  createMember,
+  SMALL_JPEG,
+} from '../../../test/factories.ts';
 import { createGame, MOVES, SETUPS } from '../../../test/games.ts';
 import type { HttpClient } from '../../../test/http-client.ts';
 import {
@@ -13,6 +18,7 @@ import {
 } from '../../../test/member-history.ts';
 import { listTableNames } from '../../../test/table-contents.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
+import { MATCH_GROUP_SIZE } from './export-match-tables.ts';
 import { EXPORT_BATCH_SIZE } from './export-reader.ts';
 
 /** Each table that is not exported, with the reason. */
@@ -155,6 +161,22 @@ test('a history of several batches is exported once and in order', async () => {
   expect(messages.map(({ body }: { body: string }) => body)).toEqual(
     Array.from({ length: messageCount }, (_value, index) => `Message ${index + 1}`),
   );
+});
+
+test('the messages of several groups of matches are each exported once', async () => {
+  const member = await createMember(server);
+  const matchIds: string[] = [];
+  while (matchIds.length <= MATCH_GROUP_SIZE) {
+    const partner = await createMember(server, { onboardingStep: 1 });
+    const matchId = await createMatch(server, member, partner);
+    await insertHistory(server, matchId, member, 1);
+    matchIds.push(matchId);
+  }
+
+  const { messages } = await readExport(member);
+
+  const exportedMatchIds = messages.map(({ matchId }: { matchId: string }) => matchId);
+  expect(exportedMatchIds.toSorted()).toEqual(matchIds.toSorted());
 });
 
 test('rows that share a timestamp are not lost between batches', async () => {
