@@ -1,4 +1,5 @@
 import { DAY_MS, PURGE_DELAY_DAY_COUNT } from '@overlap/domain';
+import type { UserStatus } from '../src/database/schema.generated.ts';
 import { getUserDirectoryKey } from '../src/features/photos/index.ts';
 import { createHttpClient, type HttpClient } from './http-client.ts';
 import type { TestServer } from './test-server.ts';
@@ -66,4 +67,21 @@ export async function downloadExport(server: TestServer, member: HttpClient) {
 
 export function buildWrongCode(code: string) {
   return code === '000000' ? '000001' : '000000';
+}
+
+export async function getCurrentUser(member: HttpClient) {
+  const response = await member.get('/v1/me');
+  return response.json<{ status: string; trustScore: number; isVerified: boolean }>();
+}
+
+export async function deleteUserRow(server: TestServer, member: { id: string }) {
+  await server.database.deleteFrom('users').where('id', '=', member.id).execute();
+}
+
+export async function setUserStatus(
+  server: TestServer,
+  member: { id: string },
+  status: UserStatus,
+) {
+  await server.database.updateTable('users').set({ status }).where('id', '=', member.id).execute();
 }

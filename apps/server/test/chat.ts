@@ -4,6 +4,9 @@ import type { HttpClient } from './http-client.ts';
 import type { TestServer } from './test-server.ts';
 
 export const FLAGGED_MESSAGE = 'You are a worthless idiot';
+export const THREAT_MESSAGE = 'I will kill you';
+/** Flagged by the statistical classifier and by no rule. */
+export const STATISTICALLY_FLAGGED_MESSAGE = 'ugly stupid trash people';
 
 export function sendText(
   sender: HttpClient,
@@ -15,11 +18,11 @@ export function sendText(
   return sender.post(`/v1/matches/${matchId}/messages`, input);
 }
 
-export async function fetchMatch(member: HttpClient, matchId: string) {
+export async function getMatch(member: HttpClient, matchId: string) {
   return (await member.get(`/v1/matches/${matchId}`)).json();
 }
 
-export async function fetchChanges(member: HttpClient, matchId: string, sequence: number | null) {
+export async function getChanges(member: HttpClient, matchId: string, sequence: number | null) {
   return (await member.post('/v1/matches/changes', { cursors: [{ matchId, sequence }] })).json();
 }
 
@@ -50,4 +53,8 @@ export async function insertHistory(
       sequence, sequence, now()
     from generate_series(1, ${messageCount}::integer) as sequence
   `.execute(server.database);
+}
+
+export function listStoredMessages(server: TestServer) {
+  return server.database.selectFrom('messages').selectAll().orderBy('sequence').execute();
 }

@@ -9,10 +9,6 @@ import { createMember, type MemberOverrides, type TestMember } from './factories
 import type { TestServer } from './test-server.ts';
 import { waitUntil } from './wait-until.ts';
 
-export function createMembers(server: TestServer, count: number, overrides?: MemberOverrides) {
-  return Promise.all(Array.from({ length: count }, () => createMember(server, overrides)));
-}
-
 export async function createViewerPair(
   server: TestServer,
   viewerOverrides?: MemberOverrides,

@@ -127,3 +127,7 @@ export async function queryAsMember(
   );
   return rows;
 }
+
+export function createMembers(server: TestServer, count: number, overrides?: MemberOverrides) {
+  return Promise.all(Array.from({ length: count }, () => createMember(server, overrides)));
+}

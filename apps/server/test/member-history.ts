@@ -19,7 +19,7 @@ import {
 } from './moderation.ts';
 import { registerDevice } from './notifications.ts';
 import { listPhotoIds, uploadPhoto } from './photos.ts';
-import { CHAPTER_ANSWERS, putChapter } from './profiles.ts';
+import { CHAPTER_ANSWERS, sendChapter } from './profiles.ts';
 import { sendEvent } from './telemetry.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -38,14 +38,14 @@ async function getResponseId(request: Promise<LightMyRequestResponse>): Promise<
 async function onboardMember(server: TestServer, moderator: TestMember): Promise<TestMember> {
   const session = await signInDevice(server, `${randomUUID()}@example.com`, 'Pixel 11');
   const member = { ...session, name: 'Marisol' };
-  await requireSuccess(putChapter(member, 'basics', { name: member.name }));
+  await requireSuccess(sendChapter(member, 'basics', { name: member.name }));
   await requireSuccess(uploadPhoto(member));
   await requireSuccess(uploadPhoto(member));
   await requireSuccess(
     member.put('/v1/me/profile/photos', { photoIds: await listPhotoIds(member) }),
   );
   for (const chapter of ['about', 'lifestyle', 'values', 'goals'] as const) {
-    await requireSuccess(putChapter(member, chapter));
+    await requireSuccess(sendChapter(member, chapter));
   }
   await decideFirstCase(moderator, 'photo', 'approve');
   await decideFirstCase(moderator, 'photo', 'approve');

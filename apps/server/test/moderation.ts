@@ -5,43 +5,13 @@ import { requireSuccess, type HttpClient } from './http-client.ts';
 import type { TestServer } from './test-server.ts';
 
 export const DECISION_REASON = 'This breaks our community rules.';
-export const INSULT = 'you are a stupid bitch';
-export const THREAT = 'I will kill you';
-/** Flagged by the statistical classifier and by no rule. */
-export const STATISTICALLY_FLAGGED_TEXT = 'ugly stupid trash people';
 
 export function createModerator(server: TestServer): Promise<TestMember> {
   return createMember(server, { name: 'Morgan', role: 'moderator' });
 }
 
-export async function getCurrentUser(member: HttpClient) {
-  const response = await member.get('/v1/me');
-  return response.json<{ status: string; trustScore: number; isVerified: boolean }>();
-}
-
 export async function getActiveSanctions(member: HttpClient) {
   return (await member.get('/v1/sanctions/active')).json();
-}
-
-export async function purgeUser(server: TestServer, member: { id: string }) {
-  await server.database.deleteFrom('users').where('id', '=', member.id).execute();
-}
-
-export async function markDeleting(server: TestServer, member: { id: string }) {
-  await server.database
-    .updateTable('users')
-    .set({ status: 'deleting' })
-    .where('id', '=', member.id)
-    .execute();
-}
-
-export function selectNotifications(server: TestServer, member: { id: string }) {
-  return server.database
-    .selectFrom('notifications')
-    .select(['type', 'reason'])
-    .where('userId', '=', member.id)
-    .orderBy('createdAt')
-    .execute();
 }
 
 export function sendReport(reporter: HttpClient, target: { id: string }, overrides: object = {}) {
@@ -111,4 +81,8 @@ export async function submitVerification(member: HttpClient) {
   const challenge = await requestPose(member);
   await uploadSelfie(member, challenge.id);
   return challenge;
+}
+
+export function listFlaggedTexts(server: TestServer) {
+  return server.database.selectFrom('flaggedTexts').selectAll().execute();
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { runSystemTransaction } from '../src/database/transaction.ts';
-import { endAllMatches } from '../src/features/matches/index.ts';
 import { sendNotification } from '../src/features/notifications/index.ts';
 import type { Notification } from '../src/features/notifications/schemas.ts';
 import type { HttpClient } from './http-client.ts';
@@ -36,9 +35,11 @@ export function notifyMember(
   );
 }
 
-/** Ends the member's matches as a ban does, without changing their status. */
-export function endMatches(server: TestServer, member: { id: string }): Promise<void> {
-  return runSystemTransaction(server.dependencies, (context) =>
-    endAllMatches(context, member.id, 'ban'),
-  );
+export function listStoredNotifications(server: TestServer, member: { id: string }) {
+  return server.database
+    .selectFrom('notifications')
+    .select(['type', 'reason'])
+    .where('userId', '=', member.id)
+    .orderBy('createdAt')
+    .execute();
 }

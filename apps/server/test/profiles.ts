@@ -34,7 +34,7 @@ export const CHAPTER_ANSWERS: Omit<ChapterAnswers, 'photos'> = {
   },
 };
 
-export function putChapter(
+export function sendChapter(
   member: TestMember,
   chapter: keyof typeof CHAPTER_ANSWERS,
   overrides: object = {},

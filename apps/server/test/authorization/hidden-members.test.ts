@@ -1,6 +1,6 @@
+import { deleteUserRow } from '../accounts.ts';
 import { sendSwipe } from '../discovery.ts';
 import type { TestMember } from '../factories.ts';
-import { purgeUser } from '../moderation.ts';
 import { createAccessFixture, createCandidate, createWrongCredentials } from './access-fixture.ts';
 import { discardCommits } from './discard-commits.ts';
 import { setUpServerWithRoutes } from './route-list.ts';
@@ -66,7 +66,7 @@ for (const viewer of [likedViewer, ...excludedViewers.map(({ viewer }) => viewer
   responsesBeforePurge.set(viewer, await readAllResponses(viewer));
 }
 // A statement outside a transaction is not discarded.
-await purgeUser(server, member);
+await deleteUserRow(server, member);
 
 async function listChangedRouteNames(viewer: TestMember) {
   const responses = await readAllResponses(viewer);

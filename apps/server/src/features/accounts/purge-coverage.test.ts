@@ -1,4 +1,8 @@
-import { deleteAndPurgeAccount, listMemberFileKeys } from '../../../test/accounts.ts';
+import {
+  deleteAndPurgeAccount,
+  getCurrentUser,
+  listMemberFileKeys,
+} from '../../../test/accounts.ts';
 import { FLAGGED_MESSAGE } from '../../../test/chat.ts';
 import { listJournalNotes } from '../../../test/journal.ts';
 import {
@@ -8,7 +12,7 @@ import {
   PARTNER_NOTE,
   type MemberHistory,
 } from '../../../test/member-history.ts';
-import { actionReport, getCurrentUser } from '../../../test/moderation.ts';
+import { actionReport } from '../../../test/moderation.ts';
 import { listTableNames, listTablesContaining } from '../../../test/table-contents.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { hashIdentifier, requireIdentifier } from '../auth/index.ts';
@@ -86,7 +90,7 @@ test("the former match's journal notes remain", async () => {
   expect(await listJournalNotes(partner)).toMatchObject([{ body: PARTNER_NOTE }]);
 });
 
-test("a sanction that followed the member's report stands", async () => {
+test("a sanction that followed the member's report persists", async () => {
   const { member, blockedMember } = await createMemberHistory(server);
 
   await deleteAndPurgeAccount(server, member);

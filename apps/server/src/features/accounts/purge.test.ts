@@ -106,7 +106,7 @@ test('a purged member can sign up again', async () => {
   expect((await sendSignIn(server, member.identifier)).statusCode).toBe(200);
 });
 
-test('a ban before the deletion request bars both identifiers after the purge', async () => {
+test('a ban before the deletion request blocks both identifiers after the purge', async () => {
   const member = await createMember(server);
   await addIdentifier(server, member, '+14155550100');
   await actionReport(server, member, 'ban');
@@ -117,7 +117,7 @@ test('a ban before the deletion request bars both identifiers after the purge', 
   expect((await sendSignIn(server, '+14155550100')).json().code).toBe('account_banned');
 });
 
-test('a ban after the deletion request bars the identifier after the purge', async () => {
+test('a ban after the deletion request blocks the identifier after the purge', async () => {
   const member = await createReportedDeletingMember();
   await decideFirstCase(await createModerator(server), 'report', 'ban');
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteUserRow } from '../../../test/accounts.ts';
 import { addAd } from '../../../test/ads.ts';
 import { createMember, type TestMember } from '../../../test/factories.ts';
 import { runAdminCommand } from '../../../test/run-admin-command.ts';
@@ -110,7 +111,7 @@ test("the purge of a member keeps an ad's totals", async () => {
   await recordImpression(member, adId, { isTapped: true });
   await reportAd(member, adId);
 
-  await server.database.deleteFrom('users').where('id', '=', member.id).execute();
+  await deleteUserRow(server, member);
 
   expect(await listAds()).toMatchObject([{ impressions: 1, taps: 1, reports: '1 misleading' }]);
 });

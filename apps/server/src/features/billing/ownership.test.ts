@@ -1,3 +1,4 @@
+import { deleteUserRow, setUserStatus } from '../../../test/accounts.ts';
 import { isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember } from '../../../test/factories.ts';
 import { LATER_EXPIRES_AT, QUARTERLY_PLAN } from '../../../test/stores/subscription-records.ts';
@@ -48,7 +49,7 @@ test.each(stores)(
 
 test.each(stores)('$name: a purged account releases its purchase', async (store) => {
   const { member, purchaseToken } = await store.createSubscriber();
-  await server.database.deleteFrom('users').where('id', '=', member.id).execute();
+  await deleteUserRow(server, member);
 
   const response = await store.submitPurchase(await createMember(server), { purchaseToken });
 
@@ -59,11 +60,7 @@ test.each(stores)(
   '$name: a purchase moves from an account that is being deleted',
   async (store) => {
     const { member, purchaseToken, subscriptionId } = await store.createSubscriber();
-    await server.database
-      .updateTable('users')
-      .set({ status: 'deleting' })
-      .where('id', '=', member.id)
-      .execute();
+    await setUserStatus(server, member, 'deleting');
     const newMember = await createMember(server);
 
     await store.submitPurchase(newMember, { purchaseToken });

@@ -1,4 +1,4 @@
-import { fetchMatch, sendText } from '../../../test/chat.ts';
+import { getMatch, sendText } from '../../../test/chat.ts';
 import { createMatchedPair, type TestMember } from '../../../test/factories.ts';
 import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
@@ -19,8 +19,8 @@ async function createPairWithTwoUnreadMessages() {
 test('a message is unread only for its recipient', async () => {
   const { member, partner, matchId } = await createPairWithTwoUnreadMessages();
 
-  expect((await fetchMatch(member, matchId)).unreadCount).toBe(2);
-  expect((await fetchMatch(partner, matchId)).unreadCount).toBe(0);
+  expect((await getMatch(member, matchId)).unreadCount).toBe(2);
+  expect((await getMatch(partner, matchId)).unreadCount).toBe(0);
 });
 
 test('messages after the marker remain unread', async () => {
@@ -28,7 +28,7 @@ test('messages after the marker remain unread', async () => {
 
   await sendReadMarker(member, matchId, 1);
 
-  expect((await fetchMatch(member, matchId)).unreadCount).toBe(1);
+  expect((await getMatch(member, matchId)).unreadCount).toBe(1);
 });
 
 test('a marker reaches the partner under a new sequence number', async () => {
@@ -36,7 +36,7 @@ test('a marker reaches the partner under a new sequence number', async () => {
 
   await sendReadMarker(member, matchId, 2);
 
-  expect(await fetchMatch(partner, matchId)).toMatchObject({
+  expect(await getMatch(partner, matchId)).toMatchObject({
     partnerReadSequence: 2,
     lastSequence: 3,
   });
@@ -48,7 +48,7 @@ test('a marker takes no sequence number when nothing is unread', async () => {
 
   await sendReadMarker(member, matchId, 3);
 
-  expect((await fetchMatch(member, matchId)).lastSequence).toBe(3);
+  expect((await getMatch(member, matchId)).lastSequence).toBe(3);
 });
 
 test('a delayed request does not move the marker back', async () => {
@@ -58,7 +58,7 @@ test('a delayed request does not move the marker back', async () => {
 
   await sendReadMarker(member, matchId, 1);
 
-  expect((await fetchMatch(partner, matchId)).partnerReadSequence).toBe(2);
+  expect((await getMatch(partner, matchId)).partnerReadSequence).toBe(2);
 });
 
 test('a marker cannot cover future messages', async () => {
@@ -66,7 +66,7 @@ test('a marker cannot cover future messages', async () => {
 
   await sendReadMarker(member, matchId, 1000);
 
-  expect((await fetchMatch(partner, matchId)).partnerReadSequence).toBe(2);
+  expect((await getMatch(partner, matchId)).partnerReadSequence).toBe(2);
 });
 
 test("the partner's move in the member's own game remains unread after an earlier marker", async () => {
@@ -76,5 +76,5 @@ test("the partner's move in the member's own game remains unread after an earlie
 
   await sendReadMarker(member, matchId, 1);
 
-  expect((await fetchMatch(member, matchId)).unreadCount).toBe(1);
+  expect((await getMatch(member, matchId)).unreadCount).toBe(1);
 });

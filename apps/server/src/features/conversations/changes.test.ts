@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CHANGE_CURSOR_COUNT } from '@overlap/domain';
-import { fetchChanges, insertHistory, sendText } from '../../../test/chat.ts';
+import { getChanges, insertHistory, sendText } from '../../../test/chat.ts';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
 import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
@@ -12,7 +12,7 @@ test('a current cursor yields no change', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   await sendText(partner, matchId, 'Hello');
 
-  expect(await fetchChanges(member, matchId, 1)).toEqual({
+  expect(await getChanges(member, matchId, 1)).toEqual({
     changes: [],
     endedMatchIds: [],
     unreadCount: 1,
@@ -23,7 +23,7 @@ test('a delta holds only the messages after the cursor', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   await insertHistory(server, matchId, partner, 3);
 
-  expect((await fetchChanges(member, matchId, 1)).changes).toMatchObject([
+  expect((await getChanges(member, matchId, 1)).changes).toMatchObject([
     {
       type: 'delta',
       match: { lastSequence: 3 },
@@ -38,7 +38,7 @@ test('a delta holds an older card that changed after the cursor', async () => {
   await sendText(member, matchId, 'Your guess?');
   await sendGameMove(partner, game, MOVES.two_truths);
 
-  const { changes } = await fetchChanges(member, matchId, 2);
+  const { changes } = await getChanges(member, matchId, 2);
 
   expect(changes[0].messages).toMatchObject([{ sequence: 1, game: { state: 'done' } }]);
 });
@@ -47,7 +47,7 @@ test('a delta of the largest size is complete', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   await insertHistory(server, matchId, partner, MAX_CHANGED_MESSAGE_COUNT);
 
-  const [change] = (await fetchChanges(member, matchId, 0)).changes;
+  const [change] = (await getChanges(member, matchId, 0)).changes;
 
   expect([change.type, change.messages.length]).toEqual(['delta', MAX_CHANGED_MESSAGE_COUNT]);
 });
@@ -60,7 +60,7 @@ test.each([
   const { member, partner, matchId } = await createMatchedPair(server);
   await insertHistory(server, matchId, partner, 200);
 
-  const [change] = (await fetchChanges(member, matchId, sequence)).changes;
+  const [change] = (await getChanges(member, matchId, sequence)).changes;
 
   expect(change).toMatchObject({ type: 'snapshot', hasOlderMessages: true });
   expect(change.messages).toHaveLength(MAX_CHANGED_MESSAGE_COUNT);

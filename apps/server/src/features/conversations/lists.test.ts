@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@overlap/domain';
-import { fetchMatch, insertHistory, sendText } from '../../../test/chat.ts';
+import { getMatch, insertHistory, sendText } from '../../../test/chat.ts';
 import { createProposedDate } from '../../../test/date-plans.ts';
 import {
   createMatch,
@@ -12,7 +12,7 @@ import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-async function fetchAllPages(member: TestMember, path: string) {
+async function listAllItems(member: TestMember, path: string) {
   let page = (await member.get(`${path}?limit=100`)).json();
   const items = [...page.items];
   while (page.nextCursor) {
@@ -64,7 +64,7 @@ test('a move makes an older game the last message', async () => {
 
   await sendGameMove(partner, game, MOVES.two_truths);
 
-  expect((await fetchMatch(member, matchId)).lastMessage.game.state).toBe('done');
+  expect((await getMatch(member, matchId)).lastMessage.game.state).toBe('done');
 });
 
 test('the total unread count covers only active matches', async () => {
@@ -112,7 +112,7 @@ test('each of 500 matches is reachable once', async () => {
     ),
   );
 
-  const matches = await fetchAllPages(member, '/v1/matches');
+  const matches = await listAllItems(member, '/v1/matches');
 
   expect(matches.map(({ id }): string => id).toSorted()).toEqual(matchIds.toSorted());
 });
@@ -121,7 +121,7 @@ test('each of 20,000 messages is reachable once, in order', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   await insertHistory(server, matchId, partner, 20_000);
 
-  const messages = await fetchAllPages(member, `/v1/matches/${matchId}/messages`);
+  const messages = await listAllItems(member, `/v1/matches/${matchId}/messages`);
 
   const expectedSequences = Array.from({ length: 20_000 }, (_, index) => 20_000 - index);
   expect(messages.map(({ sequence }) => sequence)).toEqual(expectedSequences);

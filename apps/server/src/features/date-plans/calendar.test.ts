@@ -53,12 +53,19 @@ test('the event has the coordinates of the pin', async () => {
   expect(event.component.getFirstPropertyValue('geo')).toEqual([37.8, -122.25]);
 });
 
-test('the file names neither member nor the app', async () => {
-  const fixture = await createConfirmedDate(server);
+test('the file has the calendar media type', async () => {
+  const url = await getCalendarUrl(await createConfirmedDate(server));
 
-  const response = await server.anonymous.get(await getCalendarUrl(fixture));
+  const response = await server.anonymous.get(url);
 
   expect(response.headers['content-type']).toBe('text/calendar; charset=utf-8');
+});
+
+test('the file names neither member nor the app', async () => {
+  const url = await getCalendarUrl(await createConfirmedDate(server));
+
+  const response = await server.anonymous.get(url);
+
   expect(response.body).not.toMatch(new RegExp(`Ana|Ben|${APP_NAME}`));
 });
 

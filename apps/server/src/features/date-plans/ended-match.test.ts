@@ -1,13 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@overlap/domain';
-import { fetchChanges, fetchMatch } from '../../../test/chat.ts';
+import { getChanges, getMatch } from '../../../test/chat.ts';
 import { createConfirmedDate, createProposedDate } from '../../../test/date-plans.ts';
+import { endMatches } from '../../../test/matches.ts';
 import { actionReport, decideFirstCase } from '../../../test/moderation.ts';
-import { endMatches, listNotifications, registerDevice } from '../../../test/notifications.ts';
+import { listNotifications, registerDevice } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-function listStates() {
+function listDatePlanStates() {
   return server.database.selectFrom('datePlans').select('state').execute();
 }
 
@@ -17,7 +18,7 @@ test('the end of a match cancels its upcoming date', async () => {
   await endMatches(server, member);
   await server.runDueJobs();
 
-  expect(await listStates()).toEqual([{ state: 'cancelled' }]);
+  expect(await listDatePlanStates()).toEqual([{ state: 'cancelled' }]);
 });
 
 test('the cancellation names the time and nothing about the match', async () => {
@@ -57,7 +58,7 @@ test('an open proposal is cancelled without a notification', async () => {
   await endMatches(server, member);
   await server.runDueJobs();
 
-  expect(await listStates()).toEqual([{ state: 'cancelled' }]);
+  expect(await listDatePlanStates()).toEqual([{ state: 'cancelled' }]);
   expect(await listNotifications(partner)).toEqual([]);
 });
 
@@ -82,12 +83,12 @@ test('a proposal of an ended match cannot be accepted', async () => {
 
 test('a phone that was offline during a reversed ban receives the cancellation', async () => {
   const { member, partner, matchId } = await createConfirmedDate(server);
-  const { lastSequence } = await fetchMatch(partner, matchId);
+  const { lastSequence } = await getMatch(partner, matchId);
   const { moderator } = await actionReport(server, member, 'ban');
   await server.runDueJobs();
   await decideFirstCase(moderator, 'ban', 'reverse_ban');
 
-  const { changes } = await fetchChanges(partner, matchId, lastSequence);
+  const { changes } = await getChanges(partner, matchId, lastSequence);
 
   expect(changes).toMatchObject([{ messages: [{ datePlan: { state: 'cancelled' } }] }]);
 });

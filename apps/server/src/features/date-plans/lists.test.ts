@@ -5,9 +5,10 @@ import {
   createConfirmedDate,
   createFinishedDate,
   createProposedDate,
+  sendProposal,
 } from '../../../test/date-plans.ts';
 import { createMatchedPair, type TestMember } from '../../../test/factories.ts';
-import { endMatches } from '../../../test/notifications.ts';
+import { endMatches } from '../../../test/matches.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -85,7 +86,7 @@ test('upcoming dates are paginated, soonest first', async () => {
   const { member, matchId } = await createMatchedPair(server);
   for (const dayOffset of [3, 1, 2]) {
     const overrides = { title: `Day ${dayOffset}`, slots: [buildSlot(server, dayOffset)] };
-    await member.post(`/v1/matches/${matchId}/date-plans`, buildProposal(server, overrides));
+    await sendProposal(member, matchId, buildProposal(server, overrides));
   }
   const url = '/v1/date-plans?section=upcoming&limit=2';
 

@@ -1,15 +1,15 @@
-import { sendText } from '../../../test/chat.ts';
-import { buildProposal, buildSlot, createProposedDate } from '../../../test/date-plans.ts';
+import { FLAGGED_MESSAGE, listStoredMessages, sendText } from '../../../test/chat.ts';
+import {
+  buildProposal,
+  buildSlot,
+  createProposedDate,
+  sendProposal,
+} from '../../../test/date-plans.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
 import { listNotifications } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
-const ABUSIVE_TITLE = 'Dinner, you stupid bitch';
-
-function listMessages() {
-  return server.database.selectFrom('messages').select(['id', 'kind', 'isFlagged']).execute();
-}
 
 test('the partner reads the proposal with its pin', async () => {
   const pin = { latitude: 37.8044, longitude: -122.2581 };
@@ -23,7 +23,9 @@ test('the partner reads the proposal with its pin', async () => {
 test('a proposal appends a date message to the chat', async () => {
   const { datePlan } = await createProposedDate(server);
 
-  expect(await listMessages()).toEqual([{ id: datePlan.id, kind: 'date', isFlagged: false }]);
+  expect(await listStoredMessages(server)).toMatchObject([
+    { id: datePlan.id, kind: 'date', isFlagged: false },
+  ]);
 });
 
 test('a proposal notifies the partner', async () => {
@@ -35,12 +37,14 @@ test('a proposal notifies the partner', async () => {
 test('concurrent retries of a proposal return one plan', async () => {
   const { member, matchId } = await createMatchedPair(server);
   const proposal = buildProposal(server);
-  const sendProposal = () => member.post(`/v1/matches/${matchId}/date-plans`, proposal);
 
-  const [response, retryResponse] = await Promise.all([sendProposal(), sendProposal()]);
+  const [response, retryResponse] = await Promise.all([
+    sendProposal(member, matchId, proposal),
+    sendProposal(member, matchId, proposal),
+  ]);
 
   expect(retryResponse.json()).toEqual(response.json());
-  expect(await listMessages()).toHaveLength(1);
+  expect(await listStoredMessages(server)).toHaveLength(1);
 });
 
 test('a proposal with the clientId of a text message is refused', async () => {
@@ -48,7 +52,7 @@ test('a proposal with the clientId of a text message is refused', async () => {
   const proposal = buildProposal(server);
   await sendText(member, matchId, 'Hello', { clientId: proposal.clientId });
 
-  const response = await member.post(`/v1/matches/${matchId}/date-plans`, proposal);
+  const response = await sendProposal(member, matchId, proposal);
 
   expect([response.statusCode, response.json().code]).toEqual([409, 'client_id_conflict']);
 });
@@ -60,25 +64,25 @@ test.each([
   const { member, matchId } = await createMatchedPair(server);
   const proposal = buildProposal(server, { slots: [buildSlot(server, dayOffset)] });
 
-  const response = await member.post(`/v1/matches/${matchId}/date-plans`, proposal);
+  const response = await sendProposal(member, matchId, proposal);
 
   expect(response.json().code).toBe(code);
-  expect(await listMessages()).toEqual([]);
+  expect(await listStoredMessages(server)).toEqual([]);
 });
 
 test('flagged text requires the confirmation of the warning', async () => {
   const { member, matchId } = await createMatchedPair(server);
-  const proposal = buildProposal(server, { title: ABUSIVE_TITLE });
+  const proposal = buildProposal(server, { title: FLAGGED_MESSAGE });
 
-  const response = await member.post(`/v1/matches/${matchId}/date-plans`, proposal);
+  const response = await sendProposal(member, matchId, proposal);
 
   expect(response.json().code).toBe('warning_confirmation_required');
 });
 
 test('a confirmed warning stores the message as flagged', async () => {
-  await createProposedDate(server, { title: ABUSIVE_TITLE, isWarningConfirmed: true });
+  await createProposedDate(server, { title: FLAGGED_MESSAGE, isWarningConfirmed: true });
 
-  expect(await listMessages()).toMatchObject([{ isFlagged: true }]);
+  expect(await listStoredMessages(server)).toMatchObject([{ isFlagged: true }]);
 });
 
 test('slots in different time zones are stored as instants', async () => {
@@ -111,10 +115,7 @@ test('a non-participant cannot propose in the match', async () => {
   const { matchId } = await createMatchedPair(server);
   const nonParticipant = await createMember(server);
 
-  const response = await nonParticipant.post(
-    `/v1/matches/${matchId}/date-plans`,
-    buildProposal(server),
-  );
+  const response = await sendProposal(nonParticipant, matchId, buildProposal(server));
 
   expect(response.statusCode).toBe(404);
 });

@@ -115,7 +115,7 @@ test('the proposer withdraws an open proposal', async () => {
   expect((await partner.get(path)).json().state).toBe('cancelled');
 });
 
-test('cancelling a confirmed date tells the partner which time is off', async () => {
+test('cancelling a confirmed date notifies the partner of its slot', async () => {
   const { member, partner, datePlan, path } = await createConfirmedDate(server);
 
   await member.post(`${path}/cancel`);

@@ -1,5 +1,5 @@
-import { createMembers, createViewerPair, sendSwipe } from '../../../test/discovery.ts';
-import { createMember, type TestMember } from '../../../test/factories.ts';
+import { createViewerPair, sendSwipe } from '../../../test/discovery.ts';
+import { createMember, createMembers, type TestMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

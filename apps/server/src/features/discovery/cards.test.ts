@@ -1,6 +1,5 @@
 import { getPromptQuestion, MINUTE_MS, PERSONAL_VALUES, SWIPE_KINDS } from '@overlap/domain';
 import {
-  createMembers,
   createViewerPair,
   getReceivedLikes,
   listCardIds,
@@ -8,7 +7,7 @@ import {
   sendSwipe,
   startBoost,
 } from '../../../test/discovery.ts';
-import { createMatch, createMember, getCityId } from '../../../test/factories.ts';
+import { createMatch, createMember, createMembers, getCityId } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getPromptQuestion } from '@overlap/domain';
+import { FLAGGED_MESSAGE, listStoredMessages } from '../../../test/chat.ts';
 import {
   buildPromptComment,
   createViewerPair,
@@ -12,16 +13,11 @@ import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-const ABUSIVE_TEXT = 'you are a worthless stupid bitch';
 const QUOTED_PROMPT = `${getPromptQuestion('perfect_sunday')}\nA long walk, then lunch outside.`;
 
 function sendComment(member: TestMember, target: TestMember, text: string, fields?: object) {
   const comment = buildPromptComment(text);
   return sendSwipe(member, target, 'like', { comment, ...fields });
-}
-
-function listMessages() {
-  return server.database.selectFrom('messages').selectAll().orderBy('sequence').execute();
 }
 
 test('both comments open the chat, in the order of the likes', async () => {
@@ -30,7 +26,7 @@ test('both comments open the chat, in the order of the likes', async () => {
 
   await sendComment(viewer, other, 'Same here!');
 
-  expect(await listMessages()).toMatchObject([
+  expect(await listStoredMessages(server)).toMatchObject([
     { senderId: other.id, body: 'Where to?', quotedText: QUOTED_PROMPT },
     { senderId: viewer.id, body: 'Same here!', quotedText: QUOTED_PROMPT },
   ]);
@@ -43,7 +39,7 @@ test('a retry posts no second message', async () => {
   await sendComment(viewer, other, 'Where to?');
   await sendComment(viewer, other, 'Where to?');
 
-  expect(await listMessages()).toHaveLength(1);
+  expect(await listStoredMessages(server)).toHaveLength(1);
 });
 
 test('a comment on a photo quotes its position', async () => {
@@ -77,7 +73,7 @@ test('rejects a pass with a comment', async () => {
 test('a flagged comment stores and spends nothing until the warning is confirmed', async () => {
   const { viewer, other } = await createViewerPair(server);
 
-  const response = await sendComment(viewer, other, ABUSIVE_TEXT);
+  const response = await sendComment(viewer, other, FLAGGED_MESSAGE);
 
   expect(response.json().code).toBe('warning_confirmation_required');
   expect((await viewer.get('/v1/discovery/cards')).json()).toMatchObject({
@@ -88,17 +84,17 @@ test('a flagged comment stores and spends nothing until the warning is confirmed
 
 test('a confirmed flagged comment becomes a flagged message', async () => {
   const { viewer, other } = await createViewerPair(server);
-  await sendComment(other, viewer, ABUSIVE_TEXT, { isWarningConfirmed: true });
+  await sendComment(other, viewer, FLAGGED_MESSAGE, { isWarningConfirmed: true });
 
   await sendSwipe(viewer, other, 'like');
 
-  expect(await listMessages()).toMatchObject([{ senderId: other.id, isFlagged: true }]);
+  expect(await listStoredMessages(server)).toMatchObject([{ senderId: other.id, isFlagged: true }]);
 });
 
 test('the liked-you list withholds a flagged comment', async () => {
   const { viewer, other } = await createViewerPair(server, { isPremium: true });
 
-  await sendComment(other, viewer, ABUSIVE_TEXT, { isWarningConfirmed: true });
+  await sendComment(other, viewer, FLAGGED_MESSAGE, { isWarningConfirmed: true });
 
   expect((await getReceivedLikes(viewer)).items).toMatchObject([{ comment: null }]);
 });

@@ -1,13 +1,17 @@
 import {
   buildPromptComment,
-  createMembers,
   createViewerPair,
   getReceivedLikes,
   readDiscoveryResponses,
   saveFilters,
   sendSwipe,
 } from '../../../test/discovery.ts';
-import { createMember, queryAsMember, type MemberOverrides } from '../../../test/factories.ts';
+import {
+  createMember,
+  createMembers,
+  queryAsMember,
+  type MemberOverrides,
+} from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

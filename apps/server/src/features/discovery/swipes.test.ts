@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import {
-  createMembers,
   createViewerPair,
   listCardIds,
   sendSwipe,
   waitForBlockedQuery,
 } from '../../../test/discovery.ts';
-import { createMember } from '../../../test/factories.ts';
+import { createMember, createMembers } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-function listMatches() {
+function listStoredMatches() {
   return server.database.selectFrom('matches').selectAll().execute();
 }
 
@@ -33,7 +32,9 @@ test.each([
 
   const response = await sendSwipe(viewer, other, secondKind);
 
-  expect(await listMatches()).toMatchObject([{ id: response.json().matchId, totalScore: 91 }]);
+  expect(await listStoredMatches()).toMatchObject([
+    { id: response.json().matchId, totalScore: 91 },
+  ]);
 });
 
 test.each([
@@ -45,7 +46,7 @@ test.each([
 
   const response = await sendSwipe(viewer, other, secondKind);
 
-  expect([response.statusCode, await listMatches()]).toEqual([200, []]);
+  expect([response.statusCode, await listStoredMatches()]).toEqual([200, []]);
 });
 
 test('100 pairs liking each other simultaneously get exactly 100 matches', async () => {
@@ -59,7 +60,7 @@ test('100 pairs liking each other simultaneously get exactly 100 matches', async
   );
 
   expect(responses.filter((response) => response.statusCode === 200)).toHaveLength(200);
-  expect(await listMatches()).toHaveLength(100);
+  expect(await listStoredMatches()).toHaveLength(100);
 });
 
 test('a retried like spends nothing', async () => {
@@ -88,7 +89,7 @@ test('a pass can later become a like', async () => {
 
   await sendSwipe(other, viewer, 'like');
 
-  expect(await listMatches()).toHaveLength(1);
+  expect(await listStoredMatches()).toHaveLength(1);
 });
 
 test('a delayed pass does not replace a like', async () => {
@@ -117,7 +118,7 @@ test('a like that overlaps the ban of its target creates no match', async () => 
   await waitForBlockedQuery(server);
   await ban.commit().execute();
 
-  expect([(await response).statusCode, await listMatches()]).toEqual([404, []]);
+  expect([(await response).statusCode, await listStoredMatches()]).toEqual([404, []]);
 });
 
 test('undoing a pass restores the card', async () => {

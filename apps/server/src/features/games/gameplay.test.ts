@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { GAME_KINDS } from '@overlap/domain';
-import { sendText } from '../../../test/chat.ts';
+import { listStoredMessages, sendText } from '../../../test/chat.ts';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
 import {
   buildStoryMove,
@@ -14,17 +14,13 @@ import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-function listMessages() {
-  return server.database.selectFrom('messages').selectAll().execute();
-}
-
 test.each(GAME_KINDS)('starting %s appends a game message', async (kind) => {
   const { member, matchId } = await createMatchedPair(server);
 
   const game = await createGame(member, matchId, SETUPS[kind]);
 
   expect(game).toMatchObject({ kind, state: 'open', nextPlayer: 'partner' });
-  expect(await listMessages()).toMatchObject([{ id: game.id, kind: 'game', body: '' }]);
+  expect(await listStoredMessages(server)).toMatchObject([{ id: game.id, kind: 'game', body: '' }]);
 });
 
 test('a move advances the change sequence of the message', async () => {
@@ -33,7 +29,7 @@ test('a move advances the change sequence of the message', async () => {
 
   await sendGameMove(partner, game, MOVES.roulette);
 
-  expect(await listMessages()).toMatchObject([{ sequence: 1, changeSequence: 2 }]);
+  expect(await listStoredMessages(server)).toMatchObject([{ sequence: 1, changeSequence: 2 }]);
 });
 
 test('an Emoji Story is done after four alternating turns', async () => {
@@ -65,7 +61,7 @@ test('an unknown promptId stores no message', async () => {
   const response = await sendGameSetup(member, matchId, { ...SETUPS.roulette, promptId: '\0' });
 
   expect(response.json().code).toBe('game_prompt_not_found');
-  expect(await listMessages()).toEqual([]);
+  expect(await listStoredMessages(server)).toEqual([]);
 });
 
 test('concurrent starts with one clientId create one game', async () => {
@@ -78,7 +74,7 @@ test('concurrent starts with one clientId create one game', async () => {
   ]);
 
   expect(secondResponse.json()).toEqual(firstResponse.json());
-  expect(await listMessages()).toHaveLength(1);
+  expect(await listStoredMessages(server)).toHaveLength(1);
 });
 
 test('rejects the clientId of a text message', async () => {
@@ -99,7 +95,7 @@ test('a retried move returns the same view and records no change', async () => {
   const secondResponse = await sendGameMove(partner, game, MOVES.roulette);
 
   expect(secondResponse.json()).toEqual(firstResponse.json());
-  expect(await listMessages()).toMatchObject([{ changeSequence: 2 }]);
+  expect(await listStoredMessages(server)).toMatchObject([{ changeSequence: 2 }]);
 });
 
 test('exactly one of three simultaneous guesses is stored', async () => {

@@ -1,5 +1,5 @@
 import type { GameSetup } from '@overlap/domain';
-import { fetchChanges, fetchMatch } from '../../../test/chat.ts';
+import { getChanges, getMatch } from '../../../test/chat.ts';
 import { createMatchedPair } from '../../../test/factories.ts';
 import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
@@ -18,9 +18,9 @@ async function recordResponderResponses(setup: GameSetup) {
     (await partner.get(`/v1/matches/${matchId}/messages`)).json(),
     (await partner.get(`/v1/matches/${matchId}/games/prompt-usage`)).json(),
     (await sendGameMove(partner, game, MOVES.emoji_story)).json(),
-    await fetchMatch(partner, matchId),
-    await fetchChanges(partner, matchId, null),
-    await fetchChanges(partner, matchId, 0),
+    await getMatch(partner, matchId),
+    await getChanges(partner, matchId, null),
+    await getChanges(partner, matchId, 0),
   ];
   return JSON.stringify(bodies).replace(URL_TIME_OR_UUID_PATTERN, '');
 }
@@ -74,6 +74,6 @@ test("the starter's changes hold the responder's answer", async () => {
 
   await sendGameMove(partner, game, MOVES.roulette);
 
-  const { changes } = await fetchChanges(member, matchId, 1);
+  const { changes } = await getChanges(member, matchId, 1);
   expect(changes[0].messages).toMatchObject([{ game: { partnerAnswer: MOVES.roulette.answer } }]);
 });

@@ -1,16 +1,13 @@
 import { FLAGGED_MESSAGE } from '../../../test/chat.ts';
 import { createMatchedPair } from '../../../test/factories.ts';
 import { createGame, sendGameMove, sendGameSetup, SETUPS } from '../../../test/games.ts';
+import { listFlaggedTexts } from '../../../test/moderation.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
 const FLAGGED_SETUP = { ...SETUPS.two_truths, statements: ['I sail', FLAGGED_MESSAGE, 'I bake'] };
 const FLAGGED_MOVE = { kind: 'roulette', answer: FLAGGED_MESSAGE } as const;
-
-function listFlaggedTexts() {
-  return server.database.selectFrom('flaggedTexts').selectAll().execute();
-}
 
 function listSessionStates() {
   return server.database.selectFrom('gameSessions').select('state').execute();
@@ -30,7 +27,7 @@ test('a confirmed flagged statement is queued for the moderators', async () => {
 
   await sendGameSetup(member, matchId, FLAGGED_SETUP, { isWarningConfirmed: true });
 
-  expect(await listFlaggedTexts()).toMatchObject([
+  expect(await listFlaggedTexts(server)).toMatchObject([
     {
       authorId: member.id,
       source: 'game',
@@ -57,5 +54,7 @@ test('a retried flagged answer is queued once', async () => {
   await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
   await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
 
-  expect(await listFlaggedTexts()).toMatchObject([{ authorId: partner.id, text: FLAGGED_MESSAGE }]);
+  expect(await listFlaggedTexts(server)).toMatchObject([
+    { authorId: partner.id, text: FLAGGED_MESSAGE },
+  ]);
 });

@@ -1,4 +1,5 @@
 import { MAX_HIDDEN_CONTACT_COUNT, SWIPE_KINDS } from '@overlap/domain';
+import { deleteUserRow } from '../../../test/accounts.ts';
 import {
   createViewerPair,
   listCardIds,
@@ -33,7 +34,7 @@ async function probeEveryRoute(viewer: TestMember, other: TestMember) {
 
 async function expectSameAsDeleted(viewer: TestMember, other: TestMember) {
   const responses = await probeEveryRoute(viewer, other);
-  await server.database.deleteFrom('users').where('id', '=', other.id).execute();
+  await deleteUserRow(server, other);
   expect(responses).toEqual(await probeEveryRoute(viewer, other));
 }
 

@@ -1,12 +1,9 @@
+import { deleteUserRow } from '../../../test/accounts.ts';
 import { createMatchedPair } from '../../../test/factories.ts';
 import { listJournalNotes, saveJournalNote } from '../../../test/journal.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
-
-async function purgeMember(userId: string) {
-  await server.database.deleteFrom('users').where('id', '=', userId).execute();
-}
 
 test('a note is unchanged after an unmatch', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
@@ -51,7 +48,7 @@ test("after the partner's purge a note has its text but no match or name", async
   const { member, partner, matchId } = await createMatchedPair(server);
   const note = (await saveJournalNote(member, matchId)).json();
 
-  await purgeMember(partner.id);
+  await deleteUserRow(server, partner);
 
   expect(await listJournalNotes(member)).toEqual([{ ...note, matchId: null, partnerName: null }]);
 });
@@ -59,7 +56,7 @@ test("after the partner's purge a note has its text but no match or name", async
 test('a note can be edited with the id of a purged match', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   const { id } = (await saveJournalNote(member, matchId)).json();
-  await purgeMember(partner.id);
+  await deleteUserRow(server, partner);
 
   const response = await saveJournalNote(member, matchId, { id, title: 'Edited' });
 
@@ -70,7 +67,7 @@ test("the author's purge deletes the notes", async () => {
   const { member, matchId } = await createMatchedPair(server);
   await saveJournalNote(member, matchId);
 
-  await purgeMember(member.id);
+  await deleteUserRow(server, member);
 
   expect(await server.database.selectFrom('journalNotes').selectAll().execute()).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteUserRow } from '../../../test/accounts.ts';
 import { sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
@@ -69,13 +70,21 @@ test("rejects the member's own id, in any case", async () => {
   expect(response.statusCode).toBe(400);
 });
 
-test('unblocking removes the block and leaves the match ended', async () => {
-  const { member, partner, matchId } = await createMatchedPair(server);
+test('unblocking removes the block', async () => {
+  const { member, partner } = await createMatchedPair(server);
   await member.post('/v1/blocks', { userId: partner.id });
 
   await member.delete(`/v1/blocks/${partner.id}`);
 
   expect((await member.get('/v1/blocks')).json().items).toEqual([]);
+});
+
+test('unblocking leaves the match ended', async () => {
+  const { member, partner, matchId } = await createMatchedPair(server);
+  await member.post('/v1/blocks', { userId: partner.id });
+
+  await member.delete(`/v1/blocks/${partner.id}`);
+
   expect((await sendText(partner, matchId, 'Hello')).statusCode).toBe(404);
 });
 
@@ -83,7 +92,7 @@ test("deleting the blocked member's account deletes the block", async () => {
   const { member, partner } = await createMatchedPair(server);
   await member.post('/v1/blocks', { userId: partner.id, name: partner.name });
 
-  await server.database.deleteFrom('users').where('id', '=', partner.id).execute();
+  await deleteUserRow(server, partner);
 
   expect((await member.get('/v1/blocks')).json().items).toEqual([]);
 });

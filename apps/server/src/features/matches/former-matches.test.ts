@@ -1,6 +1,7 @@
 import { sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
-import { endMatches, notifyMember } from '../../../test/notifications.ts';
+import { endMatches } from '../../../test/matches.ts';
+import { notifyMember } from '../../../test/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';
@@ -53,9 +54,7 @@ test.each(['unmatch', 'block', 'ban', 'deletion'] as const)(
 
 test('a former match keeps the name from its end, even after a later block', async () => {
   const { member, partner } = await createMatchedPair(server);
-  await runSystemTransaction(server.dependencies, (context) =>
-    endAllMatches(context, partner.id, 'ban'),
-  );
+  await endMatches(server, partner);
   await server.database.updateTable('profiles').set({ name: 'Renamed' }).execute();
 
   await member.post('/v1/blocks', { userId: partner.id });

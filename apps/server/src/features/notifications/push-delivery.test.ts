@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@overlap/domain';
+import { setUserStatus, signInDevice } from '../../../test/accounts.ts';
 import { createMatchedPair, createMember, type TestMember } from '../../../test/factories.ts';
-import { createHttpClient } from '../../../test/http-client.ts';
-import { endMatches, notifyMember, registerDevice } from '../../../test/notifications.ts';
+import { endMatches } from '../../../test/matches.ts';
+import { notifyMember, registerDevice } from '../../../test/notifications.ts';
+import { createRecordingLogger } from '../../../test/recording-logger.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
-import { runSystemTransaction } from '../../database/transaction.ts';
-import { createLogger } from '../../logger.ts';
-import { createSession } from '../auth/index.ts';
 
 const RETRYABLE_RESULT = { status: 'retryable', reason: 'ServiceUnavailable' } as const;
 
-const logLines: string[] = [];
-const server = await setUpTestServer({
-  logger: createLogger('warn', { write: (line) => logLines.push(line) }),
-});
+const { logger, logLines } = createRecordingLogger('warn');
+const server = await setUpTestServer({ logger });
 
 async function createMemberWithDevice() {
   const member = await createMember(server);
@@ -29,7 +26,7 @@ async function deliverNotification(
   await server.runDueJobs();
 }
 
-async function runJobsAfter(durationMs: number) {
+async function runJobsAfterDelay(durationMs: number) {
   server.clock.advanceTime(durationMs);
   await server.runDueJobs();
 }
@@ -107,7 +104,7 @@ test('a rejected push is not retried', async () => {
   server.pushSender.queuedResults = [{ status: 'rejected', reason: 'PayloadTooLarge' }];
 
   await deliverNotification(member);
-  await runJobsAfter(HOUR_MS);
+  await runJobsAfterDelay(HOUR_MS);
 
   expect(server.pushSender.pushes).toHaveLength(1);
 });
@@ -118,7 +115,7 @@ test('a failing push is retried 3 times', async () => {
 
   await deliverNotification(member);
   for (let hourCount = 0; hourCount < 5; hourCount++) {
-    await runJobsAfter(HOUR_MS);
+    await runJobsAfterDelay(HOUR_MS);
   }
 
   expect(server.pushSender.pushes).toHaveLength(4);
@@ -129,24 +126,21 @@ test('a retry waits for retryAfterSeconds', async () => {
   server.pushSender.queuedResults = [{ ...RETRYABLE_RESULT, retryAfterSeconds: 900 }];
   await deliverNotification(member);
 
-  await runJobsAfter(14 * MINUTE_MS);
+  await runJobsAfterDelay(14 * MINUTE_MS);
   const earlyAttemptCount = server.pushSender.pushes.length;
-  await runJobsAfter(MINUTE_MS);
+  await runJobsAfterDelay(MINUTE_MS);
 
   expect([earlyAttemptCount, server.pushSender.pushes.length]).toEqual([1, 2]);
 });
 
 test('a retry goes only to the device that failed', async () => {
   const member = await createMemberWithDevice();
-  const sessionToken = await runSystemTransaction(server.dependencies, (context) =>
-    createSession(context, member.id, 'Second phone'),
-  );
-  await registerDevice(createHttpClient(server.app, sessionToken), 'second-token');
+  await registerDevice(await signInDevice(server, member.identifier), 'second-token');
   server.pushSender.queuedResults = [RETRYABLE_RESULT];
 
   await deliverNotification(member);
   const [failedToken, deliveredToken] = listAttemptedTokens();
-  await runJobsAfter(HOUR_MS);
+  await runJobsAfterDelay(HOUR_MS);
 
   expect(listAttemptedTokens()).toEqual([failedToken, deliveredToken, failedToken]);
 });
@@ -168,14 +162,14 @@ test('a pending retry is dropped when its match ends', async () => {
   await deliverNotification(member, { type: 'new_message', matchId });
 
   await endMatches(server, member);
-  await runJobsAfter(HOUR_MS);
+  await runJobsAfterDelay(HOUR_MS);
 
   expect(server.pushSender.pushes).toHaveLength(1);
 });
 
 test('a deleting account receives no push', async () => {
   const member = await createMemberWithDevice();
-  await server.database.updateTable('users').set({ status: 'deleting' }).execute();
+  await setUserStatus(server, member, 'deleting');
 
   await deliverNotification(member);
 

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createMember } from '../../../test/factories.ts';
-import { CHAPTER_ANSWERS, putChapter } from '../../../test/profiles.ts';
+import { CHAPTER_ANSWERS, sendChapter } from '../../../test/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -14,7 +14,7 @@ test('accepts an 18th birthday that has begun only in the time zone of the membe
   server.clock.setTime(new Date('2030-05-09T20:00:00Z'));
   const member = await createMember(server, { timeZone: 'Pacific/Auckland' });
 
-  const response = await putChapter(member, 'basics', { birthdate: '2012-05-10' });
+  const response = await sendChapter(member, 'basics', { birthdate: '2012-05-10' });
 
   expect(response.statusCode).toBe(200);
 });
@@ -23,7 +23,7 @@ test('rejects an 18th birthday that has begun in UTC but not for the member', as
   server.clock.setTime(new Date('2030-05-10T02:00:00Z'));
   const member = await createMember(server, { timeZone: 'America/Los_Angeles' });
 
-  const response = await putChapter(member, 'basics', { birthdate: '2012-05-10' });
+  const response = await sendChapter(member, 'basics', { birthdate: '2012-05-10' });
 
   expect([response.statusCode, response.json().code]).toEqual([422, 'under_age']);
 });
@@ -31,7 +31,7 @@ test('rejects an 18th birthday that has begun in UTC but not for the member', as
 test('rejects a birthdate in year 0', async () => {
   const member = await createMember(server);
 
-  const response = await putChapter(member, 'basics', { birthdate: '0000-01-01' });
+  const response = await sendChapter(member, 'basics', { birthdate: '0000-01-01' });
 
   expect([response.statusCode, response.json().code]).toEqual([422, 'implausible_birthdate']);
 });

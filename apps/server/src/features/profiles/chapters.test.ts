@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { THREAT_MESSAGE } from '../../../test/chat.ts';
 import { createMember } from '../../../test/factories.ts';
 import { listPhotoIds, uploadPhoto } from '../../../test/photos.ts';
-import { CHAPTER_ANSWERS, putChapter } from '../../../test/profiles.ts';
+import { CHAPTER_ANSWERS, sendChapter } from '../../../test/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 const CHAPTERS = ['basics', 'about', 'lifestyle', 'values', 'goals'] as const;
 const [FIRST_PROMPT, ...OTHER_PROMPTS] = CHAPTER_ANSWERS.about.prompts;
-const THREAT = 'I will kill you';
 
 test('a new account has no saved chapter', async () => {
   const member = await createMember(server, { onboardingStep: 0 });
@@ -20,12 +20,12 @@ test('a new account has no saved chapter', async () => {
 test('saving the six chapters in order completes the profile', async () => {
   const member = await createMember(server, { onboardingStep: 0 });
 
-  await putChapter(member, 'basics');
+  await sendChapter(member, 'basics');
   await uploadPhoto(member);
   await uploadPhoto(member);
   await member.put('/v1/me/profile/photos', { photoIds: await listPhotoIds(member) });
   for (const chapter of CHAPTERS.slice(1)) {
-    await putChapter(member, chapter);
+    await sendChapter(member, chapter);
   }
 
   expect((await member.get('/v1/me/profile')).json()).toEqual({
@@ -39,7 +39,7 @@ test('saving the six chapters in order completes the profile', async () => {
 test('rejects a chapter before the previous one is complete', async () => {
   const member = await createMember(server, { onboardingStep: 3 });
 
-  const response = await putChapter(member, 'values');
+  const response = await sendChapter(member, 'values');
 
   expect([response.statusCode, response.json().code]).toEqual([409, 'earlier_chapter_incomplete']);
 });
@@ -47,7 +47,7 @@ test('rejects a chapter before the previous one is complete', async () => {
 test('a retried save advances onboardingStep once', async () => {
   const member = await createMember(server, { onboardingStep: 0 });
 
-  await Promise.all([putChapter(member, 'basics'), putChapter(member, 'basics')]);
+  await Promise.all([sendChapter(member, 'basics'), sendChapter(member, 'basics')]);
 
   expect((await member.get('/v1/me')).json().onboardingStep).toBe(1);
 });
@@ -55,7 +55,7 @@ test('a retried save advances onboardingStep once', async () => {
 test.each(CHAPTERS)('editing %s replaces its answers and keeps onboardingStep', async (chapter) => {
   const member = await createMember(server);
 
-  const response = await putChapter(member, chapter);
+  const response = await sendChapter(member, chapter);
 
   expect(response.json()).toMatchObject({ onboardingStep: 6, [chapter]: CHAPTER_ANSWERS[chapter] });
 });
@@ -90,7 +90,7 @@ test.each([
 ] as const)('rejects %s', async (_description, chapter, overrides) => {
   const member = await createMember(server);
 
-  const response = await putChapter(member, chapter, overrides);
+  const response = await sendChapter(member, chapter, overrides);
 
   expect([response.statusCode, response.json().code]).toEqual([400, 'invalid_request']);
 });
@@ -99,13 +99,13 @@ test('accepts a bio of 500 astral code points', async () => {
   const member = await createMember(server);
   const bio = '🌻'.repeat(500);
 
-  expect((await putChapter(member, 'about', { bio })).json().about.bio).toBe(bio);
+  expect((await sendChapter(member, 'about', { bio })).json().about.bio).toBe(bio);
 });
 
 test('rejects a cityId outside the city list', async () => {
   const member = await createMember(server);
 
-  const response = await putChapter(member, 'goals', { cityId: 1 });
+  const response = await sendChapter(member, 'goals', { cityId: 1 });
 
   expect([response.statusCode, response.json().code]).toEqual([422, 'unknown_city']);
 });
@@ -116,31 +116,31 @@ test.each([
 ])('accepts social protection with %s', async (_description, overrides) => {
   const member = await createMember(server);
 
-  expect((await putChapter(member, 'goals', overrides)).json().goals).toMatchObject(overrides);
+  expect((await sendChapter(member, 'goals', overrides)).json().goals).toMatchObject(overrides);
 });
 
 test('clears the social protection opt-in without that goal', async () => {
   const member = await createMember(server);
 
-  const response = await putChapter(member, 'goals', { isSocialProtectionDiscoverable: true });
+  const response = await sendChapter(member, 'goals', { isSocialProtectionDiscoverable: true });
 
   expect(response.json().goals.isSocialProtectionDiscoverable).toBe(false);
 });
 
 test.each([
-  ['name', 'basics', THREAT],
-  ['genderDescription', 'basics', THREAT],
-  ['orientation', 'basics', THREAT],
-  ['bio', 'about', THREAT],
-  ['prompts', 'about', [{ ...FIRST_PROMPT, answer: THREAT }, ...OTHER_PROMPTS]],
+  ['name', 'basics', THREAT_MESSAGE],
+  ['genderDescription', 'basics', THREAT_MESSAGE],
+  ['orientation', 'basics', THREAT_MESSAGE],
+  ['bio', 'about', THREAT_MESSAGE],
+  ['prompts', 'about', [{ ...FIRST_PROMPT, answer: THREAT_MESSAGE }, ...OTHER_PROMPTS]],
 ] as const)('queues flagged text in %s for the moderators', async (field, chapter, value) => {
   const member = await createMember(server);
 
-  await putChapter(member, chapter, { [field]: value });
+  await sendChapter(member, chapter, { [field]: value });
 
   const rows = await server.database
     .selectFrom('flaggedTexts')
     .select(['source', 'text'])
     .execute();
-  expect(rows).toEqual([{ source: 'profile', text: THREAT }]);
+  expect(rows).toEqual([{ source: 'profile', text: THREAT_MESSAGE }]);
 });

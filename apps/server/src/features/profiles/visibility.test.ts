@@ -1,5 +1,5 @@
 import { createMember } from '../../../test/factories.ts';
-import { putChapter } from '../../../test/profiles.ts';
+import { sendChapter } from '../../../test/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -15,7 +15,7 @@ test('changes only the setting in the request', async () => {
 test('editing the basics chapter keeps the visibility settings', async () => {
   const member = await createMember(server, { isDiscoverable: false, isIncognito: true });
 
-  const response = await putChapter(member, 'basics');
+  const response = await sendChapter(member, 'basics');
 
   expect(response.json()).toMatchObject({ isDiscoverable: false, isIncognito: true });
 });

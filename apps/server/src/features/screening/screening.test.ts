@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { sendText } from '../../../test/chat.ts';
-import { createMatchedPair, createMember } from '../../../test/factories.ts';
+import { getCurrentUser } from '../../../test/accounts.ts';
 import {
-  getCurrentUser,
-  INSULT,
-  STATISTICALLY_FLAGGED_TEXT,
-  THREAT,
-} from '../../../test/moderation.ts';
-import { putChapter } from '../../../test/profiles.ts';
+  FLAGGED_MESSAGE,
+  sendText,
+  STATISTICALLY_FLAGGED_MESSAGE,
+  THREAT_MESSAGE,
+} from '../../../test/chat.ts';
+import { createMatchedPair, createMember } from '../../../test/factories.ts';
+import { listFlaggedTexts } from '../../../test/moderation.ts';
+import { sendChapter } from '../../../test/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
-
-function selectFlaggedTexts() {
-  return server.database.selectFrom('flaggedTexts').selectAll().execute();
-}
 
 test('respectful text is not queued, even with a confirmed warning', async () => {
   const { member, matchId } = await createMatchedPair(server);
@@ -24,12 +21,12 @@ test('respectful text is not queued, even with a confirmed warning', async () =>
   });
 
   expect(response.statusCode).toBe(200);
-  expect(await selectFlaggedTexts()).toEqual([]);
+  expect(await listFlaggedTexts(server)).toEqual([]);
 });
 
 test.each([
-  { text: INSULT, hasImmediatePenalty: true },
-  { text: STATISTICALLY_FLAGGED_TEXT, hasImmediatePenalty: false },
+  { text: FLAGGED_MESSAGE, hasImmediatePenalty: true },
+  { text: STATISTICALLY_FLAGGED_MESSAGE, hasImmediatePenalty: false },
 ])(
   'flagged text requires confirmation, with hasImmediatePenalty $hasImmediatePenalty',
   async ({ text, hasImmediatePenalty }) => {
@@ -45,9 +42,9 @@ test.each([
 test('unconfirmed text is neither queued nor penalized', async () => {
   const { member, matchId } = await createMatchedPair(server);
 
-  await sendText(member, matchId, INSULT);
+  await sendText(member, matchId, FLAGGED_MESSAGE);
 
-  expect(await selectFlaggedTexts()).toEqual([]);
+  expect(await listFlaggedTexts(server)).toEqual([]);
   expect((await getCurrentUser(member)).trustScore).toBe(50);
 });
 
@@ -55,7 +52,7 @@ test('a flagged message costs 5 points once, however often it is retried', async
   const { member, matchId } = await createMatchedPair(server);
   const options = { clientId: randomUUID(), isWarningConfirmed: true };
 
-  await Promise.all([1, 2, 3].map(() => sendText(member, matchId, INSULT, options)));
+  await Promise.all([1, 2, 3].map(() => sendText(member, matchId, FLAGGED_MESSAGE, options)));
 
   expect((await getCurrentUser(member)).trustScore).toBe(45);
 });
@@ -63,25 +60,27 @@ test('a flagged message costs 5 points once, however often it is retried', async
 test('text flagged only by the model is queued without a penalty', async () => {
   const { member, matchId } = await createMatchedPair(server);
 
-  await sendText(member, matchId, STATISTICALLY_FLAGGED_TEXT, { isWarningConfirmed: true });
+  await sendText(member, matchId, STATISTICALLY_FLAGGED_MESSAGE, { isWarningConfirmed: true });
 
-  expect(await selectFlaggedTexts()).toMatchObject([{ categories: ['statistical'] }]);
+  expect(await listFlaggedTexts(server)).toMatchObject([{ categories: ['statistical'] }]);
   expect((await getCurrentUser(member)).trustScore).toBe(50);
 });
 
 test('a threat is queued as urgent', async () => {
   const { member, matchId } = await createMatchedPair(server);
 
-  await sendText(member, matchId, THREAT, { isWarningConfirmed: true });
+  await sendText(member, matchId, THREAT_MESSAGE, { isWarningConfirmed: true });
 
-  expect(await selectFlaggedTexts()).toMatchObject([{ text: THREAT, isUrgent: true }]);
+  expect(await listFlaggedTexts(server)).toMatchObject([{ text: THREAT_MESSAGE, isUrgent: true }]);
 });
 
 test('flagged profile text is queued once, however often it is saved', async () => {
   const member = await createMember(server);
 
-  await putChapter(member, 'about', { bio: INSULT });
-  await putChapter(member, 'about', { bio: INSULT });
+  await sendChapter(member, 'about', { bio: FLAGGED_MESSAGE });
+  await sendChapter(member, 'about', { bio: FLAGGED_MESSAGE });
 
-  expect(await selectFlaggedTexts()).toMatchObject([{ source: 'profile', text: INSULT }]);
+  expect(await listFlaggedTexts(server)).toMatchObject([
+    { source: 'profile', text: FLAGGED_MESSAGE },
+  ]);
 });

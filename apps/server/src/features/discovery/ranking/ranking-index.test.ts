@@ -1,11 +1,11 @@
 import { sql, type KyselyPlugin } from 'kysely';
+import { createViewerPair, listCardIds, waitForBlockedQuery } from '../../../../test/discovery.ts';
 import {
+  createMember,
   createMembers,
-  createViewerPair,
-  listCardIds,
-  waitForBlockedQuery,
-} from '../../../../test/discovery.ts';
-import { createMember, getCityId, type TestMember } from '../../../../test/factories.ts';
+  getCityId,
+  type TestMember,
+} from '../../../../test/factories.ts';
 import { createHttpClient } from '../../../../test/http-client.ts';
 import { createRecordingLogger } from '../../../../test/recording-logger.ts';
 import { setUpTestServer, startTestServer, type TestServer } from '../../../../test/test-server.ts';

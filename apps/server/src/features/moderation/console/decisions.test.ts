@@ -1,16 +1,15 @@
+import { deleteUserRow, getCurrentUser } from '../../../../test/accounts.ts';
 import { createMember, queryAsMember } from '../../../../test/factories.ts';
+import type { HttpClient } from '../../../../test/http-client.ts';
 import {
   createModerator,
   decideFirstCase,
   DECISION_REASON,
-  getCurrentUser,
   getFirstCasePath,
   listCaseIds,
-  purgeUser,
-  selectNotifications,
   sendDecision,
 } from '../../../../test/moderation.ts';
-import type { HttpClient } from '../../../../test/http-client.ts';
+import { listStoredNotifications } from '../../../../test/notifications.ts';
 import { listPhotoIds, uploadPhoto } from '../../../../test/photos.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
@@ -39,7 +38,7 @@ test('a rejection gives the owner the reason', async () => {
 
   await decideFirstCase(moderator, 'photo', 'reject');
 
-  expect(await selectNotifications(server, member)).toEqual([
+  expect(await listStoredNotifications(server, member)).toEqual([
     { type: 'photo_rejected', reason: DECISION_REASON },
   ]);
 });
@@ -138,7 +137,7 @@ test("an audit entry outlives its moderator's purge", async () => {
   const { moderator } = await createPhotoCase();
   await decideFirstCase(moderator, 'photo', 'approve');
 
-  await purgeUser(server, moderator);
+  await deleteUserRow(server, moderator);
 
   expect(await listAuditEntries(await createModerator(server))).toMatchObject([
     { moderatorName: null },

@@ -1,5 +1,5 @@
 import { CASE_KINDS, DAY_MS, type CaseKind } from '@overlap/domain';
-import { sendText } from '../../../../test/chat.ts';
+import { FLAGGED_MESSAGE, sendText, THREAT_MESSAGE } from '../../../../test/chat.ts';
 import {
   createMatch,
   createMatchedPair,
@@ -13,21 +13,19 @@ import {
   DECISION_REASON,
   getFirstCase,
   getFirstCasePath,
-  INSULT,
   listCaseIds,
   sendDecision,
   sendReport,
   submitVerification,
-  THREAT,
 } from '../../../../test/moderation.ts';
 import { uploadPhoto } from '../../../../test/photos.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-async function sendInsult(sender: TestMember, recipient: TestMember) {
+async function sendFlaggedMessage(sender: TestMember, recipient: TestMember) {
   const matchId = await createMatch(server, sender, recipient);
-  return sendText(sender, matchId, INSULT, { isWarningConfirmed: true });
+  return sendText(sender, matchId, FLAGGED_MESSAGE, { isWarningConfirmed: true });
 }
 
 test.each(CASE_KINDS)('a member cannot read queue %s', async (caseKind) => {
@@ -40,7 +38,7 @@ test('counts the open and the urgent cases of each queue', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   await sendReport(member, partner);
   await sendReport(member, partner, { reason: 'underage' });
-  await sendText(partner, matchId, THREAT, { isWarningConfirmed: true });
+  await sendText(partner, matchId, THREAT_MESSAGE, { isWarningConfirmed: true });
   await uploadPhoto(member);
   await submitVerification(member);
   const moderator = await createModerator(server);
@@ -76,7 +74,7 @@ test('pages list urgent cases first and then the oldest', async () => {
   ]);
 });
 
-test("a case shows the member's standing and history", async () => {
+test("a case shows the member's status and history", async () => {
   const member = await createMember(server, { name: 'Ana', photoStates: ['pending'] });
   const { moderator } = await actionReport(server, member, 'warn');
 
@@ -101,8 +99,16 @@ const OWN_CASES: [string, CaseKind, CaseFactory][] = [
   ['their selfie', 'verification', (moderator) => submitVerification(moderator)],
   ['a report by them', 'report', (moderator, member) => sendReport(moderator, member)],
   ['a report about them', 'report', (moderator, member) => sendReport(member, moderator)],
-  ['a message by them', 'flagged_text', (moderator, member) => sendInsult(moderator, member)],
-  ['a message to them', 'flagged_text', (moderator, member) => sendInsult(member, moderator)],
+  [
+    'a message by them',
+    'flagged_text',
+    (moderator, member) => sendFlaggedMessage(moderator, member),
+  ],
+  [
+    'a message to them',
+    'flagged_text',
+    (moderator, member) => sendFlaggedMessage(member, moderator),
+  ],
 ];
 
 test.each(OWN_CASES)(

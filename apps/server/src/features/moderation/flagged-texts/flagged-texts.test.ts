@@ -1,41 +1,39 @@
-import { sendText } from '../../../../test/chat.ts';
-import { sendSwipe } from '../../../../test/discovery.ts';
+import { getCurrentUser } from '../../../../test/accounts.ts';
+import { FLAGGED_MESSAGE, sendText, STATISTICALLY_FLAGGED_MESSAGE } from '../../../../test/chat.ts';
+import { buildPromptComment, sendSwipe } from '../../../../test/discovery.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
 import {
   createModerator,
   decideFirstCase,
   DECISION_REASON,
-  getCurrentUser,
   getFirstCase,
-  INSULT,
   listCaseIds,
-  selectNotifications,
-  STATISTICALLY_FLAGGED_TEXT,
 } from '../../../../test/moderation.ts';
-import { CHAPTER_ANSWERS, putChapter } from '../../../../test/profiles.ts';
+import { listStoredNotifications } from '../../../../test/notifications.ts';
+import { CHAPTER_ANSWERS, sendChapter } from '../../../../test/profiles.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 import type { EvidenceMessage } from '../evidence-schemas.ts';
 
 const server = await setUpTestServer();
 
-async function createFlaggedMessage(text = INSULT) {
+async function createFlaggedMessage(text = FLAGGED_MESSAGE) {
   const { member, matchId } = await createMatchedPair(server);
   await sendText(member, matchId, text, { isWarningConfirmed: true });
   return { member, moderator: await createModerator(server) };
 }
 
 test.each([
-  { flagSource: 'a rule', text: INSULT, action: 'approve', expectedScore: 50 },
-  { flagSource: 'a rule', text: INSULT, action: 'reject', expectedScore: 45 },
+  { flagSource: 'a rule', text: FLAGGED_MESSAGE, action: 'approve', expectedScore: 50 },
+  { flagSource: 'a rule', text: FLAGGED_MESSAGE, action: 'reject', expectedScore: 45 },
   {
     flagSource: 'the model',
-    text: STATISTICALLY_FLAGGED_TEXT,
+    text: STATISTICALLY_FLAGGED_MESSAGE,
     action: 'approve',
     expectedScore: 50,
   },
   {
     flagSource: 'the model',
-    text: STATISTICALLY_FLAGGED_TEXT,
+    text: STATISTICALLY_FLAGGED_MESSAGE,
     action: 'reject',
     expectedScore: 45,
   },
@@ -57,7 +55,7 @@ test.each(['reject', 'warn'] as const)(
 
     await decideFirstCase(moderator, 'flagged_text', action);
 
-    expect(await selectNotifications(server, member)).toEqual([
+    expect(await listStoredNotifications(server, member)).toEqual([
       { type: 'account_updated', reason: DECISION_REASON },
     ]);
   },
@@ -67,7 +65,7 @@ test('the case shows 10 messages before the flagged one and 5 after it', async (
   const { member, partner, matchId } = await createMatchedPair(server);
   for (let index = 0; index < 20; index++) {
     await (index === 12
-      ? sendText(member, matchId, INSULT, { isWarningConfirmed: true })
+      ? sendText(member, matchId, FLAGGED_MESSAGE, { isWarningConfirmed: true })
       : sendText(partner, matchId, 'Hello'));
   }
 
@@ -102,7 +100,7 @@ test.each(['approve', 'reject'] as const)(
   'action %s on profile text changes no points',
   async (action) => {
     const member = await createMember(server);
-    await putChapter(member, 'about', { bio: INSULT });
+    await sendChapter(member, 'about', { bio: FLAGGED_MESSAGE });
 
     await decideFirstCase(await createModerator(server), 'flagged_text', action);
 
@@ -111,39 +109,42 @@ test.each(['approve', 'reject'] as const)(
 );
 
 test.each([
-  { field: 'name', chapter: 'basics', value: INSULT },
-  { field: 'genderDescription', chapter: 'basics', value: INSULT },
-  { field: 'orientation', chapter: 'basics', value: INSULT },
-  { field: 'bio', chapter: 'about', value: INSULT },
+  { field: 'name', chapter: 'basics', value: FLAGGED_MESSAGE },
+  { field: 'genderDescription', chapter: 'basics', value: FLAGGED_MESSAGE },
+  { field: 'orientation', chapter: 'basics', value: FLAGGED_MESSAGE },
+  { field: 'bio', chapter: 'about', value: FLAGGED_MESSAGE },
   {
     field: 'prompts',
     chapter: 'about',
-    value: CHAPTER_ANSWERS.about.prompts.with(0, { promptId: 'rainy_day', answer: INSULT }),
+    value: CHAPTER_ANSWERS.about.prompts.with(0, {
+      promptId: 'rainy_day',
+      answer: FLAGGED_MESSAGE,
+    }),
   },
 ] as const)('rejected text is removed from $field', async ({ field, chapter, value }) => {
   const member = await createMember(server);
-  await putChapter(member, chapter, { [field]: value });
+  await sendChapter(member, chapter, { [field]: value });
 
   await decideFirstCase(await createModerator(server), 'flagged_text', 'reject');
 
   const response = await member.get('/v1/me/profile');
   expect(response.statusCode).toBe(200);
-  expect(response.body).not.toContain(INSULT);
+  expect(response.body).not.toContain(FLAGGED_MESSAGE);
 });
 
 test('rejected profile text cannot be saved again', async () => {
   const member = await createMember(server);
-  await putChapter(member, 'about', { bio: INSULT });
+  await sendChapter(member, 'about', { bio: FLAGGED_MESSAGE });
   await decideFirstCase(await createModerator(server), 'flagged_text', 'reject');
 
-  const response = await putChapter(member, 'about', { bio: INSULT });
+  const response = await sendChapter(member, 'about', { bio: FLAGGED_MESSAGE });
 
   expect(response.json().code).toBe('profile_text_rejected');
 });
 
 async function createLikeCommentRecipient() {
   const recipient = await createModerator(server);
-  const comment = { subject: 'prompt', promptId: 'perfect_sunday', text: INSULT };
+  const comment = buildPromptComment(FLAGGED_MESSAGE);
   await sendSwipe(await createMember(server), recipient, 'like', {
     comment,
     isWarningConfirmed: true,

@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { getCurrentUser, setUserStatus } from '../../../../test/accounts.ts';
 import { insertHistory, sendText } from '../../../../test/chat.ts';
 import { createProposedDate } from '../../../../test/date-plans.ts';
-import { sendSwipe } from '../../../../test/discovery.ts';
+import { buildPromptComment, sendSwipe } from '../../../../test/discovery.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
 import { createGame, sendGameMove, SETUPS } from '../../../../test/games.ts';
 import { saveJournalNote } from '../../../../test/journal.ts';
 import {
   createModerator,
   decideFirstCase,
-  getCurrentUser,
   getFirstCase,
   listCaseIds,
-  markDeleting,
-  selectNotifications,
   sendReport,
 } from '../../../../test/moderation.ts';
+import { listStoredNotifications } from '../../../../test/notifications.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 import { runSystemTransaction } from '../../../database/transaction.ts';
 import type { EvidenceMessage } from '../evidence-schemas.ts';
@@ -133,7 +132,7 @@ test.each(['reporter', 'target'])(
 test('a member who requested deletion can be reported', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   await sendText(partner, matchId, 'Hello');
-  await markDeleting(server, partner);
+  await setUserStatus(server, partner, 'deleting');
 
   await sendReport(member, partner);
 
@@ -166,9 +165,10 @@ test('the evidence holds both answers of a roulette', async () => {
 });
 
 test('the evidence holds the comment on an unmatched like', async () => {
-  const [member, liker] = [await createMember(server), await createMember(server)];
+  const member = await createMember(server);
+  const liker = await createMember(server);
   await sendSwipe(liker, member, 'like', {
-    comment: { subject: 'prompt', promptId: 'perfect_sunday', text: 'Hello' },
+    comment: buildPromptComment('Hello'),
   });
 
   await sendReport(member, liker);
@@ -222,7 +222,7 @@ test('a decision notifies the reporter without its reason', async () => {
 
   await decideFirstCase(await createModerator(server), 'report', 'warn');
 
-  expect(await selectNotifications(server, member)).toEqual([
+  expect(await listStoredNotifications(server, member)).toEqual([
     { type: 'report_reviewed', reason: null },
   ]);
 });

@@ -1,3 +1,4 @@
+import { deleteUserRow, getCurrentUser } from '../../../../test/accounts.ts';
 import { sendText } from '../../../../test/chat.ts';
 import { createMatchedPair, createMember, type TestMember } from '../../../../test/factories.ts';
 import {
@@ -5,10 +6,8 @@ import {
   decideFirstCase,
   DECISION_REASON,
   getActiveSanctions,
-  getCurrentUser,
   getFirstCase,
   listCaseIds,
-  purgeUser,
 } from '../../../../test/moderation.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
@@ -128,7 +127,7 @@ test('reports from before a reversal do not count toward another ban', async () 
 test('a reversal releases the identifier', async () => {
   const { member, moderator } = await createBannedMember();
   await decideFirstCase(moderator, 'ban', 'reverse_ban');
-  await purgeUser(server, member);
+  await deleteUserRow(server, member);
 
   const newMember = await createMember(server, { identifier: member.identifier });
 

@@ -1,5 +1,6 @@
 import { SOCKET_CLOSE_CODES } from '@overlap/domain';
-import { sendText } from '../../../../test/chat.ts';
+import { deleteUserRow, getCurrentUser, setUserStatus } from '../../../../test/accounts.ts';
+import { FLAGGED_MESSAGE, sendText } from '../../../../test/chat.ts';
 import { createMatchedPair, createMember, type TestMember } from '../../../../test/factories.ts';
 import {
   actionReport,
@@ -7,13 +8,9 @@ import {
   decideFirstCase,
   DECISION_REASON,
   getActiveSanctions,
-  getCurrentUser,
   getFirstCase,
   getFirstCasePath,
-  INSULT,
   listCaseIds,
-  markDeleting,
-  purgeUser,
   sendDecision,
   sendReport,
 } from '../../../../test/moderation.ts';
@@ -112,12 +109,12 @@ test('three reports actioned concurrently ban once', async () => {
   expect(responses.filter((response) => response.json().sanctionKind === 'ban')).toHaveLength(1);
 });
 
-test('strikes and their points stand after the purge of their reporters and moderators', async () => {
+test('strikes and their points persist after the purge of their reporters and moderators', async () => {
   const member = await createMember(server);
   for (let index = 0; index < 3; index++) {
     const { reporter, moderator } = await actionReport(server, member, 'warn');
-    await purgeUser(server, reporter);
-    await purgeUser(server, moderator);
+    await deleteUserRow(server, reporter);
+    await deleteUserRow(server, moderator);
   }
 
   expect(await getCurrentUser(member)).toMatchObject({ status: 'banned', trustScore: 5 });
@@ -150,7 +147,7 @@ test('a ban does not deadlock with flagged messages that the member is sending',
   const responses = await Promise.all([
     sendDecision(moderator, casePath, 'ban'),
     ...Array.from({ length: 20 }, () =>
-      sendText(member, matchId, INSULT, { isWarningConfirmed: true }),
+      sendText(member, matchId, FLAGGED_MESSAGE, { isWarningConfirmed: true }),
     ),
   ]);
 
@@ -173,7 +170,7 @@ test.each(['warn', 'ban'] as const)(
 
 test('a ban does not cancel a deletion request', async () => {
   const member = await createMember(server);
-  await markDeleting(server, member);
+  await setUserStatus(server, member, 'deleting');
 
   await actionReport(server, member, 'ban');
 
@@ -182,9 +179,9 @@ test('a ban does not cancel a deletion request', async () => {
 
 test('a member banned after requesting deletion cannot sign up again', async () => {
   const member = await createMember(server);
-  await markDeleting(server, member);
+  await setUserStatus(server, member, 'deleting');
   await actionReport(server, member, 'ban');
-  await purgeUser(server, member);
+  await deleteUserRow(server, member);
 
   await expect(createMember(server, { identifier: member.identifier })).rejects.toMatchObject({
     code: 'account_banned',

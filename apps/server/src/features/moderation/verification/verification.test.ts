@@ -1,13 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@overlap/domain';
+import { deleteUserRow, getCurrentUser } from '../../../../test/accounts.ts';
 import { createMember, queryAsMember, type TestMember } from '../../../../test/factories.ts';
 import {
   createModerator,
   decideFirstCase,
   DECISION_REASON,
-  getCurrentUser,
   getFirstCase,
   getFirstCasePath,
-  purgeUser,
   requestPose,
   sendDecision,
   submitVerification,
@@ -20,7 +19,7 @@ const server = await setUpTestServer();
 
 const POSE_LIFETIME_MS = 10 * MINUTE_MS;
 
-async function getStatus(member: TestMember) {
+async function getVerificationStatus(member: TestMember) {
   return (await member.get('/v1/verifications/current')).json();
 }
 
@@ -123,12 +122,19 @@ test('a member cannot approve their own verification in the database', async () 
   ).rejects.toThrow('row-level security');
 });
 
-test('the case shows the pose and a readable selfie', async () => {
+test('the case shows the pose', async () => {
   const { pose } = await submitVerification(await createMember(server));
 
   const { evidence } = await getFirstCase(await createModerator(server), 'verification');
 
   expect(evidence.pose).toBe(pose);
+});
+
+test('the case has a readable selfie', async () => {
+  await submitVerification(await createMember(server));
+
+  const { evidence } = await getFirstCase(await createModerator(server), 'verification');
+
   expect((await server.anonymous.get(evidence.selfie.url)).statusCode).toBe(200);
 });
 
@@ -169,7 +175,10 @@ test('the member reads why the selfie was rejected', async () => {
 
   await decideVerification(member, 'reject');
 
-  expect(await getStatus(member)).toEqual({ state: 'rejected', rejectionReason: DECISION_REASON });
+  expect(await getVerificationStatus(member)).toEqual({
+    state: 'rejected',
+    rejectionReason: DECISION_REASON,
+  });
 });
 
 test('a member can try again after a rejection', async () => {
@@ -178,7 +187,7 @@ test('a member can try again after a rejection', async () => {
 
   await submitVerification(member);
 
-  expect((await getStatus(member)).state).toBe('pending');
+  expect((await getVerificationStatus(member)).state).toBe('pending');
 });
 
 test.each(['approve', 'reject'] as const)('action %s deletes the selfie', async (action) => {
@@ -204,7 +213,7 @@ test('verification holds while one compared photo remains', async () => {
 
   await deletePhotos(member, (await listPhotoIds(member)).slice(1));
 
-  expect((await getStatus(member)).state).toBe('approved');
+  expect((await getVerificationStatus(member)).state).toBe('approved');
 });
 
 test('verification and its points lapse when only newer photos remain', async () => {
@@ -214,7 +223,7 @@ test('verification and its points lapse when only newer photos remain', async ()
 
   await deletePhotos(member, comparedPhotoIds);
 
-  expect((await getStatus(member)).state).toBe('lapsed');
+  expect((await getVerificationStatus(member)).state).toBe('lapsed');
   expect(await getCurrentUser(member)).toMatchObject({ isVerified: false, trustScore: 50 });
 });
 
@@ -229,7 +238,7 @@ test('verifying again after a lapse restores the points', async () => {
 });
 
 test('the purge of a verified member leaves no trust adjustment', async () => {
-  await purgeUser(server, await createVerifiedMember());
+  await deleteUserRow(server, await createVerifiedMember());
 
   expect(await server.database.selectFrom('trustAdjustments').selectAll().execute()).toEqual([]);
 });
