@@ -1,14 +1,19 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { LightMyRequestResponse } from 'fastify';
-import { addIdentifier, advanceDays, getSessionId, requestCode, signInDevice } from './accounts.ts';
-import { addAd } from './ads.ts';
-import { FLAGGED_MESSAGE, sendText } from './chat.ts';
-import { buildProposal, buildSlot, sendProposal } from './date-plans.ts';
-import { buildPromptComment, saveFilters, sendSwipe } from './discovery.ts';
 import { createMember, type MatchedPair, type TestMember } from './factories.ts';
-import { createGame, MOVES, sendGameMove, SETUPS } from './games.ts';
-import { requireSuccess } from './http-client.ts';
-import { saveJournalNote } from './journal.ts';
+import {
+  addIdentifier,
+  advanceDays,
+  getSessionId,
+  requestCode,
+  signInDevice,
+} from './features/accounts.ts';
+import { addAd } from './features/ads.ts';
+import { FLAGGED_MESSAGE, sendText } from './features/chat.ts';
+import { buildProposal, buildSlot, sendProposal } from './features/date-plans.ts';
+import { buildPromptComment, saveFilters, sendSwipe } from './features/discovery.ts';
+import { createGame, GAME_MOVES, GAME_SETUPS, sendGameMove } from './features/games.ts';
+import { saveJournalNote } from './features/journal.ts';
 import {
   createModerator,
   decideFirstCase,
@@ -16,11 +21,12 @@ import {
   listCaseIds,
   sendReport,
   submitVerification,
-} from './moderation.ts';
-import { registerDevice } from './notifications.ts';
-import { listPhotoIds, uploadPhoto } from './photos.ts';
-import { CHAPTER_ANSWERS, sendChapter } from './profiles.ts';
-import { sendEvent } from './telemetry.ts';
+} from './features/moderation.ts';
+import { registerDevice } from './features/notifications.ts';
+import { listPhotoIds, uploadPhoto } from './features/photos.ts';
+import { CHAPTER_ANSWERS, sendChapter } from './features/profiles.ts';
+import { sendEvent } from './features/telemetry.ts';
+import { requireSuccess } from './http-client.ts';
 import type { TestServer } from './test-server.ts';
 
 export const MEMBER_COMMENT = 'Where do you walk?';
@@ -83,8 +89,8 @@ async function exerciseChat({ member, partner, matchId }: MatchedPair) {
   const messageId = await getResponseId(sendText(member, matchId, MEMBER_MESSAGE));
   await requireSuccess(sendText(partner, matchId, PARTNER_MESSAGE));
   await requireSuccess(sendText(member, matchId, FLAGGED_MESSAGE, { isWarningConfirmed: true }));
-  const game = await createGame(member, matchId, SETUPS.roulette);
-  await requireSuccess(sendGameMove(partner, game, MOVES.roulette));
+  const game = await createGame(member, matchId, GAME_SETUPS.roulette);
+  await requireSuccess(sendGameMove(partner, game, GAME_MOVES.roulette));
   await requireSuccess(saveJournalNote(partner, matchId, { body: PARTNER_NOTE }));
   return {
     messageId,

@@ -5,7 +5,7 @@ export const SESSION_ID = '00000000-0000-4000-8000-000000000020';
 export const STARTER_ID = FIRST_USER_ID;
 export const RESPONDER_ID = SECOND_USER_ID;
 
-export const SETUPS = {
+export const GAME_SETUPS = {
   two_truths: { kind: 'two_truths', statements: ['I sail', 'I juggle', 'I bake'], lieIndex: 1 },
   this_or_that: { kind: 'this_or_that', promptId: 'this_or_that_1', optionIndex: 0 },
   would_you_rather: { kind: 'would_you_rather', promptId: 'rather_1', optionIndex: 0 },
@@ -14,7 +14,7 @@ export const SETUPS = {
 } satisfies Record<GameKind, GameSetup>;
 
 /** The responder's first move in each game. */
-export const MOVES = {
+export const GAME_MOVES = {
   two_truths: { kind: 'two_truths', guessIndex: 0 },
   this_or_that: { kind: 'this_or_that', optionIndex: 0 },
   would_you_rather: { kind: 'would_you_rather', optionIndex: 1 },
@@ -30,7 +30,7 @@ export function buildSession(setup: GameSetup) {
 }
 
 export function buildAnsweredSession(kind: GameKind) {
-  return applyGameMove(buildSession(SETUPS[kind]), RESPONDER_ID, MOVES[kind]);
+  return applyGameMove(buildSession(GAME_SETUPS[kind]), RESPONDER_ID, GAME_MOVES[kind]);
 }
 
 export function buildStoryMove(turnIndex: number, emoji = '👽') {

@@ -2,7 +2,7 @@ import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { addAd } from '../../../apps/server/test/ads.ts';
+import { addAd } from '../../../apps/server/test/features/ads.ts';
 import type { Scenario } from '../scenario.ts';
 
 const AD_IMAGE_SVG = `<svg width="1080" height="1080" viewBox="0 0 100 100">

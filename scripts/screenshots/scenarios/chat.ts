@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@overlap/domain';
-import { FLAGGED_MESSAGE, sendText } from '../../../apps/server/test/chat.ts';
-import { buildProposal } from '../../../apps/server/test/date-plans.ts';
 import { createMatch, createMember, type TestMember } from '../../../apps/server/test/factories.ts';
-import { createGame, sendGameMove } from '../../../apps/server/test/games.ts';
+import { FLAGGED_MESSAGE, sendText } from '../../../apps/server/test/features/chat.ts';
+import { buildProposal } from '../../../apps/server/test/features/date-plans.ts';
+import { createGame, sendGameMove } from '../../../apps/server/test/features/games.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@overlap/domain';
-import { buildProposal } from '../../../apps/server/test/date-plans.ts';
 import { createMatch, type TestMember } from '../../../apps/server/test/factories.ts';
+import { buildProposal } from '../../../apps/server/test/features/date-plans.ts';
 import type { PreviewPage } from '../preview-page.ts';
 import type { Scenario } from '../scenario.ts';
 

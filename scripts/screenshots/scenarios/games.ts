@@ -1,5 +1,5 @@
 import { createMatch } from '../../../apps/server/test/factories.ts';
-import { createGame, sendGameMove } from '../../../apps/server/test/games.ts';
+import { createGame, sendGameMove } from '../../../apps/server/test/features/games.ts';
 import type { PreviewPage } from '../preview-page.ts';
 import type { Scenario } from '../scenario.ts';
 

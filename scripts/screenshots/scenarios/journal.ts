@@ -1,5 +1,5 @@
 import { createMatch } from '../../../apps/server/test/factories.ts';
-import { saveJournalNote } from '../../../apps/server/test/journal.ts';
+import { saveJournalNote } from '../../../apps/server/test/features/journal.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

@@ -4,11 +4,11 @@ import {
   MAX_JOURNAL_TITLE_LENGTH,
   MAX_TWO_TRUTHS_STATEMENT_LENGTH,
 } from '@overlap/domain';
-import { sendText } from '../../../apps/server/test/chat.ts';
-import { buildProposal } from '../../../apps/server/test/date-plans.ts';
 import { createMatch } from '../../../apps/server/test/factories.ts';
-import { createGame, sendGameMove } from '../../../apps/server/test/games.ts';
-import { saveJournalNote } from '../../../apps/server/test/journal.ts';
+import { sendText } from '../../../apps/server/test/features/chat.ts';
+import { buildProposal } from '../../../apps/server/test/features/date-plans.ts';
+import { createGame, sendGameMove } from '../../../apps/server/test/features/games.ts';
+import { saveJournalNote } from '../../../apps/server/test/features/journal.ts';
 import type { Scenario } from '../scenario.ts';
 
 const LONG_NAME = 'Oluwadamilare Vijayalakshmi-Featherstone';

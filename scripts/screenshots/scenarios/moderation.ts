@@ -1,7 +1,11 @@
 import { renderDemoPortrait } from '../../../apps/server/dev/demo-profiles/index.ts';
-import { sendText } from '../../../apps/server/test/chat.ts';
 import { createMatch } from '../../../apps/server/test/factories.ts';
-import { requestPose, sendReport, uploadSelfie } from '../../../apps/server/test/moderation.ts';
+import { sendText } from '../../../apps/server/test/features/chat.ts';
+import {
+  requestPose,
+  sendReport,
+  uploadSelfie,
+} from '../../../apps/server/test/features/moderation.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

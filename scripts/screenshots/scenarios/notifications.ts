@@ -1,6 +1,6 @@
-import { buildSlot } from '../../../apps/server/test/date-plans.ts';
 import { createMatch } from '../../../apps/server/test/factories.ts';
-import { notifyMember } from '../../../apps/server/test/notifications.ts';
+import { buildSlot } from '../../../apps/server/test/features/date-plans.ts';
+import { notifyMember } from '../../../apps/server/test/features/notifications.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

@@ -1,4 +1,4 @@
-import { signInDevice } from '../../../apps/server/test/accounts.ts';
+import { signInDevice } from '../../../apps/server/test/features/accounts.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

@@ -3,7 +3,7 @@ import {
   actionReport,
   createModerator,
   decideFirstCase,
-} from '../../../apps/server/test/moderation.ts';
+} from '../../../apps/server/test/features/moderation.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

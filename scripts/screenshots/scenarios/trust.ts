@@ -1,5 +1,5 @@
 import { renderDemoPortrait } from '../../../apps/server/dev/demo-profiles/index.ts';
-import { createModerator, decideFirstCase } from '../../../apps/server/test/moderation.ts';
+import { createModerator, decideFirstCase } from '../../../apps/server/test/features/moderation.ts';
 import type { Scenario } from '../scenario.ts';
 
 export async function captureScreens({

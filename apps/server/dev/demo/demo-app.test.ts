@@ -1,10 +1,10 @@
 import { CASE_KINDS, DAY_MS, GAME_KINDS } from '@overlap/domain';
 import { findUserByIdentifier } from '../../src/features/auth/index.ts';
-import { listStoredBodies, sendText } from '../../test/chat.ts';
-import { buildProposal, sendProposal } from '../../test/date-plans.ts';
-import { listCardIds, listCards, sendSwipe } from '../../test/discovery.ts';
 import { createMember, getCityId, type MemberOverrides } from '../../test/factories.ts';
-import { createGame, SETUPS } from '../../test/games.ts';
+import { listStoredBodies, sendText } from '../../test/features/chat.ts';
+import { buildProposal, sendProposal } from '../../test/features/date-plans.ts';
+import { listCardIds, listCards, sendSwipe } from '../../test/features/discovery.ts';
+import { createGame, GAME_SETUPS } from '../../test/features/games.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { connectSocket } from '../../test/test-socket.ts';
 import { waitUntil } from '../../test/wait-until.ts';
@@ -145,7 +145,7 @@ test.each(GAME_KINDS)('a demo match takes its turn in %s', async (kind) => {
   const { member, matchId } = await createDemoMatch();
   const getGame = async () => (await member.get(`/v1/matches/${matchId}`)).json().lastMessage.game;
 
-  await createGame(member, matchId, SETUPS[kind]);
+  await createGame(member, matchId, GAME_SETUPS[kind]);
 
   await waitUntil(async () => (await getGame()).nextPlayer !== 'partner');
   expect((await getGame()).state).toBe(kind === 'emoji_story' ? 'open' : 'done');

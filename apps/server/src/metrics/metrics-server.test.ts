@@ -1,7 +1,7 @@
-import { sendText } from '../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../test/factories.ts';
+import { sendText } from '../../test/features/chat.ts';
+import { registerDevice } from '../../test/features/notifications.ts';
 import { createHttpClient } from '../../test/http-client.ts';
-import { registerDevice } from '../../test/notifications.ts';
 import { setUpTestServer } from '../../test/test-server.ts';
 import { connectSocket } from '../../test/test-socket.ts';
 import { waitUntil } from '../../test/wait-until.ts';

@@ -1,14 +1,19 @@
-import { buildWrongCode, createExportUrl, requestCode } from '../accounts.ts';
-import { sendText } from '../chat.ts';
-import { buildProposal, sendProposal } from '../date-plans.ts';
-import { sendSwipe } from '../discovery.ts';
 import { createMember, type MemberOverrides, type TestMember } from '../factories.ts';
-import { createGame, SETUPS } from '../games.ts';
+import { buildWrongCode, createExportUrl, requestCode } from '../features/accounts.ts';
+import { sendText } from '../features/chat.ts';
+import { buildProposal, sendProposal } from '../features/date-plans.ts';
+import { sendSwipe } from '../features/discovery.ts';
+import { createGame, GAME_SETUPS } from '../features/games.ts';
+import {
+  actionReport,
+  getActiveSanctions,
+  listCaseIds,
+  sendReport,
+} from '../features/moderation.ts';
+import { listNotifications } from '../features/notifications.ts';
+import { uploadPhoto } from '../features/photos.ts';
+import { CHAPTER_ANSWERS } from '../features/profiles.ts';
 import { createMemberHistory, MEMBER_MESSAGE, type MemberHistory } from '../member-history.ts';
-import { actionReport, getActiveSanctions, listCaseIds, sendReport } from '../moderation.ts';
-import { listNotifications } from '../notifications.ts';
-import { uploadPhoto } from '../photos.ts';
-import { CHAPTER_ANSWERS } from '../profiles.ts';
 import type { TestServer } from '../test-server.ts';
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
@@ -31,7 +36,7 @@ async function createConversation(server: TestServer, starter: TestMember, respo
   return {
     matchId,
     messageId: (await sendText(starter, matchId, MEMBER_MESSAGE)).json<{ id: string }>().id,
-    gameId: (await createGame(starter, matchId, SETUPS.roulette)).id,
+    gameId: (await createGame(starter, matchId, GAME_SETUPS.roulette)).id,
     proposalId: await proposeDate(server, starter, matchId),
   };
 }

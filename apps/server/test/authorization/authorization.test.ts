@@ -1,7 +1,8 @@
 import type { LightMyRequestResponse } from 'fastify';
-import { FLAGGED_MESSAGE } from '../chat.ts';
-import { buildProposal } from '../date-plans.ts';
-import { SETUPS } from '../games.ts';
+import { FLAGGED_MESSAGE } from '../features/chat.ts';
+import { buildProposal } from '../features/date-plans.ts';
+import { GAME_SETUPS } from '../features/games.ts';
+import { CHAPTER_ANSWERS } from '../features/profiles.ts';
 import {
   MEMBER_COMMENT,
   MEMBER_MESSAGE,
@@ -9,7 +10,6 @@ import {
   PARTNER_NOTE,
   PARTNER_REPORT_NOTE,
 } from '../member-history.ts';
-import { CHAPTER_ANSWERS } from '../profiles.ts';
 import { createAccessFixture, createWrongCredentials } from './access-fixture.ts';
 import { CALLER_KINDS, ROUTE_EXPECTATIONS, type CallerKind } from './route-expectations.ts';
 import { buildRouteInputs } from './route-inputs.ts';
@@ -44,7 +44,7 @@ const PRIVATE_TEXTS: string[] = [
   fixture.pendingPhotoId,
   fixture.verificationId,
   CHAPTER_ANSWERS.basics.birthdate,
-  SETUPS.roulette.answer,
+  GAME_SETUPS.roulette.answer,
   buildProposal(server).place,
   FLAGGED_MESSAGE,
   MEMBER_COMMENT,

@@ -1,6 +1,6 @@
-import { deleteUserRow } from '../accounts.ts';
-import { sendSwipe } from '../discovery.ts';
 import type { TestMember } from '../factories.ts';
+import { deleteUserRow } from '../features/accounts.ts';
+import { sendSwipe } from '../features/discovery.ts';
 import { createAccessFixture, createCandidate, createWrongCredentials } from './access-fixture.ts';
 import { discardCommits } from './discard-commits.ts';
 import { setUpServerWithRoutes } from './route-list.ts';

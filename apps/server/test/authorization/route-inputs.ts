@@ -1,9 +1,9 @@
 import { DEFAULT_ADVANCED_FILTERS, DEFAULT_NOTIFICATION_PREFERENCES } from '@overlap/domain';
-import { buildProposal, buildSlot } from '../date-plans.ts';
 import { SMALL_JPEG } from '../factories.ts';
-import { MOVES, SETUPS } from '../games.ts';
-import { DECISION_REASON } from '../moderation.ts';
-import { CHAPTER_ANSWERS } from '../profiles.ts';
+import { buildProposal, buildSlot } from '../features/date-plans.ts';
+import { GAME_MOVES, GAME_SETUPS } from '../features/games.ts';
+import { DECISION_REASON } from '../features/moderation.ts';
+import { CHAPTER_ANSWERS } from '../features/profiles.ts';
 import type { TestServer } from '../test-server.ts';
 import type { AccessFixture } from './access-fixture.ts';
 
@@ -104,9 +104,9 @@ function buildMatchInputs(server: TestServer, fixture: AccessFixture): Record<st
     'GET /v1/matches/:matchId/messages': { query: { cursor: '1000' } },
     'POST /v1/matches/:matchId/messages': { body: { ...submission, body: 'Good morning' } },
     'PUT /v1/matches/:matchId/read-marker': { body: { sequence: 1000 } },
-    'POST /v1/matches/:matchId/games': { body: { ...submission, setup: SETUPS.two_truths } },
+    'POST /v1/matches/:matchId/games': { body: { ...submission, setup: GAME_SETUPS.two_truths } },
     'POST /v1/matches/:matchId/games/:gameId/moves': {
-      body: { move: MOVES.roulette, isWarningConfirmed: true },
+      body: { move: GAME_MOVES.roulette, isWarningConfirmed: true },
     },
     'PUT /v1/journal-notes/:noteId': { body: { matchId, title: 'Ideas', body: 'A picnic.' } },
     'GET /v1/date-plans': { query: { section: 'unanswered' } },

@@ -4,7 +4,7 @@ import { discardCommits } from '../authorization/discard-commits.ts';
 import { UNUSED_ID } from '../authorization/route-inputs.ts';
 import { setUpServerWithRoutes, type Route } from '../authorization/route-list.ts';
 import { buildRouteRequest, getAuthorizedCaller } from '../authorization/route-requests.ts';
-import { SETUPS } from '../games.ts';
+import { GAME_SETUPS } from '../features/games.ts';
 import { startLoopbackAppStore } from '../stores/loopback-app-store.ts';
 import { startLoopbackGooglePlay } from '../stores/loopback-google-play.ts';
 import { EXPIRES_AT } from '../stores/subscription-records.ts';
@@ -50,7 +50,7 @@ test.each(routes)('$name handles bad input', async (route) => {
   expect(await listMishandledRequests(server, buildValidRequest(route))).toEqual([]);
 });
 
-test.each([SETUPS.this_or_that, SETUPS.roulette, SETUPS.emoji_story])(
+test.each([GAME_SETUPS.this_or_that, GAME_SETUPS.roulette, GAME_SETUPS.emoji_story])(
   'the setup of $kind handles bad input',
   async (setup) => {
     const request = buildAlternativeRequest('POST /v1/matches/:matchId/games', { setup });

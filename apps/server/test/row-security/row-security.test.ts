@@ -1,9 +1,9 @@
 import { recordHeartbeat } from '../../src/jobs/heartbeat.ts';
 import { createAccessFixture } from '../authorization/access-fixture.ts';
-import { sendSwipe } from '../discovery.ts';
 import { queryAsMember } from '../factories.ts';
-import { getActiveSanctions, listCaseIds, requestPose } from '../moderation.ts';
-import { sendCrashReport } from '../telemetry.ts';
+import { sendSwipe } from '../features/discovery.ts';
+import { getActiveSanctions, listCaseIds, requestPose } from '../features/moderation.ts';
+import { sendCrashReport } from '../features/telemetry.ts';
 import { startTestServer } from '../test-server.ts';
 import { listDefinerFunctions, listPrivileges, listRelations, type Command } from './catalog.ts';
 import { listPermittedRows, listRows } from './permitted-rows.ts';

@@ -1,38 +1,40 @@
-import { buildStoryMove, MOVES, SETUPS } from '../../test/game-factories.ts';
+import { buildStoryMove, GAME_MOVES, GAME_SETUPS } from '../../test/game-factories.ts';
 import { gameMoveSchema, gameSetupSchema, listGameTexts } from './game-input.ts';
 
 function listErrorMessages(setup: unknown) {
   return gameSetupSchema.safeParse(setup).error?.issues.map((issue) => issue.message) ?? [];
 }
 
-test.each(Object.values(SETUPS))('accepts a $kind setup', (setup) => {
+test.each(Object.values(GAME_SETUPS))('accepts a $kind setup', (setup) => {
   expect(gameSetupSchema.parse(setup)).toEqual(setup);
 });
 
-test.each(Object.values(MOVES))('accepts a $kind move', (move) => {
+test.each(Object.values(GAME_MOVES))('accepts a $kind move', (move) => {
   expect(gameMoveSchema.parse(move)).toEqual(move);
 });
 
 test('rejects statements that differ only in case and spacing', () => {
-  const setup = { ...SETUPS.two_truths, statements: ['I sail', ' i  SAIL', 'I bake'] };
+  const setup = { ...GAME_SETUPS.two_truths, statements: ['I sail', ' i  SAIL', 'I bake'] };
 
   expect(listErrorMessages(setup)).toEqual(['Make all three different.']);
 });
 
 test('does not report empty statements as duplicates', () => {
-  expect(listErrorMessages({ ...SETUPS.two_truths, statements: ['I sail', '', ' '] })).toEqual([
-    'Write something about yourself.',
-    'Write something about yourself.',
-  ]);
+  expect(listErrorMessages({ ...GAME_SETUPS.two_truths, statements: ['I sail', '', ' '] })).toEqual(
+    ['Write something about yourself.', 'Write something about yourself.'],
+  );
 });
 
 test.each([
-  ['Write two truths and one lie.', { ...SETUPS.two_truths, statements: ['I sail', 'I bake'] }],
-  ['Pick which one is the lie.', { ...SETUPS.two_truths, lieIndex: null }],
-  ['Pick which one is the lie.', { ...SETUPS.two_truths, lieIndex: 3 }],
-  ['Pick one of the two.', { ...SETUPS.this_or_that, optionIndex: undefined }],
-  ['Pick one of the two.', { ...SETUPS.this_or_that, optionIndex: -1 }],
-  ['Write your answer.', { ...SETUPS.roulette, answer: ' \n' }],
+  [
+    'Write two truths and one lie.',
+    { ...GAME_SETUPS.two_truths, statements: ['I sail', 'I bake'] },
+  ],
+  ['Pick which one is the lie.', { ...GAME_SETUPS.two_truths, lieIndex: null }],
+  ['Pick which one is the lie.', { ...GAME_SETUPS.two_truths, lieIndex: 3 }],
+  ['Pick one of the two.', { ...GAME_SETUPS.this_or_that, optionIndex: undefined }],
+  ['Pick one of the two.', { ...GAME_SETUPS.this_or_that, optionIndex: -1 }],
+  ['Write your answer.', { ...GAME_SETUPS.roulette, answer: ' \n' }],
 ])('reports "%s" for %j', (expectedMessage, setup) => {
   expect(listErrorMessages(setup)).toEqual([expectedMessage]);
 });
@@ -61,14 +63,14 @@ test.each([
 });
 
 test.each([
-  [SETUPS.two_truths, ['I sail', 'I juggle', 'I bake']],
-  [SETUPS.this_or_that, []],
-  [SETUPS.roulette, ['A long lunch']],
-  [SETUPS.emoji_story, ['🚀']],
-  [MOVES.two_truths, []],
-  [MOVES.would_you_rather, []],
-  [MOVES.roulette, ['Fresh bread']],
-  [MOVES.emoji_story, ['🌕']],
+  [GAME_SETUPS.two_truths, ['I sail', 'I juggle', 'I bake']],
+  [GAME_SETUPS.this_or_that, []],
+  [GAME_SETUPS.roulette, ['A long lunch']],
+  [GAME_SETUPS.emoji_story, ['🚀']],
+  [GAME_MOVES.two_truths, []],
+  [GAME_MOVES.would_you_rather, []],
+  [GAME_MOVES.roulette, ['Fresh bread']],
+  [GAME_MOVES.emoji_story, ['🌕']],
 ])('lists the free text of %j', (setupOrMove, expectedTexts) => {
   expect(listGameTexts(setupOrMove)).toEqual(expectedTexts);
 });

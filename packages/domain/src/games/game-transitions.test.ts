@@ -3,9 +3,9 @@ import {
   buildCompletedStory,
   buildSession,
   buildStoryMove,
-  MOVES,
+  GAME_MOVES,
+  GAME_SETUPS,
   RESPONDER_ID,
-  SETUPS,
   STARTER_ID,
 } from '../../test/game-factories.ts';
 import { NON_PARTICIPANT_ID } from '../../test/match-ids.ts';
@@ -20,14 +20,14 @@ function captureMoveViolation(session: GameSession, userId: string, move: GameMo
 }
 
 test('stores the text of a bank prompt', () => {
-  expect(buildSession(SETUPS.roulette).prompt).toEqual({
+  expect(buildSession(GAME_SETUPS.roulette).prompt).toEqual({
     id: 'roulette_1',
     question: 'What small thing made this week better?',
   });
 });
 
 test.each(['unknown', 'rather_1'])('rejects promptId %s for this_or_that', (promptId) => {
-  const setup = { ...SETUPS.this_or_that, promptId };
+  const setup = { ...GAME_SETUPS.this_or_that, promptId };
 
   expect(captureViolationCode(() => buildSession(setup))).toBe('game_prompt_not_found');
 });
@@ -46,17 +46,17 @@ test.each(GAME_KINDS)('a %s session survives a JSON round trip', (kind) => {
 });
 
 test.each(GAME_KINDS)('a %s move does not mutate its session argument', (kind) => {
-  const session = buildSession(SETUPS[kind]);
+  const session = buildSession(GAME_SETUPS[kind]);
 
-  applyGameMove(session, RESPONDER_ID, MOVES[kind]);
+  applyGameMove(session, RESPONDER_ID, GAME_MOVES[kind]);
 
-  expect(session).toEqual(buildSession(SETUPS[kind]));
+  expect(session).toEqual(buildSession(GAME_SETUPS[kind]));
 });
 
 test.each(GAME_KINDS)('a retried %s move returns the same session', (kind) => {
   const session = buildAnsweredSession(kind);
 
-  expect(applyGameMove(session, RESPONDER_ID, MOVES[kind])).toBe(session);
+  expect(applyGameMove(session, RESPONDER_ID, GAME_MOVES[kind])).toBe(session);
 });
 
 test.each<GameMove>([
@@ -72,7 +72,7 @@ test.each<GameMove>([
 });
 
 test('the starter cannot force the reveal by repeating their answer', () => {
-  const session = buildSession(SETUPS.this_or_that);
+  const session = buildSession(GAME_SETUPS.this_or_that);
 
   expect(applyGameMove(session, STARTER_ID, { kind: 'this_or_that', optionIndex: 0 })).toBe(
     session,
@@ -80,23 +80,23 @@ test('the starter cannot force the reveal by repeating their answer', () => {
 });
 
 test('rejects a guess by the author of the statements', () => {
-  const session = buildSession(SETUPS.two_truths);
+  const session = buildSession(GAME_SETUPS.two_truths);
 
-  expect(captureMoveViolation(session, STARTER_ID, MOVES.two_truths)).toBe('game_out_of_turn');
+  expect(captureMoveViolation(session, STARTER_ID, GAME_MOVES.two_truths)).toBe('game_out_of_turn');
 });
 
 test.each(GAME_KINDS)('rejects a %s move by a non-participant', (kind) => {
-  const session = buildSession(SETUPS[kind]);
+  const session = buildSession(GAME_SETUPS[kind]);
 
-  expect(captureMoveViolation(session, NON_PARTICIPANT_ID, MOVES[kind])).toBe(
+  expect(captureMoveViolation(session, NON_PARTICIPANT_ID, GAME_MOVES[kind])).toBe(
     'game_not_participant',
   );
 });
 
 test('rejects a move of another kind', () => {
-  const session = buildSession(SETUPS.this_or_that);
+  const session = buildSession(GAME_SETUPS.this_or_that);
 
-  expect(captureMoveViolation(session, RESPONDER_ID, MOVES.would_you_rather)).toBe(
+  expect(captureMoveViolation(session, RESPONDER_ID, GAME_MOVES.would_you_rather)).toBe(
     'game_kind_mismatch',
   );
 });
@@ -115,7 +115,7 @@ test.each([
   ["the partner's turn", 1],
   ['a future turn', 2],
 ])('rejects a story move for %s', (_description, turnIndex) => {
-  const session = buildSession(SETUPS.emoji_story);
+  const session = buildSession(GAME_SETUPS.emoji_story);
 
   expect(captureMoveViolation(session, STARTER_ID, buildStoryMove(turnIndex))).toBe(
     'game_out_of_turn',
@@ -125,5 +125,5 @@ test.each([
 test("a delayed retry does not use the member's next story turn", () => {
   const session = applyGameMove(buildAnsweredSession('emoji_story'), STARTER_ID, buildStoryMove(2));
 
-  expect(applyGameMove(session, RESPONDER_ID, MOVES.emoji_story)).toBe(session);
+  expect(applyGameMove(session, RESPONDER_ID, GAME_MOVES.emoji_story)).toBe(session);
 });

@@ -3,9 +3,9 @@ import {
   buildAnsweredSession,
   buildCompletedStory,
   buildSession,
+  GAME_SETUPS,
   RESPONDER_ID,
   SESSION_ID,
-  SETUPS,
   STARTER_ID,
 } from '../../test/game-factories.ts';
 import { NON_PARTICIPANT_ID } from '../../test/match-ids.ts';
@@ -15,13 +15,13 @@ import { GAME_KINDS } from './game-kinds.ts';
 import { buildGameView, gameViewSchema } from './game-view.ts';
 
 test.each<[string, fc.Arbitrary<GameSetup>]>([
-  ['two_truths', fc.nat(2).map((lieIndex) => ({ ...SETUPS.two_truths, lieIndex }))],
-  ['this_or_that', fc.nat(1).map((optionIndex) => ({ ...SETUPS.this_or_that, optionIndex }))],
+  ['two_truths', fc.nat(2).map((lieIndex) => ({ ...GAME_SETUPS.two_truths, lieIndex }))],
+  ['this_or_that', fc.nat(1).map((optionIndex) => ({ ...GAME_SETUPS.this_or_that, optionIndex }))],
   [
     'would_you_rather',
-    fc.nat(1).map((optionIndex) => ({ ...SETUPS.would_you_rather, optionIndex })),
+    fc.nat(1).map((optionIndex) => ({ ...GAME_SETUPS.would_you_rather, optionIndex })),
   ],
-  ['roulette', fc.string({ minLength: 1 }).map((answer) => ({ ...SETUPS.roulette, answer }))],
+  ['roulette', fc.string({ minLength: 1 }).map((answer) => ({ ...GAME_SETUPS.roulette, answer }))],
 ])(
   '%s sessions that differ only in the hidden value give identical views',
   async (_kind, setupArbitrary) => {
@@ -42,7 +42,7 @@ test.each([
   ['this_or_that', { viewerOptionIndex: 0, partnerOptionIndex: null }],
   ['roulette', { viewerAnswer: 'A long lunch', partnerAnswer: null }],
 ] as const)('the starter sees their own %s input before the reveal', (kind, expectedFields) => {
-  expect(buildGameView(buildSession(SETUPS[kind]), STARTER_ID)).toMatchObject(expectedFields);
+  expect(buildGameView(buildSession(GAME_SETUPS[kind]), STARTER_ID)).toMatchObject(expectedFields);
 });
 
 test.each([
@@ -62,7 +62,7 @@ test.each([
 });
 
 test.each(GAME_KINDS)('the responder has the turn in a new %s session', (kind) => {
-  expect(buildGameView(buildSession(SETUPS[kind]), RESPONDER_ID)).toMatchObject({
+  expect(buildGameView(buildSession(GAME_SETUPS[kind]), RESPONDER_ID)).toMatchObject({
     id: SESSION_ID,
     nextPlayer: 'viewer',
   });
@@ -86,7 +86,7 @@ test('rejects a non-participant', () => {
 });
 
 test.each(GAME_KINDS)('a %s view survives a JSON round trip through its schema', (kind) => {
-  const view = buildGameView(buildSession(SETUPS[kind]), RESPONDER_ID);
+  const view = buildGameView(buildSession(GAME_SETUPS[kind]), RESPONDER_ID);
 
   expect(gameViewSchema.parse(JSON.parse(JSON.stringify(view)))).toEqual(view);
 });

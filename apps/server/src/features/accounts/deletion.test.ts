@@ -1,15 +1,15 @@
 import { SOCKET_CLOSE_CODES } from '@overlap/domain';
-import { findUserStatus, sendSignIn, signInDevice } from '../../../test/accounts.ts';
-import { createConfirmedDate } from '../../../test/date-plans.ts';
+import { createMatchedPair, createMember } from '../../../test/factories.ts';
+import { findUserStatus, sendSignIn, signInDevice } from '../../../test/features/accounts.ts';
+import { createConfirmedDate } from '../../../test/features/date-plans.ts';
 import {
   createViewerPair,
   getReceivedLikes,
   listCardIds,
   sendSwipe,
-} from '../../../test/discovery.ts';
-import { createMatchedPair, createMember } from '../../../test/factories.ts';
-import { actionReport } from '../../../test/moderation.ts';
-import { listNotifications } from '../../../test/notifications.ts';
+} from '../../../test/features/discovery.ts';
+import { actionReport } from '../../../test/features/moderation.ts';
+import { listNotifications } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 

@@ -1,13 +1,13 @@
-import { downloadExport } from '../../../test/accounts.ts';
-import { insertHistory, sendText } from '../../../test/chat.ts';
-import { createFinishedDate, createProposedDate } from '../../../test/date-plans.ts';
 import {
   createMatch,
   createMatchedPair,
   createMember,
   SMALL_JPEG,
 } from '../../../test/factories.ts';
-import { createGame, MOVES, SETUPS } from '../../../test/games.ts';
+import { downloadExport } from '../../../test/features/accounts.ts';
+import { insertHistory, sendText } from '../../../test/features/chat.ts';
+import { createFinishedDate, createProposedDate } from '../../../test/features/date-plans.ts';
+import { createGame, GAME_MOVES, GAME_SETUPS } from '../../../test/features/games.ts';
 import type { HttpClient } from '../../../test/http-client.ts';
 import {
   createMemberHistory,
@@ -72,7 +72,7 @@ test("the export holds the member's own answers and texts", async () => {
     identifiers: [{ value: member.identifier }, { value: phoneNumber }],
     profiles: [{ name: member.name, birthdate: '1996-03-01' }],
     swipes: [{ kind: 'like', commentText: MEMBER_COMMENT }],
-    gameSessions: [{ answer: SETUPS.roulette.answer }],
+    gameSessions: [{ answer: GAME_SETUPS.roulette.answer }],
     journalNotes: [{ body: 'Ask about the pottery class.' }],
   });
 });
@@ -105,7 +105,7 @@ test("the export omits the partner's messages, notes and answers", async () => {
 
   const { body } = await downloadExport(server, member);
 
-  const texts = [PARTNER_MESSAGE, PARTNER_NOTE, PARTNER_REPORT_NOTE, MOVES.roulette.answer];
+  const texts = [PARTNER_MESSAGE, PARTNER_NOTE, PARTNER_REPORT_NOTE, GAME_MOVES.roulette.answer];
   expect(texts.filter((text) => body.includes(text))).toEqual([]);
 });
 
@@ -128,7 +128,7 @@ test('the export holds no credential', async () => {
 
 test("the export withholds the partner's lie", async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const { id } = await createGame(partner, matchId, SETUPS.two_truths);
+  const { id } = await createGame(partner, matchId, GAME_SETUPS.two_truths);
 
   expect((await readExport(member)).gameSessions).toEqual([
     { id, matchId, kind: 'two_truths', prompt: null, answer: null },

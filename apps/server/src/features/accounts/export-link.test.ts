@@ -1,7 +1,7 @@
 import { SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
-import { createExportUrl, downloadExport, getSessionId } from '../../../test/accounts.ts';
-import { createViewerPair } from '../../../test/discovery.ts';
 import { createMember } from '../../../test/factories.ts';
+import { createExportUrl, downloadExport, getSessionId } from '../../../test/features/accounts.ts';
+import { createViewerPair } from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { EXPORT_DOWNLOAD_RATE_LIMIT, EXPORT_LINK_RATE_LIMIT } from './routes.ts';
 

@@ -2,9 +2,10 @@ import {
   deleteAndPurgeAccount,
   getCurrentUser,
   listMemberFileKeys,
-} from '../../../test/accounts.ts';
-import { FLAGGED_MESSAGE } from '../../../test/chat.ts';
-import { listJournalNotes } from '../../../test/journal.ts';
+} from '../../../test/features/accounts.ts';
+import { FLAGGED_MESSAGE } from '../../../test/features/chat.ts';
+import { listJournalNotes } from '../../../test/features/journal.ts';
+import { actionReport } from '../../../test/features/moderation.ts';
 import {
   createMemberHistory,
   MEMBER_COMMENT,
@@ -12,7 +13,6 @@ import {
   PARTNER_NOTE,
   type MemberHistory,
 } from '../../../test/member-history.ts';
-import { actionReport } from '../../../test/moderation.ts';
 import { listTableNames, listTablesContaining } from '../../../test/table-contents.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { hashIdentifier, requireIdentifier } from '../auth/index.ts';

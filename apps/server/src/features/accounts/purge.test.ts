@@ -1,4 +1,5 @@
 import { DAY_MS } from '@overlap/domain';
+import { createMatchedPair, createMember } from '../../../test/factories.ts';
 import {
   addIdentifier,
   advanceDays,
@@ -6,14 +7,13 @@ import {
   findUserStatus,
   listMemberFileKeys,
   sendSignIn,
-} from '../../../test/accounts.ts';
-import { createMatchedPair, createMember } from '../../../test/factories.ts';
+} from '../../../test/features/accounts.ts';
 import {
   actionReport,
   createModerator,
   decideFirstCase,
   sendReport,
-} from '../../../test/moderation.ts';
+} from '../../../test/features/moderation.ts';
 import { runDueJobs } from '../../../test/run-due-jobs.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { createLogger } from '../../logger.ts';

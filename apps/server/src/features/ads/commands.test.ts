@@ -2,8 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { addAd } from '../../../test/ads.ts';
 import { createMember, SMALL_JPEG } from '../../../test/factories.ts';
+import { addAd } from '../../../test/features/ads.ts';
 import { runAdminCommand } from '../../../test/run-admin-command.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { deleteUserRow } from '../../../test/accounts.ts';
-import { addAd } from '../../../test/ads.ts';
 import { createMember, type TestMember } from '../../../test/factories.ts';
+import { deleteUserRow } from '../../../test/features/accounts.ts';
+import { addAd } from '../../../test/features/ads.ts';
 import { runAdminCommand } from '../../../test/run-admin-command.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 

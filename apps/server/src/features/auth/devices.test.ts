@@ -1,6 +1,6 @@
 import { DAY_MS, SOCKET_CLOSE_CODES } from '@overlap/domain';
-import { getSessionId, signInDevice } from '../../../test/accounts.ts';
 import { createMember } from '../../../test/factories.ts';
+import { getSessionId, signInDevice } from '../../../test/features/accounts.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 

@@ -1,13 +1,13 @@
+import { createMember } from '../../../test/factories.ts';
 import {
   addIdentifier,
   buildWrongCode,
   deleteAndPurgeAccount,
   requestCode,
   signInDevice,
-} from '../../../test/accounts.ts';
-import { createMember } from '../../../test/factories.ts';
+} from '../../../test/features/accounts.ts';
+import { actionReport } from '../../../test/features/moderation.ts';
 import type { HttpClient } from '../../../test/http-client.ts';
-import { actionReport } from '../../../test/moderation.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const NEW_EMAIL = 'new@example.com';

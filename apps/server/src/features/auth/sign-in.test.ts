@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@overlap/domain';
-import { buildWrongCode, requestCode } from '../../../test/accounts.ts';
-import { listCardIds } from '../../../test/discovery.ts';
 import { createMember } from '../../../test/factories.ts';
+import { buildWrongCode, requestCode } from '../../../test/features/accounts.ts';
+import { listCardIds } from '../../../test/features/discovery.ts';
 import { createHttpClient } from '../../../test/http-client.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 

@@ -1,7 +1,7 @@
 import { BOOST_DURATION_MS, BOOST_INTERVAL_MS, HOUR_MS, MINUTE_MS } from '@overlap/domain';
-import { getBillingStatus } from '../../../test/billing.ts';
-import { listCards, startBoost } from '../../../test/discovery.ts';
 import { createMember } from '../../../test/factories.ts';
+import { getBillingStatus } from '../../../test/features/billing.ts';
+import { listCards, startBoost } from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

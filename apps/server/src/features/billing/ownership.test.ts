@@ -1,6 +1,6 @@
-import { deleteUserRow, setUserStatus } from '../../../test/accounts.ts';
-import { isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember } from '../../../test/factories.ts';
+import { deleteUserRow, setUserStatus } from '../../../test/features/accounts.ts';
+import { isPremium, setUpBillingServer } from '../../../test/features/billing.ts';
 import { LATER_EXPIRES_AT, QUARTERLY_PLAN } from '../../../test/stores/subscription-records.ts';
 
 const { server, appStore, googlePlay } = await setUpBillingServer();

@@ -1,6 +1,6 @@
 import { addDuration, DAY_MS } from '@overlap/domain';
-import { getBillingStatus, isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember, queryAsMember } from '../../../test/factories.ts';
+import { getBillingStatus, isPremium, setUpBillingServer } from '../../../test/features/billing.ts';
 import { EXPIRES_AT } from '../../../test/stores/subscription-records.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 

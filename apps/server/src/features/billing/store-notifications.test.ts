@@ -1,5 +1,5 @@
-import { getBillingStatus, isPremium, setUpBillingServer } from '../../../test/billing.ts';
 import { createMember } from '../../../test/factories.ts';
+import { getBillingStatus, isPremium, setUpBillingServer } from '../../../test/features/billing.ts';
 import type { SubscriptionEvent } from '../../../test/stores/loopback-store.ts';
 import {
   EXPIRES_AT,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_MESSAGE_LENGTH } from '@overlap/domain';
-import { FLAGGED_MESSAGE, listStoredBodies, sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
-import { sendGameSetup, SETUPS } from '../../../test/games.ts';
-import { registerDevice } from '../../../test/notifications.ts';
+import { FLAGGED_MESSAGE, listStoredBodies, sendText } from '../../../test/features/chat.ts';
+import { GAME_SETUPS, sendGameSetup } from '../../../test/features/games.ts';
+import { registerDevice } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { MESSAGE_RATE_LIMIT } from './routes.ts';
@@ -49,7 +49,7 @@ test('concurrent messages take consecutive sequence numbers', async () => {
 test("rejects a game's clientId", async () => {
   const { member, matchId } = await createMatchedPair(server);
   const clientId = randomUUID();
-  await sendGameSetup(member, matchId, SETUPS.two_truths, { clientId });
+  await sendGameSetup(member, matchId, GAME_SETUPS.two_truths, { clientId });
 
   const response = await sendText(member, matchId, 'Hello', { clientId });
 

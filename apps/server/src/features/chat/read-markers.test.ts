@@ -1,6 +1,6 @@
-import { getMatch, sendText } from '../../../test/chat.ts';
 import { createMatchedPair, type TestMember } from '../../../test/factories.ts';
-import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
+import { getMatch, sendText } from '../../../test/features/chat.ts';
+import { createGame, GAME_MOVES, GAME_SETUPS, sendGameMove } from '../../../test/features/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -71,8 +71,8 @@ test('a marker cannot cover future messages', async () => {
 
 test("the partner's move in the member's own game remains unread after an earlier marker", async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.two_truths);
-  await sendGameMove(partner, game, MOVES.two_truths);
+  const game = await createGame(member, matchId, GAME_SETUPS.two_truths);
+  await sendGameMove(partner, game, GAME_MOVES.two_truths);
 
   await sendReadMarker(member, matchId, 1);
 

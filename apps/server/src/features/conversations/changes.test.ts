@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CHANGE_CURSOR_COUNT } from '@overlap/domain';
-import { getChanges, insertHistory, sendText } from '../../../test/chat.ts';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
-import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
+import { getChanges, insertHistory, sendText } from '../../../test/features/chat.ts';
+import { createGame, GAME_MOVES, GAME_SETUPS, sendGameMove } from '../../../test/features/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { MAX_CHANGED_MESSAGE_COUNT } from './changes.ts';
 
@@ -34,9 +34,9 @@ test('a delta holds only the messages after the cursor', async () => {
 
 test('a delta holds an older card that changed after the cursor', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.two_truths);
+  const game = await createGame(member, matchId, GAME_SETUPS.two_truths);
   await sendText(member, matchId, 'Your guess?');
-  await sendGameMove(partner, game, MOVES.two_truths);
+  await sendGameMove(partner, game, GAME_MOVES.two_truths);
 
   const { changes } = await getChanges(member, matchId, 2);
 

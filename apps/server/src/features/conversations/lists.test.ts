@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@overlap/domain';
-import { getMatch, insertHistory, sendText } from '../../../test/chat.ts';
-import { createProposedDate } from '../../../test/date-plans.ts';
 import {
   createMatch,
   createMatchedPair,
   createMember,
   type TestMember,
 } from '../../../test/factories.ts';
-import { createGame, MOVES, sendGameMove, SETUPS } from '../../../test/games.ts';
+import { getMatch, insertHistory, sendText } from '../../../test/features/chat.ts';
+import { createProposedDate } from '../../../test/features/date-plans.ts';
+import { createGame, GAME_MOVES, GAME_SETUPS, sendGameMove } from '../../../test/features/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -59,10 +59,10 @@ test('an ended match is neither listed nor readable', async () => {
 
 test('a move makes an older game the last message', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.two_truths);
+  const game = await createGame(member, matchId, GAME_SETUPS.two_truths);
   await sendText(member, matchId, 'Your guess?');
 
-  await sendGameMove(partner, game, MOVES.two_truths);
+  await sendGameMove(partner, game, GAME_MOVES.two_truths);
 
   expect((await getMatch(member, matchId)).lastMessage.game.state).toBe('done');
 });
@@ -82,7 +82,7 @@ test('the total unread count covers only active matches', async () => {
 
 test('the history withholds the lie of an open game from the partner', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  await createGame(member, matchId, SETUPS.two_truths);
+  await createGame(member, matchId, GAME_SETUPS.two_truths);
 
   const { items } = (await partner.get(`/v1/matches/${matchId}/messages`)).json();
 

@@ -1,6 +1,6 @@
 import { APP_NAME, SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
 import ICAL from 'ical.js';
-import { createConfirmedDate, type DatePlanFixture } from '../../../test/date-plans.ts';
+import { createConfirmedDate, type DatePlanFixture } from '../../../test/features/date-plans.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

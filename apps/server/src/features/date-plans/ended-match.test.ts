@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@overlap/domain';
-import { getChanges, getMatch } from '../../../test/chat.ts';
-import { createConfirmedDate, createProposedDate } from '../../../test/date-plans.ts';
-import { endMatches } from '../../../test/matches.ts';
-import { actionReport, decideFirstCase } from '../../../test/moderation.ts';
-import { listNotifications, registerDevice } from '../../../test/notifications.ts';
+import { getChanges, getMatch } from '../../../test/features/chat.ts';
+import { createConfirmedDate, createProposedDate } from '../../../test/features/date-plans.ts';
+import { endMatches } from '../../../test/features/matches.ts';
+import { actionReport, decideFirstCase } from '../../../test/features/moderation.ts';
+import { listNotifications, registerDevice } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

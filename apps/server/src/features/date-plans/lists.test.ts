@@ -1,4 +1,5 @@
 import { DAY_MS } from '@overlap/domain';
+import { createMatchedPair, type TestMember } from '../../../test/factories.ts';
 import {
   buildProposal,
   buildSlot,
@@ -6,9 +7,8 @@ import {
   createFinishedDate,
   createProposedDate,
   sendProposal,
-} from '../../../test/date-plans.ts';
-import { createMatchedPair, type TestMember } from '../../../test/factories.ts';
-import { endMatches } from '../../../test/matches.ts';
+} from '../../../test/features/date-plans.ts';
+import { endMatches } from '../../../test/features/matches.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

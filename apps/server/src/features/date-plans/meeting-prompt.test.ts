@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@overlap/domain';
-import { createConfirmedDate, createFinishedDate } from '../../../test/date-plans.ts';
 import { queryAsMember, type TestMember } from '../../../test/factories.ts';
-import { listNotifications, notifyMember } from '../../../test/notifications.ts';
+import { createConfirmedDate, createFinishedDate } from '../../../test/features/date-plans.ts';
+import { listNotifications, notifyMember } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 

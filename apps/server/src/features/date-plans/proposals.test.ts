@@ -1,12 +1,12 @@
-import { FLAGGED_MESSAGE, listStoredMessages, sendText } from '../../../test/chat.ts';
+import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
+import { FLAGGED_MESSAGE, listStoredMessages, sendText } from '../../../test/features/chat.ts';
 import {
   buildProposal,
   buildSlot,
   createProposedDate,
   sendProposal,
-} from '../../../test/date-plans.ts';
-import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
-import { listNotifications } from '../../../test/notifications.ts';
+} from '../../../test/features/date-plans.ts';
+import { listNotifications } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

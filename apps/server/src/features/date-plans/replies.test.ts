@@ -1,5 +1,9 @@
-import { buildSlot, createConfirmedDate, createProposedDate } from '../../../test/date-plans.ts';
-import { listNotifications } from '../../../test/notifications.ts';
+import {
+  buildSlot,
+  createConfirmedDate,
+  createProposedDate,
+} from '../../../test/features/date-plans.ts';
+import { listNotifications } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 

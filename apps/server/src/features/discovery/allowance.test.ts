@@ -1,5 +1,5 @@
-import { createViewerPair, sendSwipe } from '../../../test/discovery.ts';
 import { createMember, createMembers, type TestMember } from '../../../test/factories.ts';
+import { createViewerPair, sendSwipe } from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,4 +1,5 @@
 import { getPromptQuestion, MINUTE_MS, PERSONAL_VALUES, SWIPE_KINDS } from '@overlap/domain';
+import { createMatch, createMember, createMembers, getCityId } from '../../../test/factories.ts';
 import {
   createViewerPair,
   getReceivedLikes,
@@ -6,8 +7,7 @@ import {
   listCards,
   sendSwipe,
   startBoost,
-} from '../../../test/discovery.ts';
-import { createMatch, createMember, createMembers, getCityId } from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

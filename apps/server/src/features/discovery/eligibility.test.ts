@@ -1,17 +1,17 @@
 import { addDuration, DAY_MS } from '@overlap/domain';
 import {
-  createViewerPair,
-  getReceivedLikes,
-  listCardIds,
-  sendSwipe,
-} from '../../../test/discovery.ts';
-import {
   createMatch,
   createMember,
   getCityId,
   type MemberOverrides,
   type TestMember,
 } from '../../../test/factories.ts';
+import {
+  createViewerPair,
+  getReceivedLikes,
+  listCardIds,
+  sendSwipe,
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

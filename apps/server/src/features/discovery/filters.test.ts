@@ -1,4 +1,5 @@
 import { DEFAULT_ADVANCED_FILTERS } from '@overlap/domain';
+import { createMember, getCityId, type MemberOverrides } from '../../../test/factories.ts';
 import {
   createViewerPair,
   expirePremium,
@@ -6,8 +7,7 @@ import {
   saveFilters,
   sendSwipe,
   type FilterOverrides,
-} from '../../../test/discovery.ts';
-import { createMember, getCityId, type MemberOverrides } from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { getPromptQuestion } from '@overlap/domain';
-import { FLAGGED_MESSAGE, listStoredMessages } from '../../../test/chat.ts';
+import { queryAsMember, type TestMember } from '../../../test/factories.ts';
+import { FLAGGED_MESSAGE, listStoredMessages } from '../../../test/features/chat.ts';
 import {
   buildPromptComment,
   createViewerPair,
   getReceivedLikes,
   listCards,
   sendSwipe,
-} from '../../../test/discovery.ts';
-import { queryAsMember, type TestMember } from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,17 +1,17 @@
 import {
+  createMember,
+  createMembers,
+  queryAsMember,
+  type MemberOverrides,
+} from '../../../test/factories.ts';
+import {
   buildPromptComment,
   createViewerPair,
   getReceivedLikes,
   readDiscoveryResponses,
   saveFilters,
   sendSwipe,
-} from '../../../test/discovery.ts';
-import {
-  createMember,
-  createMembers,
-  queryAsMember,
-  type MemberOverrides,
-} from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,3 +1,4 @@
+import { createMatch, createMember, type MemberOverrides } from '../../../test/factories.ts';
 import {
   createViewerPair,
   getReceivedLikes,
@@ -5,8 +6,7 @@ import {
   listCards,
   saveFilters,
   sendSwipe,
-} from '../../../test/discovery.ts';
-import { createMatch, createMember, type MemberOverrides } from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

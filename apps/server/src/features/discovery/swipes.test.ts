@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createMember, createMembers } from '../../../test/factories.ts';
 import {
   createViewerPair,
   listCardIds,
   sendSwipe,
   waitForBlockedQuery,
-} from '../../../test/discovery.ts';
-import { createMember, createMembers } from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { GAME_KINDS } from '@overlap/domain';
-import { listStoredMessages, sendText } from '../../../test/chat.ts';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
+import { listStoredMessages, sendText } from '../../../test/features/chat.ts';
 import {
   buildStoryMove,
   createGame,
-  MOVES,
+  GAME_MOVES,
+  GAME_SETUPS,
   sendGameMove,
   sendGameSetup,
-  SETUPS,
-} from '../../../test/games.ts';
+} from '../../../test/features/games.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -17,7 +17,7 @@ const server = await setUpTestServer();
 test.each(GAME_KINDS)('starting %s appends a game message', async (kind) => {
   const { member, matchId } = await createMatchedPair(server);
 
-  const game = await createGame(member, matchId, SETUPS[kind]);
+  const game = await createGame(member, matchId, GAME_SETUPS[kind]);
 
   expect(game).toMatchObject({ kind, state: 'open', nextPlayer: 'partner' });
   expect(await listStoredMessages(server)).toMatchObject([{ id: game.id, kind: 'game', body: '' }]);
@@ -25,16 +25,16 @@ test.each(GAME_KINDS)('starting %s appends a game message', async (kind) => {
 
 test('a move advances the change sequence of the message', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.roulette);
+  const game = await createGame(member, matchId, GAME_SETUPS.roulette);
 
-  await sendGameMove(partner, game, MOVES.roulette);
+  await sendGameMove(partner, game, GAME_MOVES.roulette);
 
   expect(await listStoredMessages(server)).toMatchObject([{ sequence: 1, changeSequence: 2 }]);
 });
 
 test('an Emoji Story is done after four alternating turns', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.emoji_story);
+  const game = await createGame(member, matchId, GAME_SETUPS.emoji_story);
   await sendGameMove(partner, game, buildStoryMove(1, '🇯🇵'));
   await sendGameMove(member, game, buildStoryMove(2, '👋🏽'));
 
@@ -48,9 +48,9 @@ test('an Emoji Story is done after four alternating turns', async () => {
 
 test('rejects a move out of turn', async () => {
   const { member, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.two_truths);
+  const game = await createGame(member, matchId, GAME_SETUPS.two_truths);
 
-  const response = await sendGameMove(member, game, MOVES.two_truths);
+  const response = await sendGameMove(member, game, GAME_MOVES.two_truths);
 
   expect([response.statusCode, response.json().code]).toEqual([409, 'game_out_of_turn']);
 });
@@ -58,7 +58,10 @@ test('rejects a move out of turn', async () => {
 test('an unknown promptId stores no message', async () => {
   const { member, matchId } = await createMatchedPair(server);
 
-  const response = await sendGameSetup(member, matchId, { ...SETUPS.roulette, promptId: '\0' });
+  const response = await sendGameSetup(member, matchId, {
+    ...GAME_SETUPS.roulette,
+    promptId: '\0',
+  });
 
   expect(response.json().code).toBe('game_prompt_not_found');
   expect(await listStoredMessages(server)).toEqual([]);
@@ -69,8 +72,8 @@ test('concurrent starts with one clientId create one game', async () => {
   const options = { clientId: randomUUID() };
 
   const [firstResponse, secondResponse] = await Promise.all([
-    sendGameSetup(member, matchId, SETUPS.roulette, options),
-    sendGameSetup(member, matchId, SETUPS.roulette, options),
+    sendGameSetup(member, matchId, GAME_SETUPS.roulette, options),
+    sendGameSetup(member, matchId, GAME_SETUPS.roulette, options),
   ]);
 
   expect(secondResponse.json()).toEqual(firstResponse.json());
@@ -82,17 +85,17 @@ test('rejects the clientId of a text message', async () => {
   const options = { clientId: randomUUID() };
   await sendText(member, matchId, 'Hello', options);
 
-  const response = await sendGameSetup(member, matchId, SETUPS.roulette, options);
+  const response = await sendGameSetup(member, matchId, GAME_SETUPS.roulette, options);
 
   expect([response.statusCode, response.json().code]).toEqual([409, 'client_id_conflict']);
 });
 
 test('a retried move returns the same view and records no change', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.roulette);
-  const firstResponse = await sendGameMove(partner, game, MOVES.roulette);
+  const game = await createGame(member, matchId, GAME_SETUPS.roulette);
+  const firstResponse = await sendGameMove(partner, game, GAME_MOVES.roulette);
 
-  const secondResponse = await sendGameMove(partner, game, MOVES.roulette);
+  const secondResponse = await sendGameMove(partner, game, GAME_MOVES.roulette);
 
   expect(secondResponse.json()).toEqual(firstResponse.json());
   expect(await listStoredMessages(server)).toMatchObject([{ changeSequence: 2 }]);
@@ -100,7 +103,7 @@ test('a retried move returns the same view and records no change', async () => {
 
 test('exactly one of three simultaneous guesses is stored', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.two_truths);
+  const game = await createGame(member, matchId, GAME_SETUPS.two_truths);
 
   const responses = await Promise.all(
     [0, 1, 2].map((guessIndex) => sendGameMove(partner, game, { kind: 'two_truths', guessIndex })),
@@ -119,7 +122,7 @@ test('exactly one of three simultaneous guesses is stored', async () => {
 
 test('of simultaneous moves for one story turn, only that of its author is accepted', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.emoji_story);
+  const game = await createGame(member, matchId, GAME_SETUPS.emoji_story);
 
   const responses = await Promise.all([
     sendGameMove(member, game, buildStoryMove(1, '🐙')),
@@ -131,10 +134,10 @@ test('of simultaneous moves for one story turn, only that of its author is accep
 
 test("prompt usage counts both members' games", async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  await createGame(member, matchId, SETUPS.roulette);
-  await createGame(partner, matchId, SETUPS.roulette);
-  await createGame(partner, matchId, SETUPS.this_or_that);
-  await createGame(partner, matchId, SETUPS.two_truths);
+  await createGame(member, matchId, GAME_SETUPS.roulette);
+  await createGame(partner, matchId, GAME_SETUPS.roulette);
+  await createGame(partner, matchId, GAME_SETUPS.this_or_that);
+  await createGame(partner, matchId, GAME_SETUPS.two_truths);
 
   const response = await member.get(`/v1/matches/${matchId}/games/prompt-usage`);
 
@@ -144,7 +147,7 @@ test("prompt usage counts both members' games", async () => {
 test('prompt usage excludes other matches', async () => {
   const { member, matchId } = await createMatchedPair(server);
   const otherMatchId = await createMatch(server, member, await createMember(server));
-  await createGame(member, otherMatchId, SETUPS.roulette);
+  await createGame(member, otherMatchId, GAME_SETUPS.roulette);
 
   const response = await member.get(`/v1/matches/${matchId}/games/prompt-usage`);
 

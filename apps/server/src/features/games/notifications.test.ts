@@ -1,6 +1,11 @@
 import { createMatchedPair } from '../../../test/factories.ts';
-import { buildStoryMove, createGame, sendGameMove, SETUPS } from '../../../test/games.ts';
-import { registerDevice } from '../../../test/notifications.ts';
+import {
+  buildStoryMove,
+  createGame,
+  GAME_SETUPS,
+  sendGameMove,
+} from '../../../test/features/games.ts';
+import { registerDevice } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -10,7 +15,7 @@ test('a new game sends a push to the partner only', async () => {
   await registerDevice(member);
   const deviceToken = await registerDevice(partner);
 
-  await createGame(member, matchId, SETUPS.roulette);
+  await createGame(member, matchId, GAME_SETUPS.roulette);
 
   await server.runDueJobs();
   expect(server.pushSender.pushes).toMatchObject([
@@ -21,7 +26,7 @@ test('a new game sends a push to the partner only', async () => {
 test('a move and its retry send one push', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
   const deviceToken = await registerDevice(member);
-  const game = await createGame(member, matchId, SETUPS.emoji_story);
+  const game = await createGame(member, matchId, GAME_SETUPS.emoji_story);
 
   await sendGameMove(partner, game, buildStoryMove(1));
   await sendGameMove(partner, game, buildStoryMove(1));
@@ -35,10 +40,10 @@ test('a push preview does not contain the hidden answer', async () => {
   await registerDevice(partner);
   await partner.patch('/v1/notifications/preferences', { isPreviewEnabled: true });
 
-  await createGame(member, matchId, SETUPS.roulette);
+  await createGame(member, matchId, GAME_SETUPS.roulette);
 
   await server.runDueJobs();
   const serializedPushes = JSON.stringify(server.pushSender.pushes);
   expect(serializedPushes).toContain(member.name);
-  expect(serializedPushes).not.toContain(SETUPS.roulette.answer);
+  expect(serializedPushes).not.toContain(GAME_SETUPS.roulette.answer);
 });

@@ -1,12 +1,20 @@
-import { FLAGGED_MESSAGE } from '../../../test/chat.ts';
 import { createMatchedPair } from '../../../test/factories.ts';
-import { createGame, sendGameMove, sendGameSetup, SETUPS } from '../../../test/games.ts';
-import { listFlaggedTexts } from '../../../test/moderation.ts';
+import { FLAGGED_MESSAGE } from '../../../test/features/chat.ts';
+import {
+  createGame,
+  GAME_SETUPS,
+  sendGameMove,
+  sendGameSetup,
+} from '../../../test/features/games.ts';
+import { listFlaggedTexts } from '../../../test/features/moderation.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 
-const FLAGGED_SETUP = { ...SETUPS.two_truths, statements: ['I sail', FLAGGED_MESSAGE, 'I bake'] };
+const FLAGGED_SETUP = {
+  ...GAME_SETUPS.two_truths,
+  statements: ['I sail', FLAGGED_MESSAGE, 'I bake'],
+};
 const FLAGGED_MOVE = { kind: 'roulette', answer: FLAGGED_MESSAGE } as const;
 
 function listSessionStates() {
@@ -39,7 +47,7 @@ test('a confirmed flagged statement is queued for the moderators', async () => {
 
 test('a flagged answer requires confirmation and leaves the game open', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.roulette);
+  const game = await createGame(member, matchId, GAME_SETUPS.roulette);
 
   const response = await sendGameMove(partner, game, FLAGGED_MOVE);
 
@@ -49,7 +57,7 @@ test('a flagged answer requires confirmation and leaves the game open', async ()
 
 test('a retried flagged answer is queued once', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, SETUPS.roulette);
+  const game = await createGame(member, matchId, GAME_SETUPS.roulette);
 
   await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });
   await sendGameMove(partner, game, FLAGGED_MOVE, { isWarningConfirmed: true });

@@ -1,12 +1,12 @@
 import { MAX_HIDDEN_CONTACT_COUNT, SWIPE_KINDS } from '@overlap/domain';
-import { deleteUserRow } from '../../../test/accounts.ts';
+import { createMember, type TestMember } from '../../../test/factories.ts';
+import { deleteUserRow } from '../../../test/features/accounts.ts';
 import {
   createViewerPair,
   listCardIds,
   readDiscoveryResponses,
   sendSwipe,
-} from '../../../test/discovery.ts';
-import { createMember, type TestMember } from '../../../test/factories.ts';
+} from '../../../test/features/discovery.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_JOURNAL_BODY_LENGTH, MAX_JOURNAL_NOTE_COUNT, MINUTE_MS } from '@overlap/domain';
 import { sql } from 'kysely';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
-import { listJournalNotes, saveJournalNote } from '../../../test/journal.ts';
+import { listJournalNotes, saveJournalNote } from '../../../test/features/journal.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

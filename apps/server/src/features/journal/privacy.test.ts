@@ -1,5 +1,5 @@
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
-import { listJournalNotes, saveJournalNote } from '../../../test/journal.ts';
+import { listJournalNotes, saveJournalNote } from '../../../test/features/journal.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

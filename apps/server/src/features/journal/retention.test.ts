@@ -1,6 +1,6 @@
-import { deleteUserRow } from '../../../test/accounts.ts';
 import { createMatchedPair } from '../../../test/factories.ts';
-import { listJournalNotes, saveJournalNote } from '../../../test/journal.ts';
+import { deleteUserRow } from '../../../test/features/accounts.ts';
+import { listJournalNotes, saveJournalNote } from '../../../test/features/journal.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

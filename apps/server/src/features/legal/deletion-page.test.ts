@@ -1,5 +1,5 @@
-import { findUserStatus, requestCode } from '../../../test/accounts.ts';
 import { createMember } from '../../../test/factories.ts';
+import { findUserStatus, requestCode } from '../../../test/features/accounts.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { CODE_ATTEMPT_RATE_LIMIT, CODE_REQUEST_RATE_LIMIT } from '../auth/index.ts';
 

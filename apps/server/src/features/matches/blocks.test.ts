@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { deleteUserRow } from '../../../test/accounts.ts';
-import { sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
+import { deleteUserRow } from '../../../test/features/accounts.ts';
+import { sendText } from '../../../test/features/chat.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 

@@ -1,7 +1,7 @@
-import { sendText } from '../../../test/chat.ts';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
-import { endMatches } from '../../../test/matches.ts';
-import { notifyMember } from '../../../test/notifications.ts';
+import { sendText } from '../../../test/features/chat.ts';
+import { endMatches } from '../../../test/features/matches.ts';
+import { notifyMember } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { runSystemTransaction } from '../../database/transaction.ts';

@@ -1,6 +1,6 @@
-import { setUserStatus } from '../../../test/accounts.ts';
-import { sendText } from '../../../test/chat.ts';
 import { createMatchedPair, type TestMember } from '../../../test/factories.ts';
+import { setUserStatus } from '../../../test/features/accounts.ts';
+import { sendText } from '../../../test/features/chat.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { endAllMatches, restoreMatches } from './lifecycle-service.ts';

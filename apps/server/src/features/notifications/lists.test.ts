@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, SECOND_MS } from '@overlap/domain';
 import { createMatchedPair, createMember, queryAsMember } from '../../../test/factories.ts';
-import { endMatches } from '../../../test/matches.ts';
-import { listNotifications, notifyMember, registerDevice } from '../../../test/notifications.ts';
+import { endMatches } from '../../../test/features/matches.ts';
+import {
+  listNotifications,
+  notifyMember,
+  registerDevice,
+} from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { connectSocket } from '../../../test/test-socket.ts';
 import { retentionJobHandler } from './jobs.ts';

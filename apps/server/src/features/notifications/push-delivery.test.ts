@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@overlap/domain';
-import { setUserStatus, signInDevice } from '../../../test/accounts.ts';
 import { createMatchedPair, createMember, type TestMember } from '../../../test/factories.ts';
-import { endMatches } from '../../../test/matches.ts';
-import { notifyMember, registerDevice } from '../../../test/notifications.ts';
+import { setUserStatus, signInDevice } from '../../../test/features/accounts.ts';
+import { endMatches } from '../../../test/features/matches.ts';
+import { notifyMember, registerDevice } from '../../../test/features/notifications.ts';
 import { createRecordingLogger } from '../../../test/recording-logger.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { APP_NAME, DEFAULT_NOTIFICATION_PREFERENCES } from '@overlap/domain';
 import { createMatchedPair, createMember } from '../../../test/factories.ts';
-import { notifyMember, registerDevice } from '../../../test/notifications.ts';
+import { notifyMember, registerDevice } from '../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const PREFERENCES_PATH = '/v1/notifications/preferences';

@@ -1,6 +1,6 @@
 import { SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
 import { createMember, queryAsMember } from '../../../test/factories.ts';
-import { listPhotoIds, uploadPhoto } from '../../../test/photos.ts';
+import { listPhotoIds, uploadPhoto } from '../../../test/features/photos.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMember } from '../../../test/factories.ts';
-import { listPhotoIds, uploadPhoto } from '../../../test/photos.ts';
+import { listPhotoIds, uploadPhoto } from '../../../test/features/photos.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { runTransaction, type TransactionContext } from '../../database/transaction.ts';
 import { approvePhoto, rejectPhoto } from './review-service.ts';

@@ -1,5 +1,5 @@
 import { createMember, SMALL_JPEG } from '../../../test/factories.ts';
-import { listPhotoIds, uploadPhoto } from '../../../test/photos.ts';
+import { listPhotoIds, uploadPhoto } from '../../../test/features/photos.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -2,12 +2,12 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createMember } from '../../../test/factories.ts';
-import { CHAPTER_ANSWERS, sendChapter } from '../../../test/profiles.ts';
+import { CHAPTER_ANSWERS, sendChapter } from '../../../test/features/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();
 const ROUND_TRIP_SCRIPT_PATH = fileURLToPath(
-  new URL('../../../test/birthdate-round-trip.ts', import.meta.url),
+  new URL('../../../test/features/birthdate-round-trip.ts', import.meta.url),
 );
 
 test('accepts an 18th birthday that has begun only in the time zone of the member', async () => {

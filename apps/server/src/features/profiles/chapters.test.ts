@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { THREAT_MESSAGE } from '../../../test/chat.ts';
 import { createMember } from '../../../test/factories.ts';
-import { listPhotoIds, uploadPhoto } from '../../../test/photos.ts';
-import { CHAPTER_ANSWERS, sendChapter } from '../../../test/profiles.ts';
+import { THREAT_MESSAGE } from '../../../test/features/chat.ts';
+import { listPhotoIds, uploadPhoto } from '../../../test/features/photos.ts';
+import { CHAPTER_ANSWERS, sendChapter } from '../../../test/features/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,5 +1,5 @@
 import { createMember } from '../../../test/factories.ts';
-import { sendChapter } from '../../../test/profiles.ts';
+import { sendChapter } from '../../../test/features/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

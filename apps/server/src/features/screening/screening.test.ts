@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { getCurrentUser } from '../../../test/accounts.ts';
+import { createMatchedPair, createMember } from '../../../test/factories.ts';
+import { getCurrentUser } from '../../../test/features/accounts.ts';
 import {
   FLAGGED_MESSAGE,
   sendText,
   STATISTICALLY_FLAGGED_MESSAGE,
   THREAT_MESSAGE,
-} from '../../../test/chat.ts';
-import { createMatchedPair, createMember } from '../../../test/factories.ts';
-import { listFlaggedTexts } from '../../../test/moderation.ts';
-import { sendChapter } from '../../../test/profiles.ts';
+} from '../../../test/features/chat.ts';
+import { listFlaggedTexts } from '../../../test/features/moderation.ts';
+import { sendChapter } from '../../../test/features/profiles.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { sendCrashReport } from '../../../test/features/telemetry.ts';
 import { runAdminCommand } from '../../../test/run-admin-command.ts';
-import { sendCrashReport } from '../../../test/telemetry.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer({ isRateLimited: true });

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@overlap/domain';
-import { createConfirmedDate } from '../../../test/date-plans.ts';
 import { createMatch, createMatchedPair, createMember } from '../../../test/factories.ts';
+import { createConfirmedDate } from '../../../test/features/date-plans.ts';
+import { sendEvent } from '../../../test/features/telemetry.ts';
 import { runAdminCommand } from '../../../test/run-admin-command.ts';
-import { sendEvent } from '../../../test/telemetry.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@overlap/domain';
 import { createMember } from '../../../test/factories.ts';
-import { sendCrashReport, sendEvent } from '../../../test/telemetry.ts';
+import { sendCrashReport, sendEvent } from '../../../test/features/telemetry.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { telemetryJobHandlers } from './jobs.ts';
 

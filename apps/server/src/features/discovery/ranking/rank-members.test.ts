@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
-import { listCardIds, saveFilters } from '../../../../test/discovery.ts';
 import { createMember, type TestMember } from '../../../../test/factories.ts';
+import { listCardIds, saveFilters } from '../../../../test/features/discovery.ts';
 import {
   MODEL_TIME,
   scenarioArbitrary,
   STATE_PARTS,
   type MemberState,
   type Relation,
-} from '../../../../test/ranking-arbitraries.ts';
-import { rankByBruteForce } from '../../../../test/ranking-model.ts';
+} from '../../../../test/features/ranking-arbitraries.ts';
+import { rankByBruteForce } from '../../../../test/features/ranking-model.ts';
 import { resetTestServer, setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();

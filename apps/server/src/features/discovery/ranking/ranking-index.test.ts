@@ -1,11 +1,15 @@
 import { sql, type KyselyPlugin } from 'kysely';
-import { createViewerPair, listCardIds, waitForBlockedQuery } from '../../../../test/discovery.ts';
 import {
   createMember,
   createMembers,
   getCityId,
   type TestMember,
 } from '../../../../test/factories.ts';
+import {
+  createViewerPair,
+  listCardIds,
+  waitForBlockedQuery,
+} from '../../../../test/features/discovery.ts';
 import { createHttpClient } from '../../../../test/http-client.ts';
 import { createRecordingLogger } from '../../../../test/recording-logger.ts';
 import { setUpTestServer, startTestServer, type TestServer } from '../../../../test/test-server.ts';

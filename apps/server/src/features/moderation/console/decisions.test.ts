@@ -1,6 +1,5 @@
-import { deleteUserRow, getCurrentUser } from '../../../../test/accounts.ts';
 import { createMember, queryAsMember } from '../../../../test/factories.ts';
-import type { HttpClient } from '../../../../test/http-client.ts';
+import { deleteUserRow, getCurrentUser } from '../../../../test/features/accounts.ts';
 import {
   createModerator,
   decideFirstCase,
@@ -8,9 +7,10 @@ import {
   getFirstCasePath,
   listCaseIds,
   sendDecision,
-} from '../../../../test/moderation.ts';
-import { listStoredNotifications } from '../../../../test/notifications.ts';
-import { listPhotoIds, uploadPhoto } from '../../../../test/photos.ts';
+} from '../../../../test/features/moderation.ts';
+import { listStoredNotifications } from '../../../../test/features/notifications.ts';
+import { listPhotoIds, uploadPhoto } from '../../../../test/features/photos.ts';
+import type { HttpClient } from '../../../../test/http-client.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();

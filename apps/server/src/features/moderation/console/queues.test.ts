@@ -1,11 +1,11 @@
 import { CASE_KINDS, DAY_MS, type CaseKind } from '@overlap/domain';
-import { FLAGGED_MESSAGE, sendText, THREAT_MESSAGE } from '../../../../test/chat.ts';
 import {
   createMatch,
   createMatchedPair,
   createMember,
   type TestMember,
 } from '../../../../test/factories.ts';
+import { FLAGGED_MESSAGE, sendText, THREAT_MESSAGE } from '../../../../test/features/chat.ts';
 import {
   actionReport,
   createModerator,
@@ -17,8 +17,8 @@ import {
   sendDecision,
   sendReport,
   submitVerification,
-} from '../../../../test/moderation.ts';
-import { uploadPhoto } from '../../../../test/photos.ts';
+} from '../../../../test/features/moderation.ts';
+import { uploadPhoto } from '../../../../test/features/photos.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();

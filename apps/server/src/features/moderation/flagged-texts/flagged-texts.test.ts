@@ -1,16 +1,20 @@
-import { getCurrentUser } from '../../../../test/accounts.ts';
-import { FLAGGED_MESSAGE, sendText, STATISTICALLY_FLAGGED_MESSAGE } from '../../../../test/chat.ts';
-import { buildPromptComment, sendSwipe } from '../../../../test/discovery.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
+import { getCurrentUser } from '../../../../test/features/accounts.ts';
+import {
+  FLAGGED_MESSAGE,
+  sendText,
+  STATISTICALLY_FLAGGED_MESSAGE,
+} from '../../../../test/features/chat.ts';
+import { buildPromptComment, sendSwipe } from '../../../../test/features/discovery.ts';
 import {
   createModerator,
   decideFirstCase,
   DECISION_REASON,
   getFirstCase,
   listCaseIds,
-} from '../../../../test/moderation.ts';
-import { listStoredNotifications } from '../../../../test/notifications.ts';
-import { CHAPTER_ANSWERS, sendChapter } from '../../../../test/profiles.ts';
+} from '../../../../test/features/moderation.ts';
+import { listStoredNotifications } from '../../../../test/features/notifications.ts';
+import { CHAPTER_ANSWERS, sendChapter } from '../../../../test/features/profiles.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 import type { EvidenceMessage } from '../evidence-schemas.ts';
 

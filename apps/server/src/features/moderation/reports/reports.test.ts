@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { getCurrentUser, setUserStatus } from '../../../../test/accounts.ts';
-import { insertHistory, sendText } from '../../../../test/chat.ts';
-import { createProposedDate } from '../../../../test/date-plans.ts';
-import { buildPromptComment, sendSwipe } from '../../../../test/discovery.ts';
 import { createMatchedPair, createMember, queryAsMember } from '../../../../test/factories.ts';
-import { createGame, sendGameMove, SETUPS } from '../../../../test/games.ts';
-import { saveJournalNote } from '../../../../test/journal.ts';
+import { getCurrentUser, setUserStatus } from '../../../../test/features/accounts.ts';
+import { insertHistory, sendText } from '../../../../test/features/chat.ts';
+import { createProposedDate } from '../../../../test/features/date-plans.ts';
+import { buildPromptComment, sendSwipe } from '../../../../test/features/discovery.ts';
+import { createGame, GAME_SETUPS, sendGameMove } from '../../../../test/features/games.ts';
+import { saveJournalNote } from '../../../../test/features/journal.ts';
 import {
   createModerator,
   decideFirstCase,
   getFirstCase,
   listCaseIds,
   sendReport,
-} from '../../../../test/moderation.ts';
-import { listStoredNotifications } from '../../../../test/notifications.ts';
+} from '../../../../test/features/moderation.ts';
+import { listStoredNotifications } from '../../../../test/features/notifications.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 import { runSystemTransaction } from '../../../database/transaction.ts';
 import type { EvidenceMessage } from '../evidence-schemas.ts';
@@ -156,7 +156,7 @@ test('the evidence holds the statements of a game', async () => {
 
 test('the evidence holds both answers of a roulette', async () => {
   const { member, partner, matchId } = await createMatchedPair(server);
-  const game = await createGame(member, matchId, { ...SETUPS.roulette, answer: 'Tea' });
+  const game = await createGame(member, matchId, { ...GAME_SETUPS.roulette, answer: 'Tea' });
   await sendGameMove(partner, game, { kind: 'roulette', answer: 'Coffee' });
 
   await sendReport(member, partner);

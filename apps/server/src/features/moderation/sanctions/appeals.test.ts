@@ -1,6 +1,6 @@
-import { deleteUserRow, getCurrentUser } from '../../../../test/accounts.ts';
-import { sendText } from '../../../../test/chat.ts';
 import { createMatchedPair, createMember, type TestMember } from '../../../../test/factories.ts';
+import { deleteUserRow, getCurrentUser } from '../../../../test/features/accounts.ts';
+import { sendText } from '../../../../test/features/chat.ts';
 import {
   actionReport,
   decideFirstCase,
@@ -8,7 +8,7 @@ import {
   getActiveSanctions,
   getFirstCase,
   listCaseIds,
-} from '../../../../test/moderation.ts';
+} from '../../../../test/features/moderation.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();

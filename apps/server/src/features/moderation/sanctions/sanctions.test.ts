@@ -1,7 +1,11 @@
 import { SOCKET_CLOSE_CODES } from '@overlap/domain';
-import { deleteUserRow, getCurrentUser, setUserStatus } from '../../../../test/accounts.ts';
-import { FLAGGED_MESSAGE, sendText } from '../../../../test/chat.ts';
 import { createMatchedPair, createMember, type TestMember } from '../../../../test/factories.ts';
+import {
+  deleteUserRow,
+  getCurrentUser,
+  setUserStatus,
+} from '../../../../test/features/accounts.ts';
+import { FLAGGED_MESSAGE, sendText } from '../../../../test/features/chat.ts';
 import {
   actionReport,
   createModerator,
@@ -13,7 +17,7 @@ import {
   listCaseIds,
   sendDecision,
   sendReport,
-} from '../../../../test/moderation.ts';
+} from '../../../../test/features/moderation.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 import { connectSocket } from '../../../../test/test-socket.ts';
 

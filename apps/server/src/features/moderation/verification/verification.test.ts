@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@overlap/domain';
-import { deleteUserRow, getCurrentUser } from '../../../../test/accounts.ts';
 import { createMember, queryAsMember, type TestMember } from '../../../../test/factories.ts';
+import { deleteUserRow, getCurrentUser } from '../../../../test/features/accounts.ts';
 import {
   createModerator,
   decideFirstCase,
@@ -11,8 +11,8 @@ import {
   sendDecision,
   submitVerification,
   uploadSelfie,
-} from '../../../../test/moderation.ts';
-import { listPhotoIds, uploadPhoto } from '../../../../test/photos.ts';
+} from '../../../../test/features/moderation.ts';
+import { listPhotoIds, uploadPhoto } from '../../../../test/features/photos.ts';
 import { setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();

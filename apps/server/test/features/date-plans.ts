@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addDuration, DAY_MS, getMeetingPromptTime, type DatePlanView } from '@overlap/domain';
-import type { ProposalRequest } from '../src/features/date-plans/schemas.ts';
-import { createMatchedPair, type MatchedPair } from './factories.ts';
-import type { HttpClient } from './http-client.ts';
-import type { TestServer } from './test-server.ts';
+import type { ProposalRequest } from '../../src/features/date-plans/schemas.ts';
+import { createMatchedPair, type MatchedPair } from '../factories.ts';
+import type { HttpClient } from '../http-client.ts';
+import type { TestServer } from '../test-server.ts';
 
 /** `member` proposed `datePlan` to `partner`. `path` is the plan's API path. */
 export interface DatePlanFixture extends MatchedPair {

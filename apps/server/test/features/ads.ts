@@ -1,5 +1,5 @@
-import { runAdminCommand } from './run-admin-command.ts';
-import type { TestServer } from './test-server.ts';
+import { runAdminCommand } from '../run-admin-command.ts';
+import type { TestServer } from '../test-server.ts';
 
 /** Adds an ad with the operator command, and returns its id. */
 export async function addAd(server: TestServer, overrides: Record<string, string> = {}) {

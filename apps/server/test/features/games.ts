@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { GameMove, GameSetup, GameView } from '@overlap/domain';
 import type { LightMyRequestResponse } from 'fastify';
-import { requireSuccess, type HttpClient } from './http-client.ts';
+import { requireSuccess, type HttpClient } from '../http-client.ts';
 
-export { buildStoryMove, MOVES, SETUPS } from '../../../packages/domain/test/game-factories.ts';
+export {
+  buildStoryMove,
+  GAME_MOVES,
+  GAME_SETUPS,
+} from '../../../../packages/domain/test/game-factories.ts';
 
 export function sendGameSetup(
   member: HttpClient,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { CaseKind, ModerationAction } from '@overlap/domain';
-import { createMember, SMALL_JPEG, type TestMember } from './factories.ts';
-import { requireSuccess, type HttpClient } from './http-client.ts';
-import type { TestServer } from './test-server.ts';
+import { createMember, SMALL_JPEG, type TestMember } from '../factories.ts';
+import { requireSuccess, type HttpClient } from '../http-client.ts';
+import type { TestServer } from '../test-server.ts';
 
 export const DECISION_REASON = 'This breaks our community rules.';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { HttpClient } from './http-client.ts';
-import type { TestServer } from './test-server.ts';
+import type { HttpClient } from '../http-client.ts';
+import type { TestServer } from '../test-server.ts';
 
 export const FLAGGED_MESSAGE = 'You are a worthless idiot';
 export const THREAT_MESSAGE = 'I will kill you';

@@ -1,6 +1,6 @@
 import { PERSONAL_VALUES, type ChapterAnswers } from '@overlap/domain';
 import type { LightMyRequestResponse } from 'fastify';
-import { getCityId, type TestMember } from './factories.ts';
+import { getCityId, type TestMember } from '../factories.ts';
 
 /** Valid answers that differ from those of `createMember`. */
 export const CHAPTER_ANSWERS: Omit<ChapterAnswers, 'photos'> = {

@@ -1,12 +1,12 @@
 import type { DevicePlatform } from '@overlap/domain';
-import type { BillingStatus } from '../src/features/billing/schemas.ts';
-import { createMember, type TestMember } from './factories.ts';
-import { createRecordingLogger } from './recording-logger.ts';
-import { startLoopbackAppStore } from './stores/loopback-app-store.ts';
-import { startLoopbackGooglePlay } from './stores/loopback-google-play.ts';
-import type { LoopbackStore, NotificationRequest } from './stores/loopback-store.ts';
-import { EXPIRES_AT } from './stores/subscription-records.ts';
-import { setUpTestServer, type TestServer } from './test-server.ts';
+import type { BillingStatus } from '../../src/features/billing/schemas.ts';
+import { createMember, type TestMember } from '../factories.ts';
+import { createRecordingLogger } from '../recording-logger.ts';
+import { startLoopbackAppStore } from '../stores/loopback-app-store.ts';
+import { startLoopbackGooglePlay } from '../stores/loopback-google-play.ts';
+import type { LoopbackStore, NotificationRequest } from '../stores/loopback-store.ts';
+import { EXPIRES_AT } from '../stores/subscription-records.ts';
+import { setUpTestServer, type TestServer } from '../test-server.ts';
 
 export async function getBillingStatus(member: TestMember) {
   return (await member.get('/v1/billing/status')).json<BillingStatus>();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { LightMyRequestResponse } from 'fastify';
-import { SMALL_JPEG, type TestMember } from './factories.ts';
+import { SMALL_JPEG, type TestMember } from '../factories.ts';
 
 export function uploadPhoto(
   member: TestMember,

@@ -4,10 +4,10 @@ import {
   type DiscoveryFilters,
   type SwipeKind,
 } from '@overlap/domain';
-import type { MemberProfile } from '../src/features/discovery/schemas.ts';
-import { createMember, type MemberOverrides, type TestMember } from './factories.ts';
-import type { TestServer } from './test-server.ts';
-import { waitUntil } from './wait-until.ts';
+import type { MemberProfile } from '../../src/features/discovery/schemas.ts';
+import { createMember, type MemberOverrides, type TestMember } from '../factories.ts';
+import type { TestServer } from '../test-server.ts';
+import { waitUntil } from '../wait-until.ts';
 
 export async function createViewerPair(
   server: TestServer,

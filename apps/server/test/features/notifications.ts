@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { runSystemTransaction } from '../src/database/transaction.ts';
-import { sendNotification } from '../src/features/notifications/index.ts';
-import type { Notification } from '../src/features/notifications/schemas.ts';
-import type { HttpClient } from './http-client.ts';
-import type { TestServer } from './test-server.ts';
+import { runSystemTransaction } from '../../src/database/transaction.ts';
+import { sendNotification } from '../../src/features/notifications/index.ts';
+import type { Notification } from '../../src/features/notifications/schemas.ts';
+import type { HttpClient } from '../http-client.ts';
+import type { TestServer } from '../test-server.ts';
 
 /** Registers a push token for the client's session, and returns it. */
 export async function registerDevice(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { TestMember } from './factories.ts';
-import type { TestServer } from './test-server.ts';
+import type { TestMember } from '../factories.ts';
+import type { TestServer } from '../test-server.ts';
 
 export function sendEvent(member: TestMember, event: object) {
   return member.post('/v1/telemetry/events', event);

@@ -1,8 +1,8 @@
 import { DAY_MS, PURGE_DELAY_DAY_COUNT } from '@overlap/domain';
-import type { UserStatus } from '../src/database/schema.generated.ts';
-import { getUserDirectoryKey } from '../src/features/photos/index.ts';
-import { createHttpClient, type HttpClient } from './http-client.ts';
-import type { TestServer } from './test-server.ts';
+import type { UserStatus } from '../../src/database/schema.generated.ts';
+import { getUserDirectoryKey } from '../../src/features/photos/index.ts';
+import { createHttpClient, type HttpClient } from '../http-client.ts';
+import type { TestServer } from '../test-server.ts';
 
 /** Requests a code for the normalized `identifier`, and returns it. */
 export async function requestCode(server: TestServer, identifier: string) {

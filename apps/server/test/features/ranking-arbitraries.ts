@@ -10,7 +10,7 @@ import {
   SWIPE_KINDS,
 } from '@overlap/domain';
 import * as fc from 'fast-check';
-import { getCityId } from './factories.ts';
+import { getCityId } from '../factories.ts';
 
 export const MODEL_TIME = new Date('2030-02-28T12:00:00Z');
 const MODEL_MEMBER_COUNT = 90;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { LightMyRequestResponse } from 'fastify';
-import type { JournalNote } from '../src/features/journal/schemas.ts';
-import type { HttpClient } from './http-client.ts';
+import type { JournalNote } from '../../src/features/journal/schemas.ts';
+import type { HttpClient } from '../http-client.ts';
 
 type NoteFields = Omit<JournalNote, 'createdAt' | 'updatedAt'>;
 
