@@ -9,7 +9,7 @@ import {
   type MemberState,
   type Relation,
 } from '../../../../test/features/ranking-arbitraries.ts';
-import { rankByBruteForce } from '../../../../test/features/ranking-model.ts';
+import { computeExpectedRanking } from '../../../../test/features/ranking-model.ts';
 import { resetTestServer, setUpTestServer } from '../../../../test/test-server.ts';
 
 const server = await setUpTestServer();
@@ -58,7 +58,7 @@ function insertRelation(source: TestMember, target: TestMember, kind: Relation['
 async function expectModelRankings(members: ModelMember[], relations: Relation[]) {
   const model = { members, relations, currentTime: MODEL_TIME };
   const expectedRankings = members.map((viewer) =>
-    rankByBruteForce(model, viewer).map((index) => members[index].id),
+    computeExpectedRanking(model, viewer).map((index) => members[index].id),
   );
   // Pruning starts only once 20 candidates are retained.
   expect(expectedRankings.filter((ids) => ids.length === 20).length).toBeGreaterThan(20);
