@@ -95,10 +95,13 @@ export async function openPreviewPage(
       page.evaluate(`dispatchEvent(new Event('${isOnline ? 'online' : 'offline'}'))`),
     async capture(name, expectedText) {
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+      // Chromium drops the change event if the app renders meanwhile, so each switch follows a
+      // screenshot, when the screen is idle.
       for (const colorScheme of COLOR_SCHEMES) {
-        await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await saveScreenshot(name, colorScheme, await page.screenshot());
+        await page.emulateMedia({ colorScheme: colorScheme === 'light' ? 'dark' : 'light' });
+        await page.evaluate('new Promise(requestAnimationFrame)');
       }
     },
   };

@@ -1,3 +1,4 @@
+import { formatUtcDate } from '@overlap/domain';
 import {
   generateDemoProfile,
   renderDemoPortrait,
@@ -26,7 +27,7 @@ export function createScenario(server: TestServer, previewOptions: PreviewOption
     server,
     async createDemoMember({ seed = ++memberCount, ...overrides } = {}) {
       const age = 27 + (seed % 9);
-      const currentDate = server.clock.getCurrentTime().toISOString().slice(0, 10);
+      const currentDate = formatUtcDate(server.clock.getCurrentTime());
       const profile = generateDemoProfile(seed, { currentDate, age, gender: overrides.gender });
       const { photoStates = ['approved', 'approved', 'approved'] } = overrides;
       const photos = await Promise.all(

@@ -1,19 +1,11 @@
+import { PERSONAL_VALUES } from '@overlap/domain';
 import { getCityId, type MemberOverrides } from '../../../apps/server/test/factories.ts';
 import type { Scenario } from '../scenario.ts';
 
 const SHARED_ANSWERS: MemberOverrides = {
   goals: ['marriage'],
   topValues: ['honesty', 'family', 'growth'],
-  valueRanking: [
-    'honesty',
-    'family',
-    'growth',
-    'kindness',
-    'adventure',
-    'independence',
-    'ambition',
-    'faith',
-  ],
+  valueRanking: [...PERSONAL_VALUES],
 };
 
 export async function captureScreens({ createDemoMember, openApp }: Scenario): Promise<void> {

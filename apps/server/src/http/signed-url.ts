@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { MINUTE_MS, SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
+import { MINUTE_MS, SECOND_MS, SIGNED_URL_LIFETIME_MS } from '@overlap/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { RequestContext } from './request-context.ts';
@@ -25,7 +25,7 @@ export function createSignedUrl(context: RequestContext, path: string): string {
 export function hasValidSignature(request: FastifyRequest): boolean {
   const { settings, clock } = request.server.dependencies;
   const { data: query } = signedUrlQuerySchema.safeParse(request.query);
-  if (!query || Number(query.expires) * 1000 <= clock.getCurrentTime().getTime()) {
+  if (!query || Number(query.expires) * SECOND_MS <= clock.getCurrentTime().getTime()) {
     return false;
   }
   const path = request.url.slice(0, request.url.indexOf('?'));

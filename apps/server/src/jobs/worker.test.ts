@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { setUpTestServer } from '../../test/test-server.ts';
 import { waitUntil } from '../../test/wait-until.ts';
+import { createPool } from '../database/database.ts';
 import { createLogger } from '../logger.ts';
 import { recordHeartbeat, unlockAbandonedJobs } from './heartbeat.ts';
 import { startWorker } from './worker.ts';
 
 const server = await setUpTestServer({ logger: createLogger('silent') });
-const { pool } = server.dependencies;
+const { pool, logger } = server.dependencies;
+// With one shared pool, the test's own query could receive a connection that was just terminated.
+const workerPool = createPool({ connectionString: server.databaseUrl, max: 6 }, logger);
+afterAll(() => workerPool.end());
 
 // graphile-worker prints a fetch that fails while it stops, without using its logger.
 jest.spyOn(console, 'trace').mockReturnValue();
@@ -51,7 +55,7 @@ function terminateNextStatement(statementType: string) {
 }
 
 async function runWorkerUntilIdle() {
-  const worker = await startWorker(server.dependencies);
+  const worker = await startWorker({ ...server.dependencies, pool: workerPool });
   await waitUntil(async () => (await countJobs()) === 0, 100_000).finally(worker.stop);
 }
 
@@ -100,7 +104,7 @@ test('resumes after losing its connection while it fetches a job', async () => {
 
 test('resumes after losing its connection while it completes a job', async () => {
   await terminateNextStatement('delete');
-  const worker = await startWorker(server.dependencies);
+  const worker = await startWorker({ ...server.dependencies, pool: workerPool });
   const restart = new Promise((resolve) => worker.events.once('pool:create', resolve));
   await Promise.all(Array.from({ length: 20 }, enqueueCleanupJob));
   await restart;
