@@ -2,6 +2,7 @@ const ReactNativeEnvironment = require('jest-expo/src/preset/nativeEnvironment')
 
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   #timers = [];
+  #isTornDown = false;
 
   async setup() {
     await super.setup();
@@ -19,13 +20,14 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       this.global[functionName] = (...parameters) => {
         const timer = globalThis[functionName](...parameters);
         this.#timers.push(timer);
-        return timer;
+        return this.#isTornDown ? timer.close() : timer;
       };
     }
   }
 
   /** Libraries leave timers, such as the query cache's, that on a phone end with the process. */
   async teardown() {
+    this.#isTornDown = true;
     this.#timers.forEach((timer) => clearTimeout(timer));
     await super.teardown();
   }
