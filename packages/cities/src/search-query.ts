@@ -11,7 +11,7 @@ export interface QueryInterpretation {
 }
 
 const MATCH_MODES: MatchMode[] = ['exact', 'prefix'];
-const COMMA = /[,，、،]/;
+const COMMA_PATTERN = /[,，、،]/;
 
 function interpretAsName(nameKey: string): QueryInterpretation[] {
   return MATCH_MODES.map((nameMode) => ({
@@ -43,7 +43,7 @@ function interpretWordBoundaries(words: string[]): QueryInterpretation[] {
 
 export function interpretQuery(query: string): QueryInterpretation[] {
   const [nameKey, ...qualifierKeys] = query
-    .split(COMMA)
+    .split(COMMA_PATTERN)
     .map(createSearchKey)
     .filter((key) => key !== '');
   if (nameKey === undefined) {

@@ -20,22 +20,22 @@ export function sendSocketMessage(socket: WebSocket, message: ServerSocketMessag
 }
 
 export function createSocketRegistry(): SocketRegistry {
-  const sessionIdsByUserId = new Map<string, Map<WebSocket, string>>();
+  const socketsByUserId = new Map<string, Map<WebSocket, string>>();
 
   return {
     addSocket(socket, { id: sessionId, userId }) {
-      const sessionIds = sessionIdsByUserId.get(userId) ?? new Map<WebSocket, string>();
-      sessionIds.set(socket, sessionId);
-      sessionIdsByUserId.set(userId, sessionIds);
+      const sessionIdsBySocket = socketsByUserId.get(userId) ?? new Map<WebSocket, string>();
+      sessionIdsBySocket.set(socket, sessionId);
+      socketsByUserId.set(userId, sessionIdsBySocket);
       socket.once('close', () => {
-        sessionIds.delete(socket);
-        if (sessionIds.size === 0) {
-          sessionIdsByUserId.delete(userId);
+        sessionIdsBySocket.delete(socket);
+        if (sessionIdsBySocket.size === 0) {
+          socketsByUserId.delete(userId);
         }
       });
     },
     onSignal({ userId, signal }) {
-      for (const [socket, sessionId] of sessionIdsByUserId.get(userId) ?? []) {
+      for (const [socket, sessionId] of socketsByUserId.get(userId) ?? []) {
         if (signal.type !== 'close_sockets') {
           sendSocketMessage(socket, signal);
         } else if (signal.sessionId === undefined || signal.sessionId === sessionId) {
@@ -45,8 +45,10 @@ export function createSocketRegistry(): SocketRegistry {
     },
     // A missed signal could be a revocation, so every client must authenticate again.
     onInterrupt() {
-      for (const sessionIds of sessionIdsByUserId.values()) {
-        sessionIds.forEach((_sessionId, socket) => socket.close(SOCKET_CLOSE_CODES.retryLater));
+      for (const sessionIdsBySocket of socketsByUserId.values()) {
+        sessionIdsBySocket.forEach((_sessionId, socket) =>
+          socket.close(SOCKET_CLOSE_CODES.retryLater),
+        );
       }
     },
   };

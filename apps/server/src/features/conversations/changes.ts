@@ -1,7 +1,8 @@
 import type { RequestContext } from '../../http/request-context.ts';
+import type { Message } from '../chat/index.ts';
 import { countUnreadChanges, listMatchRowsById } from './match-repository.ts';
 import { listChangedMessages, listLatestMessages } from './message-repository.ts';
-import type { ChangeCursor, Changes, MatchChange, MatchSummary } from './schemas.ts';
+import type { ChangeCursor, Changes, MatchChange, MatchSummary, MessageView } from './schemas.ts';
 import { listIds, loadMatchSummaries, loadMessageViews } from './views.ts';
 
 /** The most messages of one match in a response. */
@@ -19,6 +20,13 @@ function getChangeType(match: MatchSummary, sequences: CursorSequences): MatchCh
   return match.lastSequence - sequence > MAX_CHANGED_MESSAGE_COUNT ? 'snapshot' : 'delta';
 }
 
+async function loadViewsByMatchId(
+  context: RequestContext,
+  messages: Message[],
+): Promise<Map<string, MessageView[]>> {
+  return Map.groupBy(await loadMessageViews(context, messages), ({ matchId }) => matchId);
+}
+
 async function loadDeltas(
   context: RequestContext,
   matches: MatchSummary[],
@@ -29,10 +37,7 @@ async function loadDeltas(
     matches.map(({ id }) => ({ matchId: id, sequence: sequences.get(id) ?? null })),
     MAX_CHANGED_MESSAGE_COUNT,
   );
-  const viewsByMatchId = Map.groupBy(
-    await loadMessageViews(context, messages),
-    ({ matchId }) => matchId,
-  );
+  const viewsByMatchId = await loadViewsByMatchId(context, messages);
   return matches.map((match) => ({
     type: 'delta',
     match,
@@ -48,10 +53,7 @@ async function loadSnapshots(
     orderColumn: 'sequence',
     limit: MAX_CHANGED_MESSAGE_COUNT + 1,
   });
-  const viewsByMatchId = Map.groupBy(
-    await loadMessageViews(context, messages),
-    ({ matchId }) => matchId,
-  );
+  const viewsByMatchId = await loadViewsByMatchId(context, messages);
   return matches.map((match) => {
     const latestViews = viewsByMatchId.get(match.id) ?? [];
     return {

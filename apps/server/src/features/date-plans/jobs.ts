@@ -10,10 +10,11 @@ import type { Transaction } from '../../database/database.ts';
 import { runSystemTransaction, type TransactionContext } from '../../database/transaction.ts';
 import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job.ts';
 import { markMessageChanged } from '../chat/index.ts';
-import { findMatchForUpdate, matchEndedJob, type Match } from '../matches/index.ts';
+import { findMatchForUpdate, matchEndedJob } from '../matches/index.ts';
 import { sendNotification } from '../notifications/index.ts';
 import { sendCancellation } from './cancellation.ts';
-import { findDatePlan, listUnresolvedDatePlans, updateDatePlan } from './repository.ts';
+import { findDatePlan, listUnresolvedDatePlans } from './repository.ts';
+import { saveDatePlanChange } from './save-change.ts';
 
 const payloadSchema = z.object({ matchId: z.uuid(), datePlanId: z.uuid() });
 type DatePlanJobPayload = z.infer<typeof payloadSchema>;
@@ -61,16 +62,6 @@ async function sendMeetingPrompt(
   }
 }
 
-/** An ended match records the change too: a reversed ban restores it, and phones cache its cards. */
-async function saveSystemChange(
-  context: TransactionContext,
-  match: Match,
-  datePlan: DatePlan,
-): Promise<void> {
-  await updateDatePlan(context.transaction, datePlan);
-  await markMessageChanged(context, match, datePlan.id);
-}
-
 async function resolveExpiredDatePlan(
   context: TransactionContext,
   { matchId, datePlanId }: DatePlanJobPayload,
@@ -83,7 +74,7 @@ async function resolveExpiredDatePlan(
   // The queue uses PostgreSQL's clock, so `currentTime` can be slightly before the deadline.
   const resolvedPlan = resolveDatePlan(datePlan, getMeetingPromptDeadline(datePlan.chosenSlot));
   if (resolvedPlan !== datePlan) {
-    await saveSystemChange(context, match, resolvedPlan);
+    await saveDatePlanChange(context, match, resolvedPlan);
   }
 }
 
@@ -95,7 +86,7 @@ async function cancelUpcomingDates(context: TransactionContext, matchId: string)
   for (const datePlan of await listUnresolvedDatePlans(context.transaction, matchId)) {
     const cancelledPlan = cancelDatePlanAsSystem(datePlan, match.endedAt);
     if (cancelledPlan !== datePlan) {
-      await saveSystemChange(context, match, cancelledPlan);
+      await saveDatePlanChange(context, match, cancelledPlan);
     }
     // Once the date has started, a push could disclose a block while the two are together.
     if (datePlan.chosenSlot && datePlan.chosenSlot > match.endedAt) {

@@ -13,14 +13,15 @@ import {
 import type { TransactionContext } from '../../database/transaction.ts';
 import { NotFoundError } from '../../http/api-error.ts';
 import type { RequestContext } from '../../http/request-context.ts';
-import { appendMessage, findMessageByClientId, markMessageChanged } from '../chat/index.ts';
+import { appendMessage, findMessageByClientId } from '../chat/index.ts';
 import { getActiveMatchForUpdate, getPartnerId, type Match } from '../matches/index.ts';
 import { sendNotification } from '../notifications/index.ts';
 import { screenText } from '../screening/index.ts';
 import { adjustTrust } from '../trust/index.ts';
 import { sendCancellation } from './cancellation.ts';
 import { scheduleMeetingPrompt } from './jobs.ts';
-import { findDatePlan, insertDatePlan, insertMeetingAnswer, updateDatePlan } from './repository.ts';
+import { findDatePlan, insertDatePlan, insertMeetingAnswer } from './repository.ts';
+import { saveDatePlanChange } from './save-change.ts';
 import type { ProposalRequest } from './schemas.ts';
 
 /** Under the member role, throws `not_found` unless the plan is in one of their active matches. */
@@ -43,15 +44,6 @@ async function getDatePlanForUpdate(
   const match = await getActiveMatchForUpdate(context, matchId);
   // Read again: the previous holder of the lock may have changed the plan.
   return { match, datePlan: await getDatePlan(context, datePlanId) };
-}
-
-async function saveChange(
-  context: RequestContext,
-  match: Match,
-  datePlan: DatePlan,
-): Promise<void> {
-  await updateDatePlan(context.transaction, datePlan);
-  await markMessageChanged(context, match, datePlan.id, context.userId);
 }
 
 function notifyPartner(
@@ -110,7 +102,7 @@ export async function submitAcceptance(
   assertDatePlanRevision(datePlan, revision);
   const confirmedPlan = confirmSlot(datePlan, context.userId, slotIndex, context.currentTime);
   if (confirmedPlan !== datePlan && confirmedPlan.chosenSlot) {
-    await saveChange(context, match, confirmedPlan);
+    await saveDatePlanChange(context, match, confirmedPlan, context.userId);
     await scheduleMeetingPrompt(context.transaction, confirmedPlan, confirmedPlan.chosenSlot);
     await notifyPartner(context, match, confirmedPlan, 'date_confirmed');
   }
@@ -125,7 +117,7 @@ export async function submitCounter(
   const { match, datePlan } = await getDatePlanForUpdate(context, datePlanId);
   const counteredPlan = counterDatePlan(datePlan, context.userId, counter, context.currentTime);
   if (counteredPlan !== datePlan) {
-    await saveChange(context, match, counteredPlan);
+    await saveDatePlanChange(context, match, counteredPlan, context.userId);
     await notifyPartner(context, match, counteredPlan, 'date_proposed');
   }
   return counteredPlan;
@@ -140,7 +132,7 @@ export async function submitDecline(
   assertDatePlanRevision(datePlan, revision);
   const declinedPlan = declineDatePlan(datePlan, context.userId, context.currentTime);
   if (declinedPlan !== datePlan) {
-    await saveChange(context, match, declinedPlan);
+    await saveDatePlanChange(context, match, declinedPlan, context.userId);
     await notifyPartner(context, match, declinedPlan, 'date_updated');
   }
   return declinedPlan;
@@ -155,7 +147,7 @@ export async function submitCancellation(
   if (cancelledPlan === datePlan) {
     return datePlan;
   }
-  await saveChange(context, match, cancelledPlan);
+  await saveDatePlanChange(context, match, cancelledPlan, context.userId);
   if (datePlan.state === 'confirmed') {
     await sendCancellation(context, getPartnerId(match, context.userId), cancelledPlan);
   } else {
@@ -177,7 +169,7 @@ export async function submitMeetingAnswer(
   await insertMeetingAnswer(context, datePlanId, hasMet);
   // Only a mutual yes changes the match: a signal or a sequence gap would disclose a lone answer.
   if (answeredPlan.state === 'met') {
-    await saveChange(context, match, answeredPlan);
+    await saveDatePlanChange(context, match, answeredPlan, context.userId);
     for (const userId of [match.firstUserId, match.secondUserId]) {
       await adjustTrust(context, { userId, reason: 'date_met', sourceId: datePlanId });
     }

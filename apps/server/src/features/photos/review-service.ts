@@ -4,22 +4,21 @@ import { sendNotification } from '../notifications/index.ts';
 import { updatePhotoState } from './repository.ts';
 import { deletePhoto } from './service.ts';
 
-/** Requires the moderator or system role. Returns the owner's user id. */
-export async function approvePhoto(context: TransactionContext, photoId: string): Promise<string> {
+/** Requires the moderator or system role. */
+export async function approvePhoto(context: TransactionContext, photoId: string): Promise<void> {
   const ownerId = await updatePhotoState(context.transaction, photoId, 'approved');
   if (!ownerId) {
     throw new NotFoundError('photoId', photoId);
   }
   context.queueSignal(ownerId, { type: 'account_changed' });
-  return ownerId;
 }
 
-/** Requires the moderator or system role. Returns the owner's user id. */
+/** Requires the moderator or system role. */
 export async function rejectPhoto(
   context: TransactionContext,
   photoId: string,
   reason: string,
-): Promise<string> {
+): Promise<void> {
   const ownerId = await deletePhoto(context, photoId);
   if (!ownerId) {
     throw new NotFoundError('photoId', photoId);
@@ -30,5 +29,4 @@ export async function rejectPhoto(
     sourceId: photoId,
     reason,
   });
-  return ownerId;
 }

@@ -24,6 +24,9 @@ export async function loadMemberSummaries(
   context: RequestContext,
   userIds: string[],
 ): Promise<Map<string, MemberSummary>> {
+  if (userIds.length === 0) {
+    return new Map();
+  }
   const { rows } = await sql<MemberSummaryRow>`
     select * from list_member_summaries(${userIds})
   `.execute(context.transaction);

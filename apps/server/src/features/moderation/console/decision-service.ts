@@ -58,7 +58,7 @@ function closeCase(
   context: RequestContext,
   { kind, id }: OpenCase,
   decision: CaseDecision,
-): Promise<unknown> {
+): Promise<void> {
   switch (kind) {
     case 'photo':
       return isAdverseDecision(decision)
