@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
+import { sendSwipeByApi } from '../support/discovery.ts';
 import { createServicesWithConfig } from '../support/network.ts';
 
 const server = setUpServer();
@@ -10,10 +11,7 @@ async function exceedSuperLikeLimit() {
   const member = await server.createMember();
   const firstRecipient = await server.createMember();
   await server.createMember({ name: 'Cleo' });
-  await server.createApiClient(member).PUT('/v1/swipes/{userId}', {
-    params: { path: { userId: firstRecipient.id } },
-    body: { kind: 'super_like' },
-  });
+  await sendSwipeByApi(server, member, firstRecipient, 'super_like');
   const phone = await launchApp(server, member);
   await phone.press('Super Like');
   return phone;

@@ -45,11 +45,7 @@ async function blockFromChat(phone: Phone) {
 }
 
 test('a message written in airplane mode shows as queued and is delivered on reconnect', async () => {
-  const { member, partner } = await server.createMatchedPair();
-  const phone = await launchApp(server, member);
-  const partnerPhone = await launchApp(server, partner);
-  await openChat(phone, 'Ben');
-  await openChat(partnerPhone, 'Ana');
+  const { phone, partnerPhone } = await openChatOnBothPhones();
   await phone.setOnline(false);
 
   await phone.typeText('Message', 'Tea on Saturday?');

@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { signOut, type Phone } from '../harness/phone.tsx';
+import { sendSwipeByApi } from '../support/discovery.ts';
 import { openChat } from '../support/chat.ts';
 import { openGameSetup } from '../support/games.ts';
 import { addGalleryPhoto, openChapterEditor } from '../support/onboarding.ts';
@@ -71,10 +72,7 @@ test('a push that is tapped while locked opens its chat only after the unlock', 
 test('a like that completes while locked presents its match only after the unlock', async () => {
   const { phone, member } = await launchWithAppLock();
   const liker = await server.createMember({ name: 'Cleo' });
-  await server.createApiClient(liker).PUT('/v1/swipes/{userId}', {
-    params: { path: { userId: member.id } },
-    body: { kind: 'like' },
-  });
+  await sendSwipeByApi(server, liker, member, 'like');
   const { network, device } = phone.services;
   jest.spyOn(network, 'fetch').mockImplementation(async (request, options) => {
     const response = await fetch(request, options);

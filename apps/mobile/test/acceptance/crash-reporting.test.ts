@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { createFakeServices } from '../harness/fake-services.ts';
 import { launchApp } from '../harness/phone.tsx';
+import { sendSwipeByApi } from '../support/discovery.ts';
 
 const server = setUpServer();
 afterEach(() => jest.restoreAllMocks());
@@ -39,10 +40,7 @@ test('a fatal error on a signed-out phone is reported at the next start', async 
 
 test('a match sends the match_created event', async () => {
   const [member, liker] = [await server.createMember(), await server.createMember()];
-  await server.createApiClient(liker).PUT('/v1/swipes/{userId}', {
-    params: { path: { userId: member.id } },
-    body: { kind: 'like' },
-  });
+  await sendSwipeByApi(server, liker, member, 'like');
   const phone = await launchApp(server, member);
 
   await phone.press('Like');

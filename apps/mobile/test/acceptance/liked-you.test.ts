@@ -1,15 +1,13 @@
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { launchApp } from '../harness/phone.tsx';
+import { sendSwipeByApi } from '../support/discovery.ts';
 
 const server = setUpServer();
 
 async function openLikedYou({ isPremium }: { isPremium: boolean }) {
   const member = await server.createMember({ isPremium });
   const liker = await server.createMember({ name: 'Ben' });
-  await server.createApiClient(liker).PUT('/v1/swipes/{userId}', {
-    params: { path: { userId: member.id } },
-    body: { kind: 'like' },
-  });
+  await sendSwipeByApi(server, liker, member, 'like');
   const phone = await launchApp(server, member);
   await phone.press(/^Matches/);
   await phone.press('1 person liked you. See who');

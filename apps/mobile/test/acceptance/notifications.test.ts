@@ -1,10 +1,11 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { setUpServer } from '../harness/acceptance-server.ts';
 import { createFakeServices } from '../harness/fake-services.ts';
-import { launchApp, type Phone } from '../harness/phone.tsx';
+import { launchApp } from '../harness/phone.tsx';
 import { openChat, sendMessageByApi } from '../support/chat.ts';
 import { DATE_TITLE, proposeDateByApi } from '../support/dates.ts';
 import { createServicesWithConfig } from '../support/network.ts';
+import { openSetting } from '../support/privacy.ts';
 import { launchAppWithPush } from '../support/push.ts';
 import { readStorage } from '../support/storage.ts';
 
@@ -14,12 +15,6 @@ function expectRegisteredToken(token: string) {
   return waitFor(async () =>
     expect(await server.query('select token from push_tokens')).toEqual([{ token }]),
   );
-}
-
-async function openNotificationSettings(phone: Phone) {
-  await phone.press('You');
-  await phone.press('Settings');
-  await phone.press('Notifications');
 }
 
 test('permission is requested only after the explanation, and registers the token', async () => {
@@ -38,7 +33,7 @@ test('a permission granted in the system settings registers the token', async ()
   const services = createFakeServices(server);
   services.push.setPermission('denied');
   const phone = await launchApp(server, await server.createMember(), services);
-  await openNotificationSettings(phone);
+  await openSetting(phone, 'Notifications');
   await phone.findByText(/^Allow notifications/);
 
   services.push.setPermission('granted');
@@ -93,7 +88,7 @@ test('without push, the bell counts a notification until the list is opened', as
 test('turning on previews adds the name to a push', async () => {
   const pair = await server.createMatchedPair();
   const phone = await launchAppWithPush(server, pair.partner);
-  await openNotificationSettings(phone);
+  await openSetting(phone, 'Notifications');
 
   await phone.setValue('Show previews', true);
   await waitFor(async () =>
@@ -109,7 +104,7 @@ test('the push settings are hidden when the server cannot push to the platform',
   const services = await createServicesWithConfig(server, { pushPlatforms: [] });
   const phone = await launchApp(server, await server.createMember(), services);
 
-  await openNotificationSettings(phone);
+  await openSetting(phone, 'Notifications');
 
   await phone.findByText('Updates stay in the app');
   expect(phone.queryByText('Show previews')).toBeNull();

@@ -6,15 +6,15 @@ const PROMPT_ANSWERS = [
   ['When it rains all day', 'I call my sister.'],
 ] as const;
 
-export async function fillBasics(phone: Phone, { name = 'Maya', birthdate = '1995-06-15' } = {}) {
-  await phone.typeText('First name', name);
+export async function fillBasics(phone: Phone, { birthdate = '1995-06-15' } = {}) {
+  await phone.typeText('First name', 'Maya');
   await phone.press('Birthdate');
   await phone.pickDate(birthdate);
   await phone.press('Woman');
 }
 
-export async function completeBasics(phone: Phone, name?: string) {
-  await fillBasics(phone, { name });
+export async function completeBasics(phone: Phone) {
+  await fillBasics(phone);
   await phone.press('Next');
   const { items } = await phone.findDialog();
   await phone.pressDialogButton(items.at(-1)?.label ?? '');

@@ -1,6 +1,6 @@
 import { readBody } from '../../src/api/api-client.ts';
 import type { AcceptanceServer } from '../harness/acceptance-server.ts';
-import { launchApp } from '../harness/phone.tsx';
+import { launchApp, type Phone } from '../harness/phone.tsx';
 
 type Member = { id: string; token: string };
 
