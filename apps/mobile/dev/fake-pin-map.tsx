@@ -9,7 +9,7 @@ import { Touchable } from '../src/ui/touchable.tsx';
 /** A press puts the pin at `initialCenter`. */
 export function FakePinMap({ initialCenter, pin, onPinChange }: PinMapProps): ReactElement {
   return (
-    <Touchable label="Map" onPress={() => onPinChange?.(initialCenter)} style={useStyles().map}>
+    <Touchable label="Map" onPress={() => onPinChange(initialCenter)} style={useStyles().map}>
       {pin && <Icon icon={MapPin} size={32} color="primary" />}
       <Text variant="caption" color="textMuted">
         The map appears on a phone

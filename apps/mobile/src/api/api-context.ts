@@ -17,5 +17,6 @@ export function useConnectionStatus(): ConnectionStatus {
 }
 
 export function useIsOffline(): boolean {
-  return useConnectionStatus() === 'offline';
+  const { connectionStore } = useRequiredContext(ApiContext, 'ApiContext');
+  return useStore(connectionStore, (status) => status === 'offline');
 }

@@ -12,6 +12,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DatesScreen } from '../features/dates/dates-screen.tsx';
+import { useDateListPrefetch } from '../features/dates/use-date-list.ts';
 import { usePendingDateCount } from '../features/dates/use-pending-date-count.ts';
 import { DiscoverScreen } from '../features/discovery/discover-screen.tsx';
 import { MatchesScreen } from '../features/matches/matches-screen.tsx';
@@ -119,6 +120,7 @@ export function TabNavigator(): ReactElement {
   const unreadCount = useDisplayedUnreadCount();
   const pendingDateCount = usePendingDateCount();
   const openCaseCount = useOpenCaseCount();
+  useDateListPrefetch();
   useNotificationHandling();
   usePurchaseRecovery();
   useTimeZoneSynchronization();

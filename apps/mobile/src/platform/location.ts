@@ -15,6 +15,5 @@ export interface Location extends PermissionControl {
 export interface PinMapProps {
   initialCenter: Coordinates;
   pin?: Coordinates;
-  /** Without it, the map is read-only. */
-  onPinChange?: (pin: Coordinates) => void;
+  onPinChange: (pin: Coordinates) => void;
 }

@@ -10,6 +10,7 @@ import {
 import { useIsOffline } from '../api/api-context.ts';
 import { isTransientError } from '../api/api-error.ts';
 import { useServices } from '../platform/services.ts';
+import { useIsInBackground } from '../platform/use-is-in-background.ts';
 import { useSession } from '../session/session-context.ts';
 import { useRequiredContext } from '../use-required-context.ts';
 import { openSignalConnection, type RealtimeEvent } from './signal-connection.ts';
@@ -39,17 +40,12 @@ async function invalidateQueries(queryClient: QueryClient, event: RealtimeEvent)
 
 /** Holds the session's socket while the phone is online and the app is in the foreground. */
 export function RealtimeProvider({ children }: { children: ReactNode }): ReactElement {
-  const { network, device } = useServices();
+  const { network } = useServices();
   const { token } = useSession();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const [isInBackground, setIsInBackground] = useState(false);
+  const isInBackground = useIsInBackground();
   const [listeners] = useState(() => new Set<RealtimeListener>());
-
-  useEffect(
-    () => device.subscribeToAppState((appState) => setIsInBackground(appState === 'background')),
-    [device],
-  );
 
   useEffect(() => {
     if (isOffline || isInBackground) {

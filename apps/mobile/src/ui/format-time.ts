@@ -27,6 +27,10 @@ function countCalendarDays(startTime: TimeValue, endTime: TimeValue): number {
   return Math.round(durationMs / DAY_MS);
 }
 
+export function isSameDay(firstTime: TimeValue, secondTime: TimeValue): boolean {
+  return countCalendarDays(firstTime, secondTime) === 0;
+}
+
 /** "Today", "Yesterday", "Tomorrow", a weekday of the past week, or the date. */
 export function formatDay(time: TimeValue, currentTime: Date): string {
   const dayOffset = countCalendarDays(currentTime, time);
@@ -38,7 +42,5 @@ export function formatDay(time: TimeValue, currentTime: Date): string {
 
 /** The time for today, and the day otherwise: for list rows. */
 export function formatRecentTime(time: TimeValue, currentTime: Date): string {
-  return countCalendarDays(currentTime, time) === 0
-    ? formatTime(time)
-    : formatDay(time, currentTime);
+  return isSameDay(currentTime, time) ? formatTime(time) : formatDay(time, currentTime);
 }

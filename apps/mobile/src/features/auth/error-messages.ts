@@ -1,3 +1,4 @@
+import { MAX_PURGE_DELAY_DAY_COUNT } from '@overlap/domain';
 import type { ErrorMessages } from '../../api/error-messages.ts';
 
 export const CODE_ERROR_MESSAGES: ErrorMessages = {
@@ -15,6 +16,5 @@ export const SIGN_IN_ERROR_MESSAGES: ErrorMessages = {
   unreachable: CONNECTION_MESSAGE,
   internal_error: CONNECTION_MESSAGE,
   service_unavailable: CONNECTION_MESSAGE,
-  account_deleting:
-    'This account is being deleted. You can start again once that is done, within 30 days.',
+  account_deleting: `This account is being deleted. You can start again once that is done, within ${MAX_PURGE_DELAY_DAY_COUNT} days.`,
 };

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@overlap/domain';
+import { isSameDay } from '../../ui/format-time.ts';
 import type { Conversation, Message } from './delivery/conversation.ts';
 import type { OutboxEntry } from './delivery/outbox.ts';
 
@@ -18,18 +19,13 @@ export type ChatItem =
   | { key: string; type: Message['kind']; layout: MessageLayout }
   | { key: string; type: 'unsent'; entry: OutboxEntry };
 
-function isSameDay(first: Message, second: Message): boolean {
-  const getDayStart = ({ createdAt }: Message): number => new Date(createdAt).setHours(0, 0, 0, 0);
-  return getDayStart(first) === getDayStart(second);
-}
-
 function isSameGroup(older: Message, newer: Message): boolean {
   return (
     older.senderId === newer.senderId &&
     older.kind === 'text' &&
     newer.kind === 'text' &&
     Date.parse(newer.createdAt) - Date.parse(older.createdAt) <= MAX_GROUP_INTERVAL_MS &&
-    isSameDay(older, newer)
+    isSameDay(older.createdAt, newer.createdAt)
   );
 }
 
@@ -52,7 +48,7 @@ export function buildChatItems(
     const layout = {
       message,
       isOwn,
-      isFirstOfDay: !older || !isSameDay(older, message),
+      isFirstOfDay: !older || !isSameDay(older.createdAt, message.createdAt),
       isLastOfGroup: !newer || !isSameGroup(message, newer),
       receipt: getReceipt(message),
     };

@@ -1,14 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useServices } from '../../platform/services.ts';
+import { useIsInBackground } from '../../platform/use-is-in-background.ts';
 
 /** Whether the screen is on top while the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const { device } = useServices();
-  const [isInBackground, setIsInBackground] = useState(false);
-  useEffect(
-    () => device.subscribeToAppState((appState) => setIsInBackground(appState === 'background')),
-    [device],
-  );
+  const isInBackground = useIsInBackground();
   return useIsFocused() && !isInBackground;
 }

@@ -1,16 +1,16 @@
 import { MAX_DATE_TITLE_LENGTH, suggestDateIdeas } from '@overlap/domain';
-import { useField } from 'formik';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ChipField } from '../../ui/chip-field.tsx';
 import { FieldAnchor } from '../../ui/field-anchor.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
+import { useFormField } from '../../ui/use-form-field.ts';
 import { useMemberProfile } from '../discovery/use-member-profile.ts';
 
 /** Edits the Formik fields `title` and `place`. The ideas are optional, so they load silently. */
 export function IdeaFields({ partnerId }: { partnerId: string }): ReactElement {
   const { data: partnerDetail } = useMemberProfile(partnerId);
-  const [{ value: title }, , { setValue: setTitle }] = useField<string>('title');
+  const { value: title, setValue: setTitle } = useFormField<string>('title');
   const placeInputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const ideas = partnerDetail
     ? suggestDateIdeas({ viewer: partnerDetail.viewer, other: partnerDetail.profile })
@@ -39,7 +39,7 @@ export function IdeaFields({ partnerId }: { partnerId: string }): ReactElement {
           options={ideas.map((idea) => idea.title)}
           getLabel={(option) => option}
           isSelected={(option) => option === title}
-          onPress={(option) => void setTitle(option)}
+          onPress={(option) => setTitle(option)}
         />
       )}
       <FieldAnchor name="place">

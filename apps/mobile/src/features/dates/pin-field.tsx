@@ -1,6 +1,5 @@
 import { getCityById } from '@overlap/cities';
 import type { DatePlanPin } from '@overlap/domain';
-import { useField } from 'formik';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { layoutStyles, Row } from '../../ui/layout.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { RADII } from '../../ui/theme.ts';
+import { useFormField } from '../../ui/use-form-field.ts';
 import { useOwnProfile } from '../profile/use-own-profile.ts';
 
 /** Edits the Formik field `pin`. Renders nothing in a build without maps. */
@@ -17,7 +17,7 @@ export function PinField(): ReactElement | null {
   const { PinMap } = useServices();
   const ownProfileQuery = useOwnProfile();
   const mapHeight = useWindowDimensions().height / 2;
-  const [{ value: pin }, , { setValue }] = useField<DatePlanPin | null>('pin');
+  const { value: pin, setValue } = useFormField<DatePlanPin | null>('pin');
   const [isMapOpen, setIsMapOpen] = useState(false);
   if (!PinMap) {
     return null;
@@ -36,9 +36,7 @@ export function PinField(): ReactElement | null {
         isCompact
         onPress={openMap}
       />
-      {pin && (
-        <Button label="Remove pin" variant="text" isCompact onPress={() => void setValue(null)} />
-      )}
+      {pin && <Button label="Remove pin" variant="text" isCompact onPress={() => setValue(null)} />}
       {isMapOpen && (
         <BottomSheet title="Tap where you'll meet" onClose={() => setIsMapOpen(false)}>
           <View style={[styles.map, { height: mapHeight }]}>
@@ -48,9 +46,7 @@ export function PinField(): ReactElement | null {
                   <PinMap
                     initialCenter={pin ?? getCityById(goals.cityId)}
                     pin={pin ?? undefined}
-                    onPinChange={({ latitude, longitude }) =>
-                      void setValue({ latitude, longitude })
-                    }
+                    onPinChange={({ latitude, longitude }) => setValue({ latitude, longitude })}
                   />
                 )
               }

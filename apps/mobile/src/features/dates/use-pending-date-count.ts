@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { readBody } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
-import { useDateListPrefetch } from './use-date-list.ts';
 
 /** The count of proposals and meeting prompts that wait for the member's answer. */
 export function usePendingDateCount(): number {
   const api = useApi();
-  useDateListPrefetch();
   const { data } = useQuery({
     queryKey: ['dates', 'unanswered-count'],
     queryFn: () => readBody(api.GET('/v1/date-plans/unanswered-count')),

@@ -1,5 +1,4 @@
 import { listEmoji, MAX_EMOJI_PER_TURN } from '@overlap/domain';
-import { useField } from 'formik';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useFormField } from '../../ui/use-form-field.ts';
 
 const PALETTE_ROWS = [
   '😀😍😂😮😱🤔😴🥳👋💃🏃👀🐶🐱🐙🦄👽👻🤖👑',
@@ -45,20 +45,20 @@ function EmojiPalette({ isDisabled, onSelect }: EmojiPaletteProps): ReactElement
 
 /** The Formik field `name`. Its palette is above the input, where the keyboard cannot cover it. */
 export function EmojiField({ name }: { name: string }): ReactElement {
-  const [{ value }, , { setValue }] = useField<string>(name);
+  const { value, setValue } = useFormField<string>(name);
   const enteredEmoji = listEmoji(value);
   return (
     <Column gap={8}>
       <Row gap={4}>
         <EmojiPalette
           isDisabled={enteredEmoji.length >= MAX_EMOJI_PER_TURN}
-          onSelect={(emoji) => void setValue(value + emoji)}
+          onSelect={(emoji) => setValue(value + emoji)}
         />
         <IconButton
           label="Remove last emoji"
           icon={Delete}
           isDisabled={enteredEmoji.length === 0}
-          onPress={() => void setValue(enteredEmoji.slice(0, -1).join(''))}
+          onPress={() => setValue(enteredEmoji.slice(0, -1).join(''))}
         />
       </Row>
       <FormTextField

@@ -7,11 +7,12 @@ import type { ReactElement } from 'react';
 import { IconCircle } from '../../ui/icon-circle.tsx';
 import { Column, layoutStyles, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { BOOST_MINUTE_COUNT } from './labels.ts';
 
 const BENEFITS = [
   { icon: Heart, label: 'See who liked you' },
   { icon: Star, label: 'Unlimited likes and Super Likes' },
-  { icon: Zap, label: 'A 30-minute boost every week' },
+  { icon: Zap, label: `A ${BOOST_MINUTE_COUNT}-minute boost every week` },
   { icon: SlidersHorizontal, label: 'Filter by values, lifestyle and trust' },
   { icon: MegaphoneOff, label: 'No ads' },
 ];

@@ -1,4 +1,11 @@
-import type { DevicePlatform, SubscriptionPlan } from '@overlap/domain';
+import {
+  BOOST_DURATION_MS,
+  MINUTE_MS,
+  type DevicePlatform,
+  type SubscriptionPlan,
+} from '@overlap/domain';
+
+export const BOOST_MINUTE_COUNT = BOOST_DURATION_MS / MINUTE_MS;
 
 export const PLAN_LABELS: Record<SubscriptionPlan, { name: string; period: string }> = {
   monthly: { name: 'Monthly', period: 'a month' },

@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../session/use-current-user.ts';
 import { formatTime } from '../../ui/format-time.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useCurrentTime } from '../../ui/use-current-time.ts';
+import { BOOST_MINUTE_COUNT } from './labels.ts';
 import { PremiumOffer } from './premium-offer.tsx';
 import type { PaywallRequest } from './routes.ts';
 import { useBillingStatus } from './use-billing-status.ts';
@@ -15,7 +16,7 @@ const TITLES: Record<PaywallRequest['reason'], string> = {
   super_like_limit: "You've used today's Super Like",
   liked_you: 'Find out who liked you',
   advanced_filters: 'Filter by what matters to you',
-  boost: 'Be seen first for 30 minutes',
+  boost: `Be seen first for ${BOOST_MINUTE_COUNT} minutes`,
 };
 
 function describeReset(resetsAt: string, currentTime: Date): string {

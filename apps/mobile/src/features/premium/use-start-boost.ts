@@ -8,12 +8,13 @@ import { formatDateTime } from '../../ui/format-time.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { findVisibilityRestriction } from '../profile/visibility-restriction.ts';
 import { PREMIUM_ERROR_MESSAGES } from './error-messages.ts';
+import { BOOST_MINUTE_COUNT } from './labels.ts';
 import { useCacheBillingStatus } from './use-billing-status.ts';
 import { useShowPaywall } from './use-show-paywall.ts';
 
 const CONFIRMATION: Confirmation = {
   title: 'Start your boost?',
-  message: 'For 30 minutes, people nearby see you first in Discover. You get one boost a week.',
+  message: `For ${BOOST_MINUTE_COUNT} minutes, people nearby see you first in Discover. You get one boost a week.`,
   confirmLabel: 'Start boost',
 };
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { readBody, type ApiSchemas } from '../../api/api-client.ts';
 import { useApi } from '../../api/api-context.ts';
+import { buildJpegRequestOptions } from '../../api/jpeg-request.ts';
 import type { LocalPhoto } from '../../platform/camera.ts';
 import { useServices } from '../../platform/services.ts';
 import { VERIFICATION_ERROR_MESSAGES } from './error-messages.ts';
@@ -48,9 +49,7 @@ export function useSubmitSelfie(
     mutationFn: ({ content }) =>
       api.PUT('/v1/verifications/{verificationId}/selfie', {
         params: { path: { verificationId } },
-        headers: { 'content-type': 'image/jpeg' },
-        body: '',
-        bodySerializer: () => content,
+        ...buildJpegRequestOptions(content),
       }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: VERIFICATION_QUERY_KEY }),
     meta: { errorMessages: VERIFICATION_ERROR_MESSAGES },

@@ -8,11 +8,10 @@ const CITY_SPAN_DEGREES = 0.08;
 const STREET_SPAN_DEGREES = 0.01;
 
 function NativePinMap({ initialCenter, pin, onPinChange }: PinMapProps): ReactElement {
-  const isEditable = onPinChange !== undefined;
   const spanDegrees = pin ? STREET_SPAN_DEGREES : CITY_SPAN_DEGREES;
   const { latitude, longitude } = pin ?? initialCenter;
   const movePin = (event: { nativeEvent: { coordinate: Coordinates } }): void =>
-    onPinChange?.(event.nativeEvent.coordinate);
+    onPinChange(event.nativeEvent.coordinate);
   return (
     <MapView
       initialRegion={{
@@ -23,14 +22,12 @@ function NativePinMap({ initialCenter, pin, onPinChange }: PinMapProps): ReactEl
       }}
       onPress={movePin}
       onPoiClick={movePin}
-      scrollEnabled={isEditable}
-      zoomEnabled={isEditable}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
       style={StyleSheet.absoluteFill}
     >
-      {pin && <Marker coordinate={pin} draggable={isEditable} onDragEnd={movePin} />}
+      {pin && <Marker coordinate={pin} draggable onDragEnd={movePin} />}
     </MapView>
   );
 }

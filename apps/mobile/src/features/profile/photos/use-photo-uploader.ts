@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readBody } from '../../../api/api-client.ts';
 import { useApi } from '../../../api/api-context.ts';
+import { buildJpegRequestOptions } from '../../../api/jpeg-request.ts';
 import type { LocalPhoto } from '../../../platform/camera.ts';
 import { useServices } from '../../../platform/services.ts';
 import { UPLOAD_ERROR_MESSAGES } from '../error-messages.ts';
@@ -43,9 +44,7 @@ export function usePhotoUploader(): PhotoUploader {
       return readBody(
         api.POST('/v1/photos', {
           params: { header: { 'idempotency-key': upload.idempotencyKey } },
-          headers: { 'content-type': 'image/jpeg' },
-          body: '',
-          bodySerializer: () => upload.content,
+          ...buildJpegRequestOptions(upload.content),
         }),
       );
     },
